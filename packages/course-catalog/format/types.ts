@@ -1,0 +1,72 @@
+import type { Gender, GeoPoint } from '@tap-in/golf-rules';
+
+export type CourseSource = 'openmap' | 'verified' | 'custom';
+
+/** A course as a search result shows it. */
+export interface CourseListing {
+  id: string;
+  name: string;
+  /** Town and state, as in "Pebble Beach, CA". */
+  town: string;
+  /** `null` only for a custom course that was added without a location. */
+  position: GeoPoint | null;
+  /** `null` when no source gives it. */
+  holeCount: number | null;
+  mappedHoleCount: number;
+  isVerified: boolean;
+  source: CourseSource;
+  /** Shared by the courses and nines of a multi-course club, otherwise `null`. */
+  clubId: string | null;
+}
+
+export interface Tee {
+  /** Unique within its course and stable across builds, as in "men-white". */
+  id: string;
+  name: string;
+  gender: Gender;
+  rating: number | null;
+  slope: number | null;
+  ratedHoleCount: 9 | 18;
+  totalYards: number | null;
+  /** Indexed by hole number − 1. Empty when unknown. */
+  holeYards: (number | null)[];
+  /** Overrides of the course's pars, indexed by hole number − 1. Empty when there are none. */
+  holePars: (number | null)[];
+  /** Overrides of the course's stroke indexes, indexed like `holePars`. */
+  holeStrokeIndexes: (number | null)[];
+}
+
+export interface CourseHole {
+  number: number;
+  par: number | null;
+  strokeIndex: number | null;
+  /** Length of the mapped line of play, shown when no tee has a yardage. */
+  mappedYards: number | null;
+  greenCenter: GeoPoint | null;
+}
+
+export interface Course extends CourseListing {
+  tees: Tee[];
+  holes: CourseHole[];
+}
+
+/** The outer ring followed by the inner rings. A ring does not repeat its first point. */
+export type GeoPolygon = GeoPoint[][];
+
+export interface HoleGeometry {
+  number: number;
+  /** The line of play from tee to green. */
+  line: GeoPoint[];
+  green: GeoPolygon | null;
+  fairways: GeoPolygon[];
+  tees: GeoPolygon[];
+  bunkers: GeoPolygon[];
+}
+
+export interface CourseGeometry {
+  /** Only the mapped holes, ordered by `number`. */
+  holes: HoleGeometry[];
+  water: GeoPolygon[];
+  /** The sea beside a coastal course, closed into polygons. */
+  sea: GeoPolygon[];
+}
