@@ -1,1 +1,3 @@
+export * from './catalogReader';
+export { matchesCourseQuery } from './searchText';
 export * from './types';

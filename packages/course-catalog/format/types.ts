@@ -70,3 +70,14 @@ export interface CourseGeometry {
   /** The sea beside a coastal course, closed into polygons. */
   sea: GeoPolygon[];
 }
+
+/** The contents of `catalog.json`, which the builder writes beside `catalog.db`. */
+export interface CatalogManifest {
+  /** A short hash of `catalog.db`. */
+  version: string;
+  courseCount: number;
+  /** False unless map data for every state was built in. A release requires a complete catalog. */
+  isComplete: boolean;
+  /** A hash of the builder's inputs and source code, which detects a stale catalog. */
+  inputHash: string;
+}
