@@ -1,0 +1,52 @@
+import cors from '@fastify/cors';
+import closeWithGrace from 'close-with-grace';
+
+import { DATABASE_URL, prepareDatabase } from './database';
+import { devRoutes } from './routes';
+import { startSmtpSink } from './smtpSink';
+import { buildApp } from '../src/app';
+import { openDatabase } from '../src/db/client';
+import type { AppDependencies } from '../src/dependencies';
+import { createSmtpMailer } from '../src/mailer';
+
+const port = Number(process.env.PORT || 4000);
+
+await prepareDatabase(DATABASE_URL).catch((error: Error) => {
+  console.error(
+    error.cause instanceof Error ? `Migration failed: ${error.cause.message}.` : error.message,
+  );
+  process.exit(1);
+});
+
+const db = openDatabase({ connectionString: DATABASE_URL });
+const smtpSink = await startSmtpSink(({ to, code }) =>
+  console.log(`Sign-in code for ${to}: ${code}`),
+);
+const dependencies: AppDependencies = {
+  db,
+  mailer: createSmtpMailer(smtpSink.url, 'Tap-In <sign-in@example.com>'),
+  identityProviders: [],
+  clock: Date,
+  authSecret: 'development',
+};
+
+const app = buildApp(dependencies, {
+  logger: { level: process.env.LOG_LEVEL || 'warn' },
+  forceCloseConnections: true,
+});
+app.register(cors, {
+  methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+  exposedHeaders: ['ETag', 'Retry-After'],
+  maxAge: 3600,
+});
+app.register(devRoutes, { ...dependencies, smtpSink });
+
+closeWithGrace(async ({ err }) => {
+  if (err) console.error(err);
+  await app.close();
+  await Promise.all([smtpSink.close(), db.$client.end()]);
+});
+
+// Every interface, so that a phone on the same network can connect.
+await app.listen({ host: '0.0.0.0', port });
+console.log(`Tap-In server is listening on http://localhost:${port}`);

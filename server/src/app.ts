@@ -1,0 +1,72 @@
+import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+
+import type { AppDependencies, RoutePlugin } from './dependencies';
+import { accountRoutes } from './modules/account/routes';
+import { sessionRoutes, signInRoutes } from './modules/auth/routes';
+import { billingRoutes } from './modules/billing/routes';
+import { courseEditRoutes } from './modules/courseEdits/routes';
+import { healthRoutes } from './modules/health/routes';
+import { identityRoutes } from './modules/identity/routes';
+import { practiceRoutes } from './modules/practice/routes';
+import { roundRoutes } from './modules/rounds/routes';
+import { requireSession, requireUsername } from './plugins/authentication';
+import { registerErrorHandler } from './plugins/errorHandler';
+import { registerOpenApi } from './plugins/openApi';
+import { limitRequests } from './plugins/rateLimit';
+
+/** A round with every note and shot at its limit is about half of this. */
+const BODY_LIMIT_BYTES = 256 * 1024;
+const REQUEST_TIMEOUT_MS = 60_000;
+
+/** Open to anyone. */
+const PUBLIC_ROUTES = [healthRoutes, signInRoutes, identityRoutes];
+
+/** Need a session. They concern only the caller's own data. */
+const ACCOUNT_ROUTES = [
+  sessionRoutes,
+  accountRoutes,
+  billingRoutes,
+  roundRoutes,
+  practiceRoutes,
+  courseEditRoutes,
+];
+
+/** Need a session and a username. They involve other users. */
+const SOCIAL_ROUTES: RoutePlugin[] = [];
+
+/** Builds the app without listening, so that the caller can register more plugins first. */
+export function buildApp(
+  dependencies: AppDependencies,
+  options: FastifyServerOptions = {},
+): FastifyInstance {
+  const app = Fastify({
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    ...options,
+  });
+
+  function registerRoutes(scope: FastifyInstance, plugins: RoutePlugin[]): void {
+    for (const plugin of plugins) scope.register(plugin, dependencies);
+  }
+
+  registerErrorHandler(app);
+  registerOpenApi(app);
+
+  app.register(async (publicScope) => {
+    limitRequests(publicScope, dependencies, 'requestsPerIp', (request) => request.ip);
+    registerRoutes(publicScope, PUBLIC_ROUTES);
+  });
+
+  app.register(async (accountScope) => {
+    requireSession(accountScope, dependencies.db);
+    limitRequests(accountScope, dependencies, 'requestsPerUser', (request) => request.user.id);
+    registerRoutes(accountScope, ACCOUNT_ROUTES);
+
+    accountScope.register(async (socialScope) => {
+      requireUsername(socialScope);
+      registerRoutes(socialScope, SOCIAL_ROUTES);
+    });
+  });
+
+  return app;
+}

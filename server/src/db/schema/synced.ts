@@ -1,0 +1,72 @@
+import type {
+  CourseEdit,
+  PracticeSession,
+  Round,
+  RoundStatus,
+  RoundSummary,
+  Visibility,
+} from '@tap-in/golf-rules';
+import { sql } from 'drizzle-orm';
+import { bigint, date, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+
+import { defineTimestamp, defineUserReference } from './columns';
+
+const syncColumns = {
+  userId: defineUserReference(),
+  /** The value of `users.syncRevision` at the last write. */
+  revision: bigint({ mode: 'number' }).notNull(),
+};
+
+/** `document` is the source of truth. The columns after it are derived from it on every write. */
+export const rounds = pgTable(
+  'rounds',
+  {
+    id: uuid().primaryKey(),
+    ...syncColumns,
+    document: jsonb().$type<Round>().notNull(),
+    summary: jsonb().$type<RoundSummary>().notNull(),
+    status: text().$type<RoundStatus>().notNull(),
+    visibility: text().$type<Visibility>().notNull(),
+    localDate: date().notNull(),
+    startedAt: defineTimestamp().notNull(),
+    /** Set only while the round is both finished and posted. */
+    postedAt: defineTimestamp(),
+    /** As claimed by the client. It is no proof of membership. */
+    groupId: uuid(),
+  },
+  (table) => [
+    index('rounds_revision_index').on(table.userId, table.revision),
+    index('rounds_archive_index')
+      .on(table.userId, table.localDate, table.startedAt, table.id)
+      .where(sql`status = 'finished'`),
+    index('rounds_posted_index')
+      .on(table.userId, table.postedAt, table.id)
+      .where(sql`posted_at is not null`),
+  ],
+);
+
+export const practiceSessions = pgTable(
+  'practice_sessions',
+  {
+    id: uuid().notNull(),
+    ...syncColumns,
+    document: jsonb().$type<PracticeSession>().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    index('practice_sessions_revision_index').on(table.userId, table.revision),
+  ],
+);
+
+export const courseEdits = pgTable(
+  'course_edits',
+  {
+    id: text().notNull(),
+    ...syncColumns,
+    document: jsonb().$type<CourseEdit>().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    index('course_edits_revision_index').on(table.userId, table.revision),
+  ],
+);

@@ -1,0 +1,61 @@
+import type { Timestamp } from '@tap-in/golf-rules';
+import { and, eq, ne } from 'drizzle-orm';
+
+import type { Account, AccountChanges } from './schemas';
+import { getOnlyRow, isUniqueViolation, type Database } from '../../db/client';
+import { users, type User } from '../../db/schema';
+import { ApiError } from '../../errors';
+import { getEntitlement } from '../billing/entitlement';
+
+export function convertToAccount(user: User, now: Timestamp): Account {
+  const { id, email, username, displayName, isPrivate, homeCourseId, createdAt } = user;
+  const entitlement = getEntitlement(user, now);
+  return { id, email, username, displayName, isPrivate, homeCourseId, createdAt, entitlement };
+}
+
+/** The caller must have verified that the requester controls `email`. */
+export async function findOrCreateUser(db: Database, email: string, now: Timestamp): Promise<User> {
+  return getOnlyRow(
+    await db
+      .insert(users)
+      .values({ email, createdAt: now })
+      // DO NOTHING would return no row for an existing user.
+      .onConflictDoUpdate({ target: users.email, set: { email } })
+      .returning(),
+  );
+}
+
+/** A user's own username counts as available to them. */
+export async function isUsernameAvailable(
+  db: Database,
+  userId: string,
+  username: string,
+): Promise<boolean> {
+  return (await db.$count(users, and(eq(users.username, username), ne(users.id, userId)))) === 0;
+}
+
+export async function updateAccount(
+  db: Database,
+  user: User,
+  changes: AccountChanges,
+): Promise<User> {
+  const { username, displayName } = { ...user, ...changes };
+  try {
+    return await db.transaction(async (tx) => {
+      const updatedUsers = await tx
+        .update(users)
+        .set({ ...changes, displayName: displayName || (username ?? '') })
+        .where(eq(users.id, user.id))
+        .returning();
+      return getOnlyRow(updatedUsers);
+    });
+  } catch (error) {
+    if (!isUniqueViolation(error)) throw error;
+    throw new ApiError(409, 'username_taken', `username ${username} belongs to another account`);
+  }
+}
+
+/** Foreign keys cascade to every row of the user, sessions included. */
+export async function deleteAccount(db: Database, userId: string): Promise<void> {
+  await db.delete(users).where(eq(users.id, userId));
+}

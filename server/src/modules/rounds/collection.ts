@@ -1,0 +1,64 @@
+import {
+  clampRoundTimestamps,
+  mergeRounds,
+  summarizeRound,
+  type Round,
+  type Timestamp,
+} from '@tap-in/golf-rules';
+import { and, eq } from 'drizzle-orm';
+
+import type { Database } from '../../db/client';
+import { comments, kudos, notifications, rounds } from '../../db/schema';
+import { NotFoundError } from '../../errors';
+import type { SyncedCollection, SyncedRow } from '../sync/queries';
+
+function mergeItem(incoming: Round, stored: Round | null, now: Timestamp): Round {
+  const clamped = clampRoundTimestamps(incoming, stored, now);
+  // Merging a new round with itself orders its holes and removes duplicates.
+  const round = mergeRounds(stored ?? clamped, clamped);
+  if (round.progress.status !== 'deleted') return round;
+  return { ...round, holes: [], sharing: { ...round.sharing, note: '' } };
+}
+
+function calculatePostedAt({ progress, sharing }: Round): Timestamp | null {
+  if (progress.status !== 'finished' || sharing.postedAt === null) return null;
+  // `updatedAt` is clamped, so a clock that runs ahead can't keep a post at the top of the feed.
+  return Math.min(sharing.postedAt, sharing.updatedAt);
+}
+
+/** Adds the columns that are derived from the document. */
+export function buildRoundRow(row: SyncedRow<Round>): typeof rounds.$inferSelect {
+  const round = row.document;
+  return {
+    ...row,
+    summary: summarizeRound(round),
+    status: round.progress.status,
+    visibility: round.sharing.visibility,
+    localDate: round.setup.localDate,
+    startedAt: round.startedAt,
+    postedAt: calculatePostedAt(round),
+    groupId: round.setup.groupId,
+  };
+}
+
+async function deleteReactions(tx: Database, roundId: string): Promise<void> {
+  await tx.delete(kudos).where(eq(kudos.roundId, roundId));
+  await tx.delete(comments).where(eq(comments.roundId, roundId));
+  // Comment notifications cascade from their comments.
+  await tx
+    .delete(notifications)
+    .where(and(eq(notifications.kind, 'kudos'), eq(notifications.subjectId, roundId)));
+}
+
+async function upsertRow(tx: Database, syncedRow: SyncedRow<Round>): Promise<void> {
+  const row = buildRoundRow(syncedRow);
+  const { rowCount } = await tx
+    .insert(rounds)
+    .values(row)
+    .onConflictDoUpdate({ target: rounds.id, set: row, setWhere: eq(rounds.userId, row.userId) });
+  // No row is written when the id belongs to another user's round.
+  if (rowCount === 0) throw new NotFoundError('round', row.id);
+  if (row.status === 'deleted') await deleteReactions(tx, row.id);
+}
+
+export const roundCollection: SyncedCollection<Round> = { table: rounds, mergeItem, upsertRow };
