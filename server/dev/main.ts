@@ -2,6 +2,7 @@ import cors from '@fastify/cors';
 import closeWithGrace from 'close-with-grace';
 
 import { DATABASE_URL, prepareDatabase } from './database';
+import { createLocalIdentityProvider, localIdentityRoutes } from './identityProvider';
 import { devRoutes } from './routes';
 import { startSmtpSink } from './smtpSink';
 import { buildApp } from '../src/app';
@@ -22,10 +23,11 @@ const db = openDatabase({ connectionString: DATABASE_URL });
 const smtpSink = await startSmtpSink(({ to, code }) =>
   console.log(`Sign-in code for ${to}: ${code}`),
 );
+const localIdentity = await createLocalIdentityProvider(`http://localhost:${port}`, Date);
 const dependencies: AppDependencies = {
   db,
   mailer: createSmtpMailer(smtpSink.url, 'Tap-In <sign-in@example.com>'),
-  identityProviders: [],
+  identityProviders: localIdentity.providers,
   clock: Date,
   authSecret: 'development',
 };
@@ -40,6 +42,7 @@ app.register(cors, {
   maxAge: 3600,
 });
 app.register(devRoutes, { ...dependencies, smtpSink });
+app.register(localIdentityRoutes, localIdentity);
 
 closeWithGrace(async ({ err }) => {
   if (err) console.error(err);

@@ -46,6 +46,7 @@ export async function upsertTestUser(
     db,
     existingUser ?? (await findOrCreateUser(db, `${name}@example.com`, now)),
     changes,
+    now,
   );
   if (isPremium === undefined) return user;
 

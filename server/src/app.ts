@@ -4,11 +4,20 @@ import type { AppDependencies, RoutePlugin } from './dependencies';
 import { accountRoutes } from './modules/account/routes';
 import { sessionRoutes, signInRoutes } from './modules/auth/routes';
 import { billingRoutes } from './modules/billing/routes';
+import { blockRoutes } from './modules/blocks/routes';
+import { commentRoutes } from './modules/comments/routes';
 import { courseEditRoutes } from './modules/courseEdits/routes';
+import { exportRoutes } from './modules/export/routes';
+import { followRoutes } from './modules/follows/routes';
 import { healthRoutes } from './modules/health/routes';
 import { identityRoutes } from './modules/identity/routes';
+import { kudosRoutes } from './modules/kudos/routes';
+import { notificationRoutes } from './modules/notifications/routes';
+import { postRoutes } from './modules/posts/routes';
 import { practiceRoutes } from './modules/practice/routes';
+import { reportRoutes } from './modules/reports/routes';
 import { roundRoutes } from './modules/rounds/routes';
+import { userRoutes } from './modules/users/routes';
 import { requireSession, requireUsername } from './plugins/authentication';
 import { registerErrorHandler } from './plugins/errorHandler';
 import { registerOpenApi } from './plugins/openApi';
@@ -29,10 +38,20 @@ const ACCOUNT_ROUTES = [
   roundRoutes,
   practiceRoutes,
   courseEditRoutes,
+  notificationRoutes,
+  exportRoutes,
 ];
 
 /** Need a session and a username. They involve other users. */
-const SOCIAL_ROUTES: RoutePlugin[] = [];
+const SOCIAL_ROUTES = [
+  userRoutes,
+  followRoutes,
+  blockRoutes,
+  reportRoutes,
+  postRoutes,
+  kudosRoutes,
+  commentRoutes,
+];
 
 /** Builds the app without listening, so that the caller can register more plugins first. */
 export function buildApp(

@@ -16,3 +16,10 @@ export class NotFoundError extends ApiError {
     super(404, `${resource}_not_found`, `${resource} ${id} was not found`);
   }
 }
+
+/** The app opens the paywall on this status. */
+export class PremiumRequiredError extends ApiError {
+  constructor(action: string) {
+    super(402, 'premium_required', `${action} requires premium`);
+  }
+}

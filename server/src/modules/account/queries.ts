@@ -6,6 +6,7 @@ import { getOnlyRow, isUniqueViolation, type Database } from '../../db/client';
 import { users, type User } from '../../db/schema';
 import { ApiError } from '../../errors';
 import { getEntitlement } from '../billing/entitlement';
+import { acceptAllRequests } from '../follows/queries';
 
 export function convertToAccount(user: User, now: Timestamp): Account {
   const { id, email, username, displayName, isPrivate, homeCourseId, createdAt } = user;
@@ -38,6 +39,7 @@ export async function updateAccount(
   db: Database,
   user: User,
   changes: AccountChanges,
+  now: Timestamp,
 ): Promise<User> {
   const { username, displayName } = { ...user, ...changes };
   try {
@@ -47,6 +49,7 @@ export async function updateAccount(
         .set({ ...changes, displayName: displayName || (username ?? '') })
         .where(eq(users.id, user.id))
         .returning();
+      if (changes.isPrivate === false) await acceptAllRequests(tx, user.id, now);
       return getOnlyRow(updatedUsers);
     });
   } catch (error) {

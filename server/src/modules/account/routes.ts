@@ -26,7 +26,10 @@ export const accountRoutes: RoutePlugin = async (app, { db, clock }) => {
         response: { 200: accountSchema },
       },
     },
-    async ({ user, body }) => convertToAccount(await updateAccount(db, user, body), clock.now()),
+    async ({ user, body }) => {
+      const now = clock.now();
+      return convertToAccount(await updateAccount(db, user, body, now), now);
+    },
   );
 
   app.delete(

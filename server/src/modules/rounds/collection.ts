@@ -5,11 +5,12 @@ import {
   type Round,
   type Timestamp,
 } from '@tap-in/golf-rules';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { Database } from '../../db/client';
-import { comments, kudos, notifications, rounds } from '../../db/schema';
+import { comments, kudos, rounds } from '../../db/schema';
 import { NotFoundError } from '../../errors';
+import { deleteNotifications } from '../notifications/queries';
 import type { SyncedCollection, SyncedRow } from '../sync/queries';
 
 function mergeItem(incoming: Round, stored: Round | null, now: Timestamp): Round {
@@ -45,9 +46,7 @@ async function deleteReactions(tx: Database, roundId: string): Promise<void> {
   await tx.delete(kudos).where(eq(kudos.roundId, roundId));
   await tx.delete(comments).where(eq(comments.roundId, roundId));
   // Comment notifications cascade from their comments.
-  await tx
-    .delete(notifications)
-    .where(and(eq(notifications.kind, 'kudos'), eq(notifications.subjectId, roundId)));
+  await deleteNotifications(tx, ['kudos'], { subjectId: roundId });
 }
 
 async function upsertRow(tx: Database, syncedRow: SyncedRow<Round>): Promise<void> {

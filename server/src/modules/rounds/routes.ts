@@ -1,6 +1,9 @@
 import { roundCollection } from './collection';
+import { getOwnRound, listOwnRounds } from './queries';
 import { roundChangesSchema, roundSchema } from './schemas';
+import { roundSummaryPageSchema } from './summarySchemas';
 import type { RoutePlugin } from '../../dependencies';
+import { pageQuerySchema } from '../../pagination';
 import { idParamsSchema } from '../../schemas';
 import { listChanges, putItem } from '../sync/queries';
 import { assertMatchingIds, changesQuerySchema } from '../sync/schemas';
@@ -32,5 +35,24 @@ export const roundRoutes: RoutePlugin = async (app, { db, clock }) => {
       },
     },
     async ({ user, query }) => listChanges(db, roundCollection, user.id, query.cursor),
+  );
+
+  app.get(
+    '/rounds',
+    {
+      schema: {
+        operationId: 'listRounds',
+        summary: "The caller's finished rounds, newest first",
+        querystring: pageQuerySchema,
+        response: { 200: roundSummaryPageSchema },
+      },
+    },
+    async ({ user, query }) => listOwnRounds(db, user, query, clock.now()),
+  );
+
+  app.get(
+    '/rounds/:id',
+    { schema: { operationId: 'getRound', params: idParamsSchema, response: { 200: roundSchema } } },
+    async ({ user, params }) => getOwnRound(db, user, params.id, clock.now()),
   );
 };

@@ -62,17 +62,18 @@ export async function listChanges<Item>(
   { table }: SyncedCollection<Item>,
   userId: string,
   cursor: number,
+  limit = CHANGES_PAGE_SIZE,
 ): Promise<Changes<Item>> {
   const rows = await db
     .select({ document: sql<Item>`${table.document}`, revision: table.revision })
     .from(table)
     .where(and(eq(table.userId, userId), gt(table.revision, cursor)))
     .orderBy(table.revision)
-    .limit(CHANGES_PAGE_SIZE + 1);
-  const pageRows = rows.slice(0, CHANGES_PAGE_SIZE);
+    .limit(limit + 1);
+  const pageRows = rows.slice(0, limit);
   return {
     items: pageRows.map((row) => row.document),
     cursor: pageRows.at(-1)?.revision ?? cursor,
-    hasMore: rows.length > CHANGES_PAGE_SIZE,
+    hasMore: rows.length > limit,
   };
 }

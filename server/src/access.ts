@@ -1,0 +1,41 @@
+import { sql, type Column, type SQL } from 'drizzle-orm';
+
+import { blocks, follows, rounds, users } from './db/schema';
+
+// Who may see what, as SQL conditions. Each brings its own subqueries, so it needs no join.
+
+/** Neither user has blocked the other. */
+export function isNotBlocked(viewerId: string, userId: Column): SQL {
+  return sql`${userId} not in (
+    select ${blocks.blockedId} from ${blocks} where ${blocks.blockerId} = ${viewerId}
+    union all
+    select ${blocks.blockerId} from ${blocks} where ${blocks.blockedId} = ${viewerId}
+  )`;
+}
+
+/** The viewer is an accepted follower of the user. */
+export function isFollowing(viewerId: string, userId: Column): SQL {
+  return sql`${userId} in (
+    select ${follows.followeeId} from ${follows}
+    where ${follows.followerId} = ${viewerId} and ${follows.status} = 'accepted'
+  )`;
+}
+
+/** The visibility predicate. Every query that reads another user's `rounds` row must use it. */
+export function canViewRound(viewerId: string): SQL<boolean> {
+  const isOwnerPublic = sql`(
+    select not ${users.isPrivate} from ${users} where ${users.id} = ${rounds.userId}
+  )`;
+  return sql`(
+    ${rounds.userId} = ${viewerId}
+    or (
+      ${rounds.postedAt} is not null
+      and ${rounds.visibility} <> 'private'
+      and ${isNotBlocked(viewerId, rounds.userId)}
+      and (
+        ${isFollowing(viewerId, rounds.userId)}
+        or (${rounds.visibility} = 'public' and ${isOwnerPublic})
+      )
+    )
+  )`;
+}
