@@ -1,4 +1,4 @@
-import type { CourseEdit, PracticeSession } from '@tap-in/golf-rules';
+import type { CourseEdit, PracticeSession, Shot } from '@tap-in/golf-rules';
 import { randomUUID } from 'node:crypto';
 
 export function buildPracticeSession(overrides: Partial<PracticeSession> = {}): PracticeSession {
@@ -27,5 +27,15 @@ export function buildCourseEdit(overrides: Partial<CourseEdit> = {}): CourseEdit
     isDeleted: false,
     updatedAt: 1000,
     ...overrides,
+  };
+}
+
+export function buildShot(): Shot {
+  return {
+    id: randomUUID(),
+    start: { lat: 36.56912345678901, lng: -121.94912345678901 },
+    finish: { lat: 36.57012345678901, lng: -121.94712345678901 },
+    club: 'Driver',
+    quality: 'good',
   };
 }

@@ -3,7 +3,7 @@ import { and, eq, ne } from 'drizzle-orm';
 
 import type { Account, AccountChanges } from './schemas';
 import { getOnlyRow, isUniqueViolation, type Database } from '../../db/client';
-import { users, type User } from '../../db/schema';
+import { emailCodes, users, type User } from '../../db/schema';
 import { ApiError } from '../../errors';
 import { getEntitlement } from '../billing/entitlement';
 import { acceptAllRequests } from '../follows/queries';
@@ -59,6 +59,9 @@ export async function updateAccount(
 }
 
 /** Foreign keys cascade to every row of the user, sessions included. */
-export async function deleteAccount(db: Database, userId: string): Promise<void> {
-  await db.delete(users).where(eq(users.id, userId));
+export function deleteAccount(db: Database, user: User): Promise<void> {
+  return db.transaction(async (tx) => {
+    await tx.delete(emailCodes).where(eq(emailCodes.email, user.email));
+    await tx.delete(users).where(eq(users.id, user.id));
+  });
 }

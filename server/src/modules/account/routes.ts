@@ -36,7 +36,7 @@ export const accountRoutes: RoutePlugin = async (app, { db, clock }) => {
     '/users/me',
     { schema: { operationId: 'deleteAccount', response: { 204: noContentSchema } } },
     async ({ user }, reply) => {
-      await deleteAccount(db, user.id);
+      await deleteAccount(db, user);
       return reply.code(204).send();
     },
   );
