@@ -36,6 +36,8 @@ module.exports = defineConfig([
       ],
       // RTK Query declares endpoints without an argument or a result as `void`.
       '@typescript-eslint/no-invalid-void-type': 'off',
+      // Reducers remove entries from records with `delete`.
+      '@typescript-eslint/no-dynamic-delete': 'off',
       'no-nested-ternary': 'error',
       // TypeScript checks these, and the rules parse every imported package.
       'import/default': 'off',
