@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { describeError, isUnreachableError } from '@/services/api/apiError';
+
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  error: unknown;
+  onRetry: () => void;
+}
+
+export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
+  const isUnreachable = isUnreachableError(error);
+  return (
+    <EmptyState
+      icon={isUnreachable ? 'cloud-off-outline' : 'alert-circle-outline'}
+      title={isUnreachable ? 'No connection' : "That didn't load"}
+      message={describeError(error)}
+    >
+      <Button label="Try again" variant="outlined" onPress={onRetry} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,128 @@
+/** Colors that are the same in both themes, because they sit on the deep green or on a map. */
+const fixedColors = {
+  gold: '#F5C542',
+  onGold: '#3B2C00',
+  onBrand: '#FFFFFF',
+  onBrandVariant: '#C4E6CF',
+  brandAccent: '#8FE3AC',
+  brandTint: 'rgba(255, 255, 255, 0.14)',
+  /** The start of the gradient that keeps text readable over course artwork. */
+  brandShade: '#00351A',
+  overlay: 'rgba(5, 34, 18, 0.88)',
+  ball: '#FFFFFF',
+  ballDimple: '#E3E9E4',
+  onBall: '#004922',
+  onAvatar: '#FFFFFF',
+};
+
+export const lightColors = {
+  ...fixedColors,
+  primary: '#004922',
+  onPrimary: '#FFFFFF',
+  primaryContainer: '#DCF2E3',
+  onPrimaryContainer: '#004922',
+  brand: '#004922',
+  background: '#F6FAF5',
+  onBackground: '#141A16',
+  surface: '#FFFFFF',
+  surfaceVariant: '#EEF4F0',
+  onSurface: '#141A16',
+  onSurfaceVariant: '#526057',
+  outline: '#A9BBAE',
+  outlineVariant: '#DBE5DD',
+  track: '#E4EDE7',
+  thumb: '#FFFFFF',
+  error: '#B3261E',
+  onError: '#FFFFFF',
+  errorContainer: '#FCE8E6',
+  onErrorContainer: '#8C1D18',
+  goldContainer: '#FDF3D0',
+  onGoldContainer: '#755700',
+  inverseSurface: '#1D2A22',
+  inverseOnSurface: '#F1F6F2',
+  inversePrimary: '#8FE3AC',
+  backdrop: 'rgba(6, 18, 11, 0.55)',
+  hillMiddle: '#2D7A4F',
+  hillBack: '#4A9D6F',
+  underPar: '#B92F26',
+};
+
+export type ColorName = keyof typeof lightColors;
+
+export const darkColors: Record<ColorName, string> = {
+  ...fixedColors,
+  primary: '#4FC77F',
+  onPrimary: '#00280F',
+  primaryContainer: '#173A26',
+  onPrimaryContainer: '#A6EDC0',
+  brand: '#0B3A20',
+  background: '#0F1512',
+  onBackground: '#E6EBE6',
+  surface: '#19201C',
+  surfaceVariant: '#242E28',
+  onSurface: '#E6EBE6',
+  onSurfaceVariant: '#A3B1A8',
+  outline: '#56665C',
+  outlineVariant: '#2D3831',
+  track: '#202923',
+  thumb: '#35433A',
+  error: '#FF9A90',
+  onError: '#4A0A05',
+  errorContainer: '#44201D',
+  onErrorContainer: '#FFC9C3',
+  goldContainer: '#382F12',
+  onGoldContainer: '#F5C542',
+  inverseSurface: '#E6EBE6',
+  inverseOnSurface: '#141A16',
+  inversePrimary: '#004922',
+  backdrop: 'rgba(0, 0, 0, 0.66)',
+  hillMiddle: '#134B2D',
+  hillBack: '#1A5C3A',
+  underPar: '#FF8F85',
+};
+
+export const lightScoreColors = {
+  eagle: '#D9A013',
+  birdie: '#C2352B',
+  par: '#2D7A4F',
+  bogey: '#5B8FC3',
+  double: '#1F4E7D',
+  triple: '#12293F',
+  bogeyOutline: '#1F4E7D',
+  onMark: '#FFFFFF',
+};
+
+export const darkScoreColors: typeof lightScoreColors = {
+  eagle: '#F5C542',
+  birdie: '#CC3D33',
+  par: '#4FA872',
+  bogey: '#8DB8E2',
+  double: '#3670AB',
+  triple: '#66788C',
+  bogeyOutline: '#9CC4EC',
+  onMark: '#FFFFFF',
+};
+
+export const lightMapColors = {
+  land: '#24593A',
+  rough: '#337247',
+  fairway: '#72B966',
+  fairwayStripe: '#7EC371',
+  fairwayEdge: '#4F9556',
+  green: '#B4E596',
+  sand: '#F3E6BD',
+  water: '#2F7FA6',
+  player: '#1A73E8',
+};
+
+export const darkMapColors: typeof lightMapColors = {
+  land: '#10291B',
+  rough: '#1B432A',
+  fairway: '#46874A',
+  fairwayStripe: '#4F9252',
+  fairwayEdge: '#2E6639',
+  green: '#83C071',
+  sand: '#C9BD94',
+  water: '#17475F',
+  player: '#1A73E8',
+};
