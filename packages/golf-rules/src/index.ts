@@ -9,6 +9,7 @@ export * from './handicap/handicapRecord';
 export * from './handicap/ratingRange';
 export * from './handicap/strokeAllocation';
 export * from './limits';
+export * from './practice/merge';
 export * from './practice/types';
 export * from './round/holeEdits';
 export * from './round/merge';

@@ -1,0 +1,17 @@
+import type { Billing } from './billingService';
+import type { CrashReporter } from './crashReporter';
+import type { LocationService } from './locationService';
+import type { ShareService } from './shareService';
+import type { DatabaseService } from './storage/database';
+import type { TokenStore } from './tokenStore';
+
+/** Everything that differs between a phone, the dev entry and a test. An entry point passes it to `<App>`. */
+export interface Services {
+  apiUrl: string;
+  billingService: Billing;
+  crashReporter: CrashReporter;
+  databaseService: DatabaseService;
+  locationService: LocationService;
+  shareService: ShareService;
+  tokenStore: TokenStore;
+}

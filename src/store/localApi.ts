@@ -1,0 +1,18 @@
+import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
+
+import type { AccountContext } from './context';
+
+/** Queries over this phone's databases. Each resource's module injects its endpoints. */
+export const localApi = createApi({
+  reducerPath: 'localApi',
+  baseQuery: fakeBaseQuery(),
+  tagTypes: ['FinishedRounds', 'Practice', 'CourseEdits', 'OfflineCopies'],
+  endpoints: () => ({}),
+});
+
+/** Adapts a read of the account's context to an endpoint's `queryFn`. */
+export function createLocalQuery<Args, Data>(
+  read: (context: AccountContext, args: Args) => Promise<Data>,
+): (args: Args, queryApi: BaseQueryApi) => Promise<{ data: Data }> {
+  return async (args, { extra }) => ({ data: await read(extra as AccountContext, args) });
+}

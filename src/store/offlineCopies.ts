@@ -1,0 +1,43 @@
+import { offlineCopyStorage } from '@/services/storage/keyValueStorage';
+
+import type { AppThunk } from './createStore';
+import { createLocalQuery, localApi } from './localApi';
+
+const offlineCopyApi = localApi.injectEndpoints({
+  endpoints: (build) => ({
+    getOfflineCopy: build.query<{ value: unknown }, string>({
+      queryFn: createLocalQuery(async ({ database }, key) => ({
+        value: await database.execute((orm) => offlineCopyStorage.readValue(orm, key)),
+      })),
+      providesTags: ['OfflineCopies'],
+    }),
+  }),
+});
+
+export const { useGetOfflineCopyQuery } = offlineCopyApi;
+
+/** Deletes the copy when `value` is `undefined`. */
+export function setOfflineCopy(key: string, value: unknown): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { database, services }) => {
+    dispatch(
+      offlineCopyApi.util.upsertQueryEntries([
+        { endpointName: 'getOfflineCopy', arg: key, value: { value } },
+      ]),
+    );
+    await database
+      .execute((orm) =>
+        value === undefined
+          ? offlineCopyStorage.deleteValue(orm, key)
+          : offlineCopyStorage.writeValue(orm, key, value),
+      )
+      .catch(services.crashReporter.reportError);
+  };
+}
+
+/** For a change of access, such as a block, that affects copies whose keys the caller can't know. */
+export function clearOfflineCopies(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { database }) => {
+    await database.execute(offlineCopyStorage.deleteAllValues);
+    dispatch(localApi.util.invalidateTags(['OfflineCopies']));
+  };
+}
