@@ -1,0 +1,22 @@
+import keyValueStore from 'expo-sqlite/kv-store';
+
+import { createServerBilling } from '@/services/billingService';
+import { startCrashReporter } from '@/services/crashReporter';
+import { deviceLocationService } from '@/services/locationService';
+import type { Services } from '@/services/services';
+import { deviceShareService } from '@/services/shareService';
+import { createExpoDatabaseService } from '@/services/storage/expoDatabaseService';
+import { secureTokenStore } from '@/services/tokenStore';
+
+/** The real services of a phone. */
+export function createDeviceServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    billingService: createServerBilling(apiUrl, secureTokenStore),
+    crashReporter: startCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
+    databaseService: createExpoDatabaseService(keyValueStore),
+    locationService: deviceLocationService,
+    shareService: deviceShareService,
+    tokenStore: secureTokenStore,
+  };
+}

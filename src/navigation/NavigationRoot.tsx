@@ -1,0 +1,42 @@
+import {
+  createNavigationContainerRef,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import type { ReactElement, ReactNode } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { useAppTheme } from '@/theme';
+
+import type { StackRoutes } from './routes';
+
+/** For navigation that does not start in a screen. */
+export const navigationRef = createNavigationContainerRef<StackRoutes>();
+
+interface NavigationRootProps {
+  children: ReactNode;
+  onReady?: () => void;
+}
+
+export function NavigationRoot({ children, onReady }: NavigationRootProps): ReactElement {
+  const { dark, colors } = useAppTheme();
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={{
+        ...DefaultTheme,
+        dark,
+        colors: { ...DefaultTheme.colors, background: colors.background },
+      }}
+      onReady={() => {
+        hideSplashScreen();
+        onReady?.();
+      }}
+    >
+      {/* Inside the container, so that the content of a sheet can navigate. */}
+      <Portal.Host>{children}</Portal.Host>
+    </NavigationContainer>
+  );
+}

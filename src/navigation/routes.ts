@@ -1,0 +1,92 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type PremiumFeature =
+  | 'holeMemory'
+  | 'courseIntel'
+  | 'handicapOutlook'
+  | 'shotQuality'
+  | 'puttingByDistance'
+  | 'archive'
+  | 'privateLeagues';
+
+export type TabRoutes = {
+  Feed: undefined;
+  Stats: undefined;
+  Play: undefined;
+  Leagues: undefined;
+  Profile: undefined;
+};
+
+type AuthRoutes = {
+  Welcome: undefined;
+};
+
+type CourseRoutes = {
+  CourseSearch: undefined;
+  CourseDetail: { courseId: string };
+  RoundSetup: { courseId: string };
+};
+
+type MapRoutes = {
+  HolePreview: { courseId: string; holeNumber: number };
+  HoleMap: { roundId: string };
+  RoundReplay: { roundId: string };
+};
+
+type RoundRoutes = {
+  HolePlay: { roundId: string };
+  Scorecard: { roundId: string };
+  RoundSummary: { roundId: string };
+  Archive: undefined;
+};
+
+type GroupRoutes = {
+  GroupSetup: { courseId: string };
+  GroupInvitation: { groupId: string };
+  GroupCard: { groupId: string };
+};
+
+type StatsRoutes = {
+  Handicap: undefined;
+  HandicapRound: { roundId: string };
+  AddPastScore: undefined;
+};
+
+type PracticeRoutes = {
+  Practice: { courseName?: string } | undefined;
+};
+
+type PremiumRoutes = {
+  Paywall: { feature?: PremiumFeature } | undefined;
+  Subscription: undefined;
+};
+
+type FeedRoutes = {
+  Post: { roundId: string };
+  GolferSearch: undefined;
+  GolferProfile: { userId: string };
+  Inbox: undefined;
+};
+
+type LeagueRoutes = {
+  League: { leagueId: string };
+};
+
+type SettingsRoutes = {
+  Settings: undefined;
+};
+
+export type StackRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AuthRoutes &
+  CourseRoutes &
+  MapRoutes &
+  RoundRoutes &
+  GroupRoutes &
+  StatsRoutes &
+  PracticeRoutes &
+  PremiumRoutes &
+  FeedRoutes &
+  LeagueRoutes &
+  SettingsRoutes;
+
+export type ScreenProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>;

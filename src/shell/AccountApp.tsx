@@ -1,0 +1,47 @@
+import { useEffect, type ReactElement } from 'react';
+import { Provider } from 'react-redux';
+
+import { useSession } from '@/hooks/useSession';
+import { AccountNavigator } from '@/navigation/AccountNavigator';
+import { navigationRef, NavigationRoot } from '@/navigation/NavigationRoot';
+import { selectPreferences } from '@/store/account/preferencesSlice';
+import type { AppStore } from '@/store/createStore';
+import { useAppSelector } from '@/store/hooks';
+import { selectActiveRound } from '@/store/rounds/roundSelectors';
+import { watchConnectivity } from '@/store/sync/connectivity';
+
+import { SnackbarHost } from './SnackbarHost';
+import { ThemeProvider } from './ThemeProvider';
+
+interface AccountAppProps {
+  store: AppStore;
+}
+
+function ThemedAccountApp({ store }: AccountAppProps): ReactElement {
+  const colorScheme = useAppSelector((state) => selectPreferences(state).colorScheme);
+  const { expiredAccount } = useSession();
+
+  useEffect(() => watchConnectivity(store.dispatch), [store]);
+
+  function returnToInterruptedRound(): void {
+    const round = selectActiveRound(store.getState());
+    if (expiredAccount && round) navigationRef.navigate('HolePlay', { roundId: round.id });
+  }
+
+  return (
+    <ThemeProvider colorScheme={colorScheme}>
+      <NavigationRoot onReady={returnToInterruptedRound}>
+        <AccountNavigator />
+      </NavigationRoot>
+      <SnackbarHost />
+    </ThemeProvider>
+  );
+}
+
+export function AccountApp({ store }: AccountAppProps): ReactElement {
+  return (
+    <Provider store={store}>
+      <ThemedAccountApp store={store} />
+    </Provider>
+  );
+}

@@ -1,0 +1,49 @@
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { useServices } from '@/hooks/useServices';
+import { SessionContext, type SessionControls } from '@/hooks/useSession';
+import type { Session } from '@/services/api/api';
+
+import { AccountApp } from './AccountApp';
+import { SignInApp } from './SignInApp';
+import { useAccountRuntime } from './useAccountRuntime';
+
+/** Shows the sign-in screens or the signed-in app. The splash screen covers the time before either. */
+export function SessionRouter({
+  areAssetsReady,
+}: {
+  areAssetsReady: boolean;
+}): ReactElement | null {
+  const { tokenStore } = useServices();
+  const [session, setSession] = useState<Session | null>();
+  const [expiredSession, setExpiredSession] = useState<Session | null>(null);
+
+  useEffect(() => {
+    // An unreadable keychain entry costs a sign-in, and no data.
+    tokenStore.loadSession().then(setSession, () => setSession(null));
+  }, [tokenStore]);
+
+  async function endSession(isExpired: boolean): Promise<void> {
+    await tokenStore.clearSession();
+    setExpiredSession(isExpired && session ? session : null);
+    setSession(null);
+  }
+
+  const runtime = useAccountRuntime(session, () => void endSession(true));
+  const controls: SessionControls = {
+    expiredAccount: expiredSession?.account ?? null,
+    signOut: () => endSession(false),
+    async signIn(newSession) {
+      await tokenStore.saveSession(newSession);
+      setSession(newSession);
+    },
+  };
+
+  if (!areAssetsReady) return null;
+  return (
+    <SessionContext value={controls}>
+      {session === null && <SignInApp />}
+      {runtime && <AccountApp store={runtime.store} />}
+    </SessionContext>
+  );
+}
