@@ -1,0 +1,28 @@
+import { createServerBilling } from '@/services/billingService';
+import type { Services } from '@/services/services';
+import type { TokenStore } from '@/services/tokenStore';
+
+import { browserDatabaseService } from './browserDatabaseService';
+import { browserLocationService } from './browserLocationService';
+import { browserShareService } from './browserShareService';
+
+const SESSION_KEY = 'session';
+
+const browserTokenStore: TokenStore = {
+  loadSession: async () => JSON.parse(localStorage.getItem(SESSION_KEY) ?? 'null'),
+  saveSession: async (session) => localStorage.setItem(SESSION_KEY, JSON.stringify(session)),
+  clearSession: async () => localStorage.removeItem(SESSION_KEY),
+};
+
+/** The counterparts of the phone's services in the browser preview. */
+export function createBrowserServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    billingService: createServerBilling(apiUrl, browserTokenStore),
+    crashReporter: { setUserId: () => undefined, reportError: (error) => console.error(error) },
+    databaseService: browserDatabaseService,
+    locationService: browserLocationService,
+    shareService: browserShareService,
+    tokenStore: browserTokenStore,
+  };
+}
