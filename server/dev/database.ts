@@ -12,6 +12,10 @@ export function buildDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
+export function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
 /** Connects to the maintenance database, from which other databases are created and dropped. */
 export async function runAsAdministrator(
   runStatements: (client: Client) => Promise<unknown>,
@@ -34,7 +38,7 @@ export async function runAsAdministrator(
 
 /** Creates the database if it is missing, and migrates it. */
 export async function prepareDatabase(databaseUrl: string): Promise<void> {
-  const name = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+  const name = getDatabaseName(databaseUrl);
   await runAsAdministrator(async (client) => {
     const { rowCount } = await client.query('select from pg_database where datname = $1', [name]);
     if (rowCount === 0) await client.query(`create database ${escapeIdentifier(name)}`);

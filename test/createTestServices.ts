@@ -1,0 +1,40 @@
+import type { Session } from '@/services/api/api';
+import { createServerBilling } from '@/services/billingService';
+import type { LocationService } from '@/services/locationService';
+import type { Services } from '@/services/services';
+import type { TokenStore } from '@/services/tokenStore';
+
+import { API_URL } from './server/routing';
+import { createSqliteDatabaseService } from './sqliteDatabaseService';
+import { SimulatedLocation } from '../dev/services/SimulatedLocation';
+
+const deniedLocationService: LocationService = {
+  getPermission: async () => 'denied',
+  requestPermission: async () => 'denied',
+  openSettings: async () => undefined,
+  getCurrentReading: () => Promise.reject(new Error('location permission is denied')),
+  watchReadings: () => Promise.reject(new Error('location permission is denied')),
+};
+
+function createMemoryTokenStore(): TokenStore {
+  let storedSession: Session | null = null;
+  return {
+    loadSession: async () => storedSession,
+    saveSession: async (session) => void (storedSession = session),
+    clearSession: async () => void (storedSession = null),
+  };
+}
+
+/** One phone. Reuse the result to restart the app on it. */
+export function createTestServices() {
+  const tokenStore = createMemoryTokenStore();
+  return {
+    apiUrl: API_URL,
+    billingService: createServerBilling(API_URL, tokenStore),
+    crashReporter: { setUserId: jest.fn(), reportError: jest.fn() },
+    databaseService: createSqliteDatabaseService(),
+    locationService: new SimulatedLocation(deniedLocationService),
+    shareService: { shareText: jest.fn(), shareFile: jest.fn(), shareImage: jest.fn() },
+    tokenStore,
+  } satisfies Services;
+}
