@@ -1,0 +1,110 @@
+import { minBy, orderBy, partition, sumBy } from 'es-toolkit';
+
+import { findConnectedGroups } from '../collections';
+import {
+  calculateBox,
+  calculateBoxCenter,
+  containsPoint,
+  getOuterRing,
+  getStart,
+  measureArea,
+  measureDistance,
+  measureDistanceToPolygon,
+} from '../geometry/measurements';
+import { indexByPosition, indexPolygons, type BoxSearch } from '../geometry/spatialIndex';
+import type { FacilityFeature } from '../input/mapFeatures';
+import { areNamesEquivalent, haveSameClubType } from '../names/nameMatching';
+import { normalizeName } from '../names/nameParsing';
+import { classifyVenue } from '../names/venueKinds';
+import type { Facility, Point, Polygon } from '../types';
+
+const MAX_DUPLICATE_METERS = 3000;
+const MAX_CLUBHOUSE_METERS = 300;
+const PLACEHOLDER_NAME_PATTERN = /^((private |public )?golf( course| club)?|course|[\d\W]*)$/i;
+
+type Area = Pick<Facility, 'position' | 'boundary'>;
+
+export function isInsideBoundary(point: Point, { boundary }: Area): boolean {
+  // Inner rings exclude ponds and houses, which are still within the course.
+  return boundary.some((polygon) => containsPoint([getOuterRing(polygon)], point));
+}
+
+export function measureDistanceToFacility(point: Point, { position, boundary }: Area): number {
+  return Math.min(
+    measureDistance(point, position),
+    ...boundary.map((polygon) => measureDistanceToPolygon(point, [getOuterRing(polygon)])),
+  );
+}
+
+function measureBoundaryArea({ boundary }: Area): number {
+  return sumBy(boundary, measureArea);
+}
+
+/** Returns the smallest boundary around `point`, since a club's boundary can hold a course's. */
+export function findEnclosingFacility(point: Point, facilities: Facility[]): Facility | null {
+  return (
+    minBy(
+      facilities.filter((facility) => isInsideBoundary(point, facility)),
+      measureBoundaryArea,
+    ) ?? null
+  );
+}
+
+export function getFeatureName({ tags }: FacilityFeature): string {
+  const name = normalizeName(tags['name:en'] ?? tags.name ?? '');
+  return PLACEHOLDER_NAME_PATTERN.test(name) ? '' : name;
+}
+
+function areSameFacility(feature: FacilityFeature, other: FacilityFeature): boolean {
+  const [name, otherName] = [getFeatureName(feature), getFeatureName(other)];
+  if (feature === other || !areNamesEquivalent(name, otherName)) return false;
+  const gapMeters = Math.min(
+    measureDistanceToFacility(feature.position, other),
+    measureDistanceToFacility(other.position, feature),
+  );
+  return haveSameClubType(name, otherName) || gapMeters <= MAX_CLUBHOUSE_METERS;
+}
+
+function mergeFeatures(
+  features: [FacilityFeature, ...FacilityFeature[]],
+  unnamedFeatures: FacilityFeature[],
+  searchGreens: BoxSearch<Polygon>,
+): Facility {
+  const [main] = features;
+  // A named point inside an unnamed boundary names that boundary.
+  const boundaryFeatures =
+    main.boundary.length > 0
+      ? features
+      : unnamedFeatures.filter((feature) => isInsideBoundary(main.position, feature));
+  const boundary = boundaryFeatures.flatMap((feature) => feature.boundary);
+  const points = boundary.length > 0 ? boundary.flatMap(getOuterRing) : [main.position];
+  const area = { position: calculateBoxCenter(points), boundary };
+  return {
+    ...area,
+    id: main.id,
+    name: getFeatureName(main),
+    city: features.find(({ tags }) => tags['addr:city'])?.tags['addr:city'] ?? null,
+    box: calculateBox(points),
+    greenCount: searchGreens(points).filter((green) =>
+      isInsideBoundary(getStart(getOuterRing(green)), area),
+    ).length,
+  };
+}
+
+/** Keeps the named features that can be golf courses, and merges those that are mapped twice. */
+export function createFacilities(features: FacilityFeature[], greens: Polygon[]): Facility[] {
+  const candidates = orderBy(features, [measureBoundaryArea], ['desc']).filter((feature) =>
+    ['course', 'uncertain'].includes(classifyVenue(getFeatureName(feature), feature.tags)),
+  );
+  const [unnamedFeatures, namedFeatures] = partition(
+    candidates,
+    (feature) => getFeatureName(feature) === '',
+  );
+  const searchFeatures = indexByPosition(namedFeatures);
+  const searchGreens = indexPolygons(greens);
+  return findConnectedGroups(namedFeatures, (feature) =>
+    searchFeatures(feature.position, MAX_DUPLICATE_METERS).filter((other) =>
+      areSameFacility(feature, other),
+    ),
+  ).map((group) => mergeFeatures(group, unnamedFeatures, searchGreens));
+}
