@@ -56,6 +56,14 @@ describe('export', () => {
     });
   });
 
+  it('omits the columns that its response schema does not list', async () => {
+    const { user } = await createActiveUser();
+
+    const response = await user.get('/users/me/export');
+
+    expect(Object.keys(response.body.kudos[0])).toEqual(['roundId', 'createdAt']);
+  });
+
   it("contains no other user's email address", async () => {
     const { user, friend } = await createActiveUser();
 

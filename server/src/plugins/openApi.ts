@@ -3,16 +3,20 @@ import type { FastifyInstance } from 'fastify';
 import {
   jsonSchemaTransform,
   jsonSchemaTransformObject,
-  serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 
 import { errorSchema } from '../schemas';
 
 /** Makes each route's zod schemas validate its request, filter its response and document it. */
 export function registerOpenApi(app: FastifyInstance): void {
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  // The type provider's serializer encodes, which zod can't compile and is ten times slower.
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    const compiledSchema = z.compile(schema);
+    return (payload) => JSON.stringify(compiledSchema.parse(payload));
+  });
   app.addHook('onRoute', ({ schema }) => {
     if (schema?.response) Object.assign(schema.response, { '4xx': errorSchema });
   });

@@ -23,7 +23,7 @@ export function createChangesSchema<Item>(
 }
 
 export function assertMatchingIds(params: { id: string }, body: { id: string }): void {
-  if (params.id !== body.id) {
+  if (params.id !== body.id.toLowerCase()) {
     throw new ApiError(400, 'invalid_request', `body.id must be ${params.id}, received ${body.id}`);
   }
 }
