@@ -1,7 +1,10 @@
 import cors from '@fastify/cors';
 import closeWithGrace from 'close-with-grace';
+import { existsSync } from 'node:fs';
 
 import { DATABASE_URL, prepareDatabase } from './database';
+import { seedDemoData } from './demo';
+import { CATALOG_PATH, readDemoCourses } from './demo/courses';
 import { createLocalIdentityProvider, localIdentityRoutes } from './identityProvider';
 import { devRoutes } from './routes';
 import { startSmtpSink } from './smtpSink';
@@ -20,6 +23,14 @@ await prepareDatabase(DATABASE_URL).catch((error: Error) => {
 });
 
 const db = openDatabase({ connectionString: DATABASE_URL });
+if (process.env.DEMO_DATA !== 'off') {
+  if (existsSync(CATALOG_PATH)) {
+    await seedDemoData({ db, courses: await readDemoCourses(), now: Date.now() });
+  } else {
+    console.warn('Demo data needs assets/catalog.db: run `npm run catalog:build` and restart.');
+  }
+}
+
 const smtpSink = await startSmtpSink(({ to, code }) =>
   console.log(`Sign-in code for ${to}: ${code}`),
 );
