@@ -34,10 +34,14 @@ export function setOfflineCopy(key: string, value: unknown): AppThunk<Promise<vo
   };
 }
 
-/** For a change of access, such as a block, that affects copies whose keys the caller can't know. */
-export function clearOfflineCopies(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { database }) => {
-    await database.execute(offlineCopyStorage.deleteAllValues);
+/** Deletes the copies whose key starts with one of `keyPrefixes`, or all copies by default. */
+export function clearOfflineCopies(keyPrefixes = ['']): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { database, services }) => {
+    await database
+      .transact(async (orm) => {
+        for (const keyPrefix of keyPrefixes) await offlineCopyStorage.deleteValues(orm, keyPrefix);
+      })
+      .catch(services.crashReporter.reportError);
     dispatch(localApi.util.invalidateTags(['OfflineCopies']));
   };
 }

@@ -2,6 +2,7 @@ import { http, HttpResponse } from 'msw';
 import { setupServer } from 'msw/node';
 
 import { accountHandlers } from './accountHandlers';
+import { socialHandlers } from './socialHandlers';
 import { syncHandlers } from './syncHandlers';
 
 /** An in-memory stand-in for the API. The app validates its responses against the OpenAPI schemas. */
@@ -9,6 +10,7 @@ export const mockServer = setupServer(
   // Handlers match in order, so a fixed path precedes a parameter in the same position.
   ...accountHandlers,
   ...syncHandlers,
+  ...socialHandlers,
 );
 
 /** Fails every request until `restoreNetwork` or the end of the test. */

@@ -13,7 +13,7 @@ import { ScreenFrame } from './ScreenFrame';
 import { ScreenHeader } from './ScreenHeader';
 import { Column } from './Stack';
 
-interface ListLayoutProps<Item> extends LayoutProps {
+export interface ListLayoutProps<Item> extends LayoutProps {
   /** `undefined` while loading. */
   items: readonly Item[] | undefined;
   getKey: (item: Item) => string;

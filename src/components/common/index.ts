@@ -24,6 +24,7 @@ export * from './ListRow';
 export * from './LoadingSkeleton';
 export * from './Notice';
 export * from './OfflineBanner';
+export * from './PagedListLayout';
 export * from './QueryStatus';
 export * from './RowGroup';
 export * from './ScreenFrame';

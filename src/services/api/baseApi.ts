@@ -9,11 +9,19 @@ export interface ApiContext {
   onUnauthorized?: () => void;
 }
 
-const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (request, { extra }) => {
+export interface ResponseMeta {
+  /** When the request started. The response reflects every write that was delivered before it. */
+  requestedAt: number;
+}
+
+type ApiBaseQuery = BaseQueryFn<ApiRequest, unknown, ApiError, object, ResponseMeta>;
+
+const baseQuery: ApiBaseQuery = async (request, { extra }) => {
   const { connection, onUnauthorized } = extra as ApiContext;
+  const requestedAt = Date.now();
   const result = await sendRequest(connection, request);
   if (result.error?.status === 401) onUnauthorized?.();
-  return result;
+  return { ...result, meta: { requestedAt } };
 };
 
 /** `npm run api:generate` injects the endpoints. Each resource's module in `store/` adds its cache tags. */

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Orm } from './database';
 import { offlineCopies, settings } from './schema';
@@ -8,7 +8,7 @@ interface KeyValueStorage {
   readValue(orm: Orm, key: string): Promise<unknown>;
   writeValue(orm: Orm, key: string, value: unknown): Promise<void>;
   deleteValue(orm: Orm, key: string): Promise<void>;
-  deleteAllValues(orm: Orm): Promise<void>;
+  deleteValues(orm: Orm, keyPrefix: string): Promise<void>;
 }
 
 function createKeyValueStorage(table: typeof settings | typeof offlineCopies): KeyValueStorage {
@@ -26,8 +26,8 @@ function createKeyValueStorage(table: typeof settings | typeof offlineCopies): K
     async deleteValue(orm, key) {
       await orm.delete(table).where(eq(table.key, key));
     },
-    async deleteAllValues(orm) {
-      await orm.delete(table);
+    async deleteValues(orm, keyPrefix) {
+      await orm.delete(table).where(sql`instr(${table.key}, ${keyPrefix}) = 1`);
     },
   };
 }

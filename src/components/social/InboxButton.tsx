@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { IconButton } from '@/components/common';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useGetUnreadNotificationsQuery } from '@/store/social/notificationQueries';
+
+export function InboxButton(): ReactElement {
+  const navigation = useAppNavigation();
+  const unreadCount = useGetUnreadNotificationsQuery().data?.unreadCount ?? 0;
+
+  return (
+    <IconButton
+      icon="bell-outline"
+      label={unreadCount === 0 ? 'Notifications' : `Notifications, ${unreadCount} unread`}
+      badgeCount={unreadCount}
+      onPress={() => navigation.navigate('Inbox')}
+    />
+  );
+}
