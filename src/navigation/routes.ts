@@ -50,7 +50,8 @@ type GroupRoutes = {
 type StatsRoutes = {
   Handicap: undefined;
   HandicapRound: { roundId: string };
-  AddPastScore: undefined;
+  /** Edits the past score `roundId` when it is given. */
+  AddPastScore: { roundId: string } | undefined;
 };
 
 type PracticeRoutes = {

@@ -6,6 +6,7 @@ export * from './handicap/courseHandicap';
 export * from './handicap/differential';
 export * from './handicap/handicapIndex';
 export * from './handicap/handicapRecord';
+export * from './handicap/indexChange';
 export * from './handicap/ratingRange';
 export * from './handicap/strokeAllocation';
 export * from './limits';

@@ -43,13 +43,14 @@ function isEligible<Summary extends HandicapRound>(round: Summary): round is Sum
   return round.exclusionReason === null;
 }
 
-function markCountedEntries(entries: readonly HandicapEntry<HandicapRound>[]): void {
+/** The entries that make the index after the last of `entries`, lowest differential first. */
+export function findCountedEntries<Entry extends { differential: number }>(
+  entries: readonly Entry[],
+): Entry[] {
   // Newest first before the stable sort, so that of two equal differentials the newer one counts.
   const window = entries.slice(-HANDICAP_WINDOW_SIZE).reverse();
   const usedCount = findIndexRule(window.length)?.usedCount ?? 0;
-  for (const entry of window.sort((a, b) => a.differential - b.differential).slice(0, usedCount)) {
-    entry.isCounted = true;
-  }
+  return window.sort((a, b) => a.differential - b.differential).slice(0, usedCount);
 }
 
 /** Derives the index and its history from `finishedRounds`, which may be in any order. */
@@ -94,6 +95,6 @@ export function calculateHandicapRecord<Summary extends HandicapRound>(
     }
   }
 
-  markCountedEntries(record.entries);
+  for (const entry of findCountedEntries(record.entries)) entry.isCounted = true;
   return { ...record, unpairedNine };
 }
