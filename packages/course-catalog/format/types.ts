@@ -1,4 +1,6 @@
-import type { Gender, GeoPoint } from '@tap-in/golf-rules';
+import type { CourseHole, GeoPoint, Tee } from '@tap-in/golf-rules';
+
+export type { CourseHole, Tee };
 
 export type CourseSource = 'openmap' | 'verified' | 'custom';
 
@@ -17,32 +19,6 @@ export interface CourseListing {
   source: CourseSource;
   /** Shared by the courses and nines of a multi-course club, otherwise `null`. */
   clubId: string | null;
-}
-
-export interface Tee {
-  /** Unique within its course and stable across builds, as in "men-white". */
-  id: string;
-  name: string;
-  gender: Gender;
-  rating: number | null;
-  slope: number | null;
-  ratedHoleCount: 9 | 18;
-  totalYards: number | null;
-  /** Indexed by hole number − 1. Empty when unknown. */
-  holeYards: (number | null)[];
-  /** Overrides of the course's pars, indexed by hole number − 1. Empty when there are none. */
-  holePars: (number | null)[];
-  /** Overrides of the course's stroke indexes, indexed like `holePars`. */
-  holeStrokeIndexes: (number | null)[];
-}
-
-export interface CourseHole {
-  number: number;
-  par: number | null;
-  strokeIndex: number | null;
-  /** Length of the mapped line of play, shown when no tee has a yardage. */
-  mappedYards: number | null;
-  greenCenter: GeoPoint | null;
 }
 
 export interface Course extends CourseListing {

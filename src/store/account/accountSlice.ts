@@ -8,6 +8,9 @@ export const accountSlice = createSlice({
   name: 'account',
   initialState,
   reducers: {
+    setHomeCourseId({ account }, { payload }: PayloadAction<string | null>) {
+      if (account) account.homeCourseId = payload;
+    },
     setEntitlement({ account }, { payload }: PayloadAction<Entitlement>) {
       if (account) account.entitlement = payload;
     },
@@ -28,5 +31,5 @@ export const accountSlice = createSlice({
   },
 });
 
-export const { setEntitlement } = accountSlice.actions;
+export const { setEntitlement, setHomeCourseId } = accountSlice.actions;
 export const { selectAccount } = accountSlice.selectors;

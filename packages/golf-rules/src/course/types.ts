@@ -1,6 +1,41 @@
 import type { Gender, GeoPoint, Timestamp } from '../round/types';
 
-/** A course that the catalog lacks. */
+export interface Tee {
+  /** Unique within its course and stable across builds, as in "men-white". */
+  id: string;
+  name: string;
+  gender: Gender;
+  rating: number | null;
+  slope: number | null;
+  ratedHoleCount: 9 | 18;
+  totalYards: number | null;
+  /** Indexed by hole number − 1. Empty when unknown. */
+  holeYards: (number | null)[];
+  /** Overrides of the course's pars, indexed by hole number − 1. Empty when there are none. */
+  holePars: (number | null)[];
+  /** Overrides of the course's stroke indexes, indexed like `holePars`. */
+  holeStrokeIndexes: (number | null)[];
+}
+
+export interface CourseHole {
+  number: number;
+  par: number | null;
+  strokeIndex: number | null;
+  /** Length of the mapped line of play, shown when no tee has a yardage. */
+  mappedYards: number | null;
+  greenCenter: GeoPoint | null;
+}
+
+/** The part of a course that a round is built from. */
+export interface CourseCard {
+  id: string;
+  name: string;
+  holeCount: number | null;
+  tees: Tee[];
+  holes: CourseHole[];
+}
+
+/** A course that the catalog lacks. On a catalog course it corrects only `holeCount`. */
 export interface CustomCourseEdit {
   kind: 'course';
   name: string;

@@ -12,6 +12,6 @@ export function calculateRatingRange(par: number | null, holeCount: 9 | 18): Num
   const lowestRating = 2.5 * holeCount;
   return {
     min: Math.max((par ?? LIMITS.par.min * holeCount) - deviation, lowestRating),
-    max: (par ?? MAX_PAR_PER_NINE * nineCount) + deviation,
+    max: Math.min(par ?? Infinity, MAX_PAR_PER_NINE * nineCount) + deviation,
   };
 }

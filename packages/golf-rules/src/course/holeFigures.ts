@@ -1,0 +1,28 @@
+import type { CourseCard, Tee } from './types';
+import type { CardHole } from '../round/types';
+
+/** A course without a known hole count is played as 18 holes. */
+export function getPlayableHoleCount(course: Pick<CourseCard, 'holeCount'>): number {
+  return course.holeCount ?? 18;
+}
+
+/** The first `holeCount` holes as played from `tee`. After the last hole of `course` comes its first. */
+export function listCardHoles(
+  course: CourseCard,
+  tee: Tee,
+  holeCount = getPlayableHoleCount(course),
+): CardHole[] {
+  return Array.from({ length: holeCount }, (_, cardIndex) => {
+    const holeIndex = cardIndex % getPlayableHoleCount(course);
+    const hole = course.holes.find(({ number }) => number === holeIndex + 1);
+    const hasTeeYards = course.tees.some(({ holeYards }) => holeYards[holeIndex]);
+    return {
+      number: cardIndex + 1,
+      par: tee.holePars[holeIndex] ?? hole?.par ?? null,
+      strokeIndex: tee.holeStrokeIndexes[holeIndex] ?? hole?.strokeIndex ?? null,
+      yards: (hasTeeYards ? tee.holeYards[holeIndex] : hole?.mappedYards) ?? null,
+      courseId: course.id,
+      courseHoleNumber: holeIndex + 1,
+    };
+  });
+}

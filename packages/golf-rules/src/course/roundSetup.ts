@@ -1,0 +1,128 @@
+import { calculateSum, convertToHundredths, divideRoundingHalfUp, isPresent } from '../arithmetic';
+import { listCardHoles } from './holeFigures';
+import { resolveTee } from './tees';
+import type { CourseCard, Tee } from './types';
+import type { NewRoundSetup } from '../round/roundEdits';
+import type { CardHole, HoleSelection } from '../round/types';
+
+/** The holes of a round and the tee that they are played from. */
+export interface RoundLayout {
+  course: CourseCard;
+  tee: Tee;
+  /** On a nine-hole course, `front` is one nine and `18` is two. */
+  holesPlayed: HoleSelection;
+  /** Holes 10–18 when `course` has nine holes. The default is `course` again. */
+  secondNine?: CourseCard | null;
+}
+
+type OptionalSetupField =
+  | 'startingHole'
+  | 'countsForHandicap'
+  | 'manualCourseHandicap'
+  | 'isTrackingPuttsAndFairways'
+  | 'pastScoreTotal'
+  | 'groupId';
+
+export type RoundSetupOptions = RoundLayout &
+  Pick<NewRoundSetup, 'handicapIndex' | 'localDate'> &
+  Partial<Pick<NewRoundSetup, OptionalSetupField>>;
+
+export function isNineHoleCourse(course: Pick<CourseCard, 'holeCount'>): boolean {
+  return course.holeCount === 9;
+}
+
+/** Splits "Silver Lakes (North)" into the names of the club and of its course. */
+export function splitCourseName(name: string): { clubName: string | null; shortName: string } {
+  const [, clubName = null, shortName = name] = /^(.+) \((.+)\)$/.exec(name) ?? [];
+  return { clubName, shortName };
+}
+
+function joinCourseNames(firstNine: CourseCard, secondNine: CourseCard): string {
+  if (firstNine.id === secondNine.id) return firstNine.name;
+  const first = splitCourseName(firstNine.name);
+  const second = splitCourseName(secondNine.name);
+  return first.clubName !== null && first.clubName === second.clubName
+    ? `${first.clubName} (${first.shortName} / ${second.shortName})`
+    : `${firstNine.name} / ${secondNine.name}`;
+}
+
+/** `tees` has one entry per nine played. Their nine-hole ratings are added and their slopes averaged. */
+function combineRatings(tees: Tee[]): Pick<NewRoundSetup, 'rating' | 'slope'> {
+  const slopes = tees.map((tee) => tee.slope);
+  const ratingsInHundredths = tees.map(({ rating, ratedHoleCount }) =>
+    rating === null ? null : (convertToHundredths(rating) * 9) / ratedHoleCount,
+  );
+  if (!slopes.every(isPresent) || !ratingsInHundredths.every(isPresent)) {
+    return { rating: null, slope: null };
+  }
+  return {
+    rating: calculateSum(ratingsInHundredths) / 100,
+    slope: divideRoundingHalfUp(calculateSum(slopes), slopes.length),
+  };
+}
+
+/** Numbers a nine as half of an 18-hole card: odd stroke indexes at `nineIndex` 0, even ones at 1. */
+function renumberNine(holes: CardHole[], nineIndex: 0 | 1): CardHole[] {
+  const rankedHoles = [...holes].sort(
+    (a, b) => (a.strokeIndex ?? a.number) - (b.strokeIndex ?? b.number) || a.number - b.number,
+  );
+  return holes.map((hole) => ({
+    ...hole,
+    number: hole.number + 9 * nineIndex,
+    strokeIndex: hole.strokeIndex === null ? null : 2 * rankedHoles.indexOf(hole) + 1 + nineIndex,
+  }));
+}
+
+type LayoutSnapshot = Pick<NewRoundSetup, 'courseName' | 'holesPlayed' | 'card' | 'rating' | 'slope'>;
+
+function buildTwoNineSnapshot(firstNine: CourseCard, secondNine: CourseCard, tee: Tee): LayoutSnapshot {
+  const secondTee = resolveTee(secondNine, tee);
+  return {
+    courseName: joinCourseNames(firstNine, secondNine),
+    holesPlayed: '18',
+    card: [
+      ...renumberNine(listCardHoles(firstNine, tee, 9), 0),
+      ...renumberNine(listCardHoles(secondNine, secondTee, 9), 1),
+    ],
+    ...combineRatings([tee, secondTee]),
+  };
+}
+
+function buildLayoutSnapshot({ course, tee, holesPlayed, secondNine }: RoundLayout): LayoutSnapshot {
+  if (holesPlayed === '18' && isNineHoleCourse(course)) {
+    return buildTwoNineSnapshot(course, secondNine ?? course, tee);
+  }
+  const card = listCardHoles(course, tee, 18);
+  if (holesPlayed === '18') {
+    return { courseName: course.name, holesPlayed, card, ...combineRatings([tee, tee]) };
+  }
+  const isBackNine = holesPlayed === 'back' && !isNineHoleCourse(course);
+  return {
+    courseName: course.name,
+    holesPlayed: isBackNine ? 'back' : 'front',
+    card: isBackNine ? card.slice(9) : card.slice(0, 9),
+    ...combineRatings([tee]),
+  };
+}
+
+/** The snapshot that a round keeps. A `startingHole` that is not on the card becomes its first hole. */
+export function buildRoundSetup(options: RoundSetupOptions): NewRoundSetup {
+  const { course, tee, handicapIndex } = options;
+  const snapshot = buildLayoutSnapshot(options);
+  const startingHole = snapshot.card.find(({ number }) => number === options.startingHole);
+  return {
+    ...snapshot,
+    courseId: course.id,
+    teeId: tee.id,
+    teeName: tee.name,
+    gender: tee.gender,
+    startingHole: startingHole?.number ?? (snapshot.holesPlayed === 'back' ? 10 : 1),
+    handicapIndex,
+    manualCourseHandicap: handicapIndex === null ? (options.manualCourseHandicap ?? null) : null,
+    localDate: options.localDate,
+    countsForHandicap: options.countsForHandicap ?? true,
+    isTrackingPuttsAndFairways: options.isTrackingPuttsAndFairways ?? true,
+    pastScoreTotal: options.pastScoreTotal ?? null,
+    groupId: options.groupId ?? null,
+  };
+}

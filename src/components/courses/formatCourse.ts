@@ -1,0 +1,42 @@
+import {
+  calculateDistanceYards,
+  HOLE_SELECTIONS,
+  isNineHoleCourse,
+  type CourseCard,
+  type Gender,
+  type GeoPoint,
+  type HoleSelection,
+  GENDERS,
+} from '@tap-in/golf-rules';
+
+import type { Choice } from '@/components/common';
+import { HOLE_SELECTION_LABELS } from '@/utils/formatGolf';
+import { formatDecimal, formatInteger } from '@/utils/formatNumbers';
+
+const YARDS_PER_MILE = 1760;
+
+export const GENDER_LABELS: Record<Gender, string> = { men: 'Men', women: 'Women' };
+
+export const GENDER_CHOICES = GENDERS.map((value) => ({ value, label: GENDER_LABELS[value] }));
+
+export const HOLE_COUNT_CHOICES: Choice<9 | 18>[] = [
+  { value: 18, label: '18 holes' },
+  { value: 9, label: '9 holes' },
+];
+
+/** The values of `holesPlayed` that `course` offers. */
+export function listHoleChoices(course: Pick<CourseCard, 'holeCount'>): Choice<HoleSelection>[] {
+  if (isNineHoleCourse(course)) {
+    return [
+      { value: 'front', label: '9 holes' },
+      { value: '18', label: '18 holes' },
+    ];
+  }
+  return HOLE_SELECTIONS.map((value) => ({ value, label: HOLE_SELECTION_LABELS[value] }));
+}
+
+/** "1.4 mi", and whole miles from 10 on. */
+export function formatDistanceMiles(from: GeoPoint, to: GeoPoint): string {
+  const miles = calculateDistanceYards(from, to) / YARDS_PER_MILE;
+  return `${miles < 10 ? formatDecimal(miles) : formatInteger(miles)} mi`;
+}
