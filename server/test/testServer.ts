@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { afterAll } from 'vitest';
 
 import { buildDatabaseUrl, prepareDatabase, runAsAdministrator } from '../dev/database';
-import { upsertTestUser, type TestLogin } from '../dev/routes';
+import { upsertTestUser, type TestLogin } from '../dev/testUsers';
 import { buildApp } from '../src/app';
 import { openDatabase } from '../src/db/client';
 import type { AppDependencies } from '../src/dependencies';

@@ -1,5 +1,5 @@
 import type { SeasonPlan } from '../generator';
-import type { TestLogin } from '../routes';
+import type { TestLogin } from '../testUsers';
 
 export interface GolferDefinition {
   login: TestLogin;
@@ -14,7 +14,7 @@ export interface GolferDefinition {
 export const GOLFERS = {
   alex: {
     login: { displayName: 'Alex Morgan', isPremium: true },
-    season: { gender: 'men', roundCount: 60, initialIndex: 17, finalIndex: 11.3 },
+    season: { gender: 'men', roundCount: 60, initialIndex: 18, finalIndex: 12 },
     detailLevel: 'shots',
     homeCourseIndex: 0,
     lastRound: { startedHoursAgo: 52, note: 'The range work is starting to show.' },

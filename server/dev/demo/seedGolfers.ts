@@ -13,7 +13,7 @@ import { roundCollection } from '../../src/modules/rounds/collection';
 import { putItem } from '../../src/modules/sync/queries';
 import { HOUR_MS } from '../../src/time';
 import { generateSeason } from '../generator';
-import { upsertTestUser } from '../routes';
+import { upsertTestUser } from '../testUsers';
 
 const DAYS_BETWEEN_ROUNDS = 4.7;
 

@@ -1,12 +1,16 @@
-import type { CourseEdit } from '@tap-in/golf-rules';
+import { clampVersion, selectNewer, type CourseEdit } from '@tap-in/golf-rules';
 
 import { courseEdits } from '../../db/schema';
-import { mergeByVersion } from '../sync/merge';
 import type { SyncedCollection } from '../sync/queries';
 
 export const courseEditCollection: SyncedCollection<CourseEdit> = {
   table: courseEdits,
-  mergeItem: mergeByVersion,
+
+  mergeItem: (incoming, stored, now) => {
+    const clamped = clampVersion(incoming, stored, now);
+    return selectNewer(stored ?? clamped, clamped);
+  },
+
   upsertRow: (tx, row) =>
     tx
       .insert(courseEdits)
