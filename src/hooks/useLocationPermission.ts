@@ -19,7 +19,9 @@ export interface LocationPermissionState {
 export function useLocationPermission(): LocationPermissionState {
   const { locationService } = useServices();
   const isFocused = useIsFocused();
-  const { data: permission, refetch } = useGetLocationPermissionQuery(undefined, { refetchOnFocus: true });
+  const { data: permission, refetch } = useGetLocationPermissionQuery(undefined, {
+    refetchOnFocus: true,
+  });
 
   useEffect(() => {
     if (isFocused) void refetch();

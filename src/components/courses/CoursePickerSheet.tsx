@@ -14,7 +14,11 @@ const RESULT_LIMIT = 15;
 const WINDOW_HEIGHT_RATIO = 0.8;
 
 /** Holds the text inside the sheet's portal, whose delayed updates would move the cursor. */
-function CourseSearchField({ onChangeText }: { onChangeText: (text: string) => void }): ReactElement {
+function CourseSearchField({
+  onChangeText,
+}: {
+  onChangeText: (text: string) => void;
+}): ReactElement {
   const [text, setText] = useState('');
 
   function handleChangeText(nextText: string): void {
@@ -22,7 +26,14 @@ function CourseSearchField({ onChangeText }: { onChangeText: (text: string) => v
     onChangeText(nextText);
   }
 
-  return <SearchField label={COURSE_SEARCH_LABEL} value={text} onChangeText={handleChangeText} autoFocus />;
+  return (
+    <SearchField
+      label={COURSE_SEARCH_LABEL}
+      value={text}
+      onChangeText={handleChangeText}
+      autoFocus
+    />
+  );
 }
 
 interface CoursePickerSheetProps {
@@ -32,7 +43,11 @@ interface CoursePickerSheetProps {
   onClose: () => void;
 }
 
-export function CoursePickerSheet({ title, onSelect, onClose }: CoursePickerSheetProps): ReactElement {
+export function CoursePickerSheet({
+  title,
+  onSelect,
+  onClose,
+}: CoursePickerSheetProps): ReactElement {
   const { height } = useWindowDimensions();
   const [searchText, setSearchText] = useState('');
   const { query, hasSearchText, position, failure } = useCourseSearch(searchText, RESULT_LIMIT);
@@ -48,9 +63,15 @@ export function CoursePickerSheet({ title, onSelect, onClose }: CoursePickerShee
         <CourseSearchField onChangeText={setSearchText} />
         {!hasSearchText && failure && <LocationNotice failure={failure} />}
         <QueryStatus query={query} />
-        {query.data && <CourseList courses={query.data} origin={position} onSelect={handleSelect} />}
+        {query.data && (
+          <CourseList courses={query.data} origin={position} onSelect={handleSelect} />
+        )}
         {hasSearchText && query.data?.length === 0 && (
-          <EmptyState icon="map-search-outline" title="No courses found" message="Check the spelling, or try the town." />
+          <EmptyState
+            icon="map-search-outline"
+            title="No courses found"
+            message="Check the spelling, or try the town."
+          />
         )}
       </Column>
     </Sheet>

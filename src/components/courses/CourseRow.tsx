@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, Icon, Row, Text, Touchable } from '@/components/common';
-import { CourseThumbnail } from '@/components/map/CourseThumbnail';
 import { spacing } from '@/theme';
 import { formatCount } from '@/utils/formatNumbers';
 import { joinDetails } from '@/utils/formatText';
@@ -21,13 +20,14 @@ interface CourseRowProps {
 export function CourseRow({ course, origin, onPress }: CourseRowProps): ReactElement {
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
-      <CourseThumbnail courseId={course.id} />
       <Column flex={1}>
         <Row gap="xs">
           <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
             {course.name}
           </Text>
-          {course.isVerified && <Icon name="check-decagram" size={17} color="primary" label="Verified" />}
+          {course.isVerified && (
+            <Icon name="check-decagram" size={17} color="primary" label="Verified" />
+          )}
         </Row>
         <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>
           {joinDetails(

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { Button, FormTextField, Row, Sheet, Text } from '@/components/common';
 
 import { createRatingSchema, type RatingAndSlope } from './ratingSchema';
-import { StyleSheet } from 'react-native';
 
 interface RatingFormProps {
   /** The par of `holeCount` holes, or `null` when it is unknown. */
@@ -18,7 +18,14 @@ interface RatingFormProps {
   onClose: () => void;
 }
 
-function RatingForm({ par, holeCount, initialRating, initialSlope, onSave, onClose }: RatingFormProps): ReactElement {
+function RatingForm({
+  par,
+  holeCount,
+  initialRating,
+  initialSlope,
+  onSave,
+  onClose,
+}: RatingFormProps): ReactElement {
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(createRatingSchema(par, holeCount)),
     defaultValues: { rating: String(initialRating ?? ''), slope: String(initialSlope ?? '') },
@@ -30,7 +37,8 @@ function RatingForm({ par, holeCount, initialRating, initialSlope, onSave, onClo
   return (
     <>
       <Text color="onSurfaceVariant">
-        Look for two numbers like {holeCount === 9 ? '35.4' : '71.2'} / 128 beside your tee on the scorecard.
+        Look for two numbers like {holeCount === 9 ? '35.4' : '71.2'} / 128 beside your tee on the
+        scorecard.
       </Text>
       <Row gap="md" align="flex-start">
         <FormTextField

@@ -2,7 +2,15 @@ import { getTeeForGender, listPlayableTees, type CourseCard, type Tee } from '@t
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, type LayoutChangeEvent } from 'react-native';
 
-import { Column, Icon, Row, SegmentedControl, TeeMarker, Text, Touchable } from '@/components/common';
+import {
+  Column,
+  Icon,
+  Row,
+  SegmentedControl,
+  TeeMarker,
+  Text,
+  Touchable,
+} from '@/components/common';
 import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 import { formatRatingAndSlope } from '@/utils/formatGolf';
 

@@ -11,7 +11,10 @@ export interface RatingAndSlope {
 export type RatingInput = Record<keyof RatingAndSlope, string>;
 
 /** `par` is that of `holeCount` holes, or `null` when it is unknown. */
-export function createRatingSchema(par: number | null, holeCount: 9 | 18): z.ZodType<RatingAndSlope, RatingInput> {
+export function createRatingSchema(
+  par: number | null,
+  holeCount: 9 | 18,
+): z.ZodType<RatingAndSlope, RatingInput> {
   const range = calculateRatingRange(par, holeCount);
   return z.object({
     rating: createNumberField({

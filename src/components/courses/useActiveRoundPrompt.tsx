@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button, ListRow, Sheet, Text } from '@/components/common';
-import { CourseThumbnail } from '@/components/map/CourseThumbnail';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { deleteRound } from '@/store/rounds/roundActions';
 import { selectActiveRound } from '@/store/rounds/roundSelectors';
@@ -55,12 +54,12 @@ export function useActiveRoundPrompt(newRoundId?: string): ActiveRoundPrompt {
       }
     >
       <ListRow
-        leading={<CourseThumbnail courseId={otherRound.setup.courseId} />}
         title={otherRound.setup.courseName}
         subtitle={describeRoundProgress(otherRound)}
       />
       <Text variant="bodyLarge" color="onSurfaceVariant">
-        Save it to finish another time, or discard it and its scores for good. Your new round starts either way.
+        Save it to finish another time, or discard it and its scores for good. Your new round starts
+        either way.
       </Text>
     </Sheet>
   );

@@ -36,12 +36,16 @@ function createCustomCourse(id: string, { kind, ...fields }: CustomCourseEdit): 
 }
 
 /** A catalog course or a custom one, with the golfer's corrections. */
-export async function getCourse({ catalog, database }: CourseSources, courseId: string): Promise<Course | null> {
+export async function getCourse(
+  { catalog, database }: CourseSources,
+  courseId: string,
+): Promise<Course | null> {
   const edits = await database.execute((orm) => listCourseEdits(orm, courseId));
   const changes = edits.map(({ change }) => change);
   const customCourse = changes.find((change) => change.kind === 'course');
   const course =
-    (await catalog.getCourse(courseId)) ?? (customCourse && createCustomCourse(courseId, customCourse));
+    (await catalog.getCourse(courseId)) ??
+    (customCourse && createCustomCourse(courseId, customCourse));
   return course ? applyCourseChanges(course, changes) : null;
 }
 
@@ -49,7 +53,9 @@ export async function getCourse({ catalog, database }: CourseSources, courseId: 
 async function listEditedCourses(sources: CourseSources): Promise<CourseListing[]> {
   const edits = await sources.database.execute((orm) => listCourseEdits(orm));
   const courses = await Promise.all(
-    edits.filter(({ change }) => change.kind === 'course').map(({ courseId }) => getCourse(sources, courseId)),
+    edits
+      .filter(({ change }) => change.kind === 'course')
+      .map(({ courseId }) => getCourse(sources, courseId)),
   );
   return courses.filter(isPresent);
 }
@@ -71,12 +77,20 @@ export async function listCustomCourses(sources: CourseSources): Promise<CourseL
   return (await listEditedCourses(sources)).filter((course) => course.source === 'custom');
 }
 
-export async function searchCourses(sources: CourseSources, options: CourseSearchOptions): Promise<CourseListing[]> {
+export async function searchCourses(
+  sources: CourseSources,
+  options: CourseSearchOptions,
+): Promise<CourseListing[]> {
   const listings = await sources.catalog.searchCourses(options);
-  return mergeEditedCourses(sources, listings, (course) => matchesCourseQuery(course, options.query));
+  return mergeEditedCourses(sources, listings, (course) =>
+    matchesCourseQuery(course, options.query),
+  );
 }
 
-export async function findNearbyCourses(sources: CourseSources, options: NearbySearchOptions): Promise<CourseListing[]> {
+export async function findNearbyCourses(
+  sources: CourseSources,
+  options: NearbySearchOptions,
+): Promise<CourseListing[]> {
   const listings = await sources.catalog.findNearbyCourses(options);
   const courses = await mergeEditedCourses(sources, listings, ({ position }) => position !== null);
   const getDistance = ({ position }: CourseListing): number =>

@@ -33,7 +33,13 @@ function writeCourseChanges(
           const id = getCourseEditId(courseId, change);
           const [previousEdit] = await readCourseEdits(orm, [id]);
           const updatedAt = calculateEditTimestamp(previousEdit, Date.now());
-          await saveLocalChange(orm, courseEditCollection, { id, courseId, change, isDeleted, updatedAt });
+          await saveLocalChange(orm, courseEditCollection, {
+            id,
+            courseId,
+            change,
+            isDeleted,
+            updatedAt,
+          });
         }
       }),
     );
@@ -48,7 +54,8 @@ export function saveCourseChange(courseId: string, change: CourseChange): Course
 }
 
 /** An omitted figure keeps its stored correction, and `null` removes it. */
-export type HoleCorrection = Pick<HoleEdit, 'teeId' | 'holeNumber'> & Partial<Pick<HoleEdit, HoleFigureName>>;
+export type HoleCorrection = Pick<HoleEdit, 'teeId' | 'holeNumber'> &
+  Partial<Pick<HoleEdit, HoleFigureName>>;
 
 /** For example `correctHoles(courseId, [{ teeId: null, holeNumber: 3, par: 4 }])`. */
 export function correctHoles(courseId: string, corrections: HoleCorrection[]): CourseAction {
@@ -64,7 +71,10 @@ export function correctHoles(courseId: string, corrections: HoleCorrection[]): C
   );
 }
 
-export function revertCourseChanges(courseId: string, isReverted: (change: CourseChange) => boolean): CourseAction {
+export function revertCourseChanges(
+  courseId: string,
+  isReverted: (change: CourseChange) => boolean,
+): CourseAction {
   return writeCourseChanges(courseId, (changes) => changes.filter(isReverted), { isDeleted: true });
 }
 

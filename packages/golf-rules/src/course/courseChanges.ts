@@ -52,14 +52,17 @@ function applyTeeChanges(course: CourseCard, changes: readonly CourseChange[]): 
   }
   const courseWithAddedTees = { ...course, tees: [...teesById.values()] };
   for (const { teeId } of changes.filter((change) => change.kind === 'hole')) {
-    const tee = teeId && (findPlayableTee(courseWithAddedTees, teeId) ?? findPlayableTee(course, teeId));
+    const tee =
+      teeId && (findPlayableTee(courseWithAddedTees, teeId) ?? findPlayableTee(course, teeId));
     if (tee) teesById.set(tee.id, tee);
   }
   return [...teesById.values()];
 }
 
 function applyTeeHoleChanges(tee: Tee, holes: CourseHole[], changes: readonly CourseChange[]): Tee {
-  const edits = holes.map(({ number }) => findHoleEdit(changes, { teeId: tee.id, holeNumber: number }));
+  const edits = holes.map(({ number }) =>
+    findHoleEdit(changes, { teeId: tee.id, holeNumber: number }),
+  );
   if (!edits.some(isPresent)) return tee;
 
   const mergeFigures = (name: HoleFigureName, figures: (number | null)[]): (number | null)[] =>
@@ -79,8 +82,11 @@ export function applyCourseChanges<Course extends CourseCard>(
   course: Course,
   changes: readonly CourseChange[],
 ): Course {
-  const holeCount = changes.find((change) => change.kind === 'course')?.holeCount ?? course.holeCount;
+  const holeCount =
+    changes.find((change) => change.kind === 'course')?.holeCount ?? course.holeCount;
   const holes = applyHoleChanges({ ...course, holeCount }, changes);
-  const tees = applyTeeChanges(course, changes).map((tee) => applyTeeHoleChanges(tee, holes, changes));
+  const tees = applyTeeChanges(course, changes).map((tee) =>
+    applyTeeHoleChanges(tee, holes, changes),
+  );
   return { ...course, holeCount, holes, tees };
 }

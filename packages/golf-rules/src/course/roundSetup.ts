@@ -73,9 +73,16 @@ function renumberNine(holes: CardHole[], nineIndex: 0 | 1): CardHole[] {
   }));
 }
 
-type LayoutSnapshot = Pick<NewRoundSetup, 'courseName' | 'holesPlayed' | 'card' | 'rating' | 'slope'>;
+type LayoutSnapshot = Pick<
+  NewRoundSetup,
+  'courseName' | 'holesPlayed' | 'card' | 'rating' | 'slope'
+>;
 
-function buildTwoNineSnapshot(firstNine: CourseCard, secondNine: CourseCard, tee: Tee): LayoutSnapshot {
+function buildTwoNineSnapshot(
+  firstNine: CourseCard,
+  secondNine: CourseCard,
+  tee: Tee,
+): LayoutSnapshot {
   const secondTee = resolveTee(secondNine, tee);
   return {
     courseName: joinCourseNames(firstNine, secondNine),
@@ -88,7 +95,12 @@ function buildTwoNineSnapshot(firstNine: CourseCard, secondNine: CourseCard, tee
   };
 }
 
-function buildLayoutSnapshot({ course, tee, holesPlayed, secondNine }: RoundLayout): LayoutSnapshot {
+function buildLayoutSnapshot({
+  course,
+  tee,
+  holesPlayed,
+  secondNine,
+}: RoundLayout): LayoutSnapshot {
   if (holesPlayed === '18' && isNineHoleCourse(course)) {
     return buildTwoNineSnapshot(course, secondNine ?? course, tee);
   }
