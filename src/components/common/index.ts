@@ -35,6 +35,7 @@ export * from './SegmentedControl';
 export * from './Sheet';
 export * from './Stack';
 export * from './SwitchRow';
+export * from './TapGuard';
 export * from './TeeMarker';
 export * from './Text';
 export * from './TextField';

@@ -1,12 +1,20 @@
 import {
   createRound,
+  finishRound,
+  postRound,
+  truncateToCompleteNine,
+  updateHolePar,
   updateHoleScore,
   updateProgress,
+  updateSetup,
+  updateSharing,
   type HoleChanges,
   type NewRoundSetup,
   type RoundStatus,
+  type Visibility,
 } from '@tap-in/golf-rules';
 
+import { updatePreferences } from '../account/preferencesSlice';
 import type { AppThunk } from '../createStore';
 import { selectDefaultVisibility, selectOpenRounds, selectRound } from './roundSelectors';
 import { addRound, editRound } from './roundThunks';
@@ -58,4 +66,46 @@ export function updateHole(roundId: string, holeNumber: number, changes: HoleCha
 
 export function setCurrentHole(roundId: string, currentHole: number): RoundAction {
   return editRound(roundId, (round, now) => updateProgress(round, { currentHole }, now));
+}
+
+export function setHolePar(roundId: string, holeNumber: number, par: number): RoundAction {
+  return editRound(roundId, (round, now) => updateHolePar(round, holeNumber, par, now));
+}
+
+/** Also becomes the default of the next round. */
+export function setPuttAndFairwayTracking(
+  roundId: string,
+  isTrackingPuttsAndFairways: boolean,
+): RoundAction {
+  return (dispatch) => {
+    dispatch(updatePreferences({ isTrackingPuttsAndFairways }));
+    return dispatch(
+      editRound(roundId, (round, now) => updateSetup(round, { isTrackingPuttsAndFairways }, now)),
+    );
+  };
+}
+
+/** Blank holes stay blank, which makes the round incomplete. */
+export function finishRoundAsScored(roundId: string): RoundAction {
+  return editRound(roundId, finishRound);
+}
+
+export function finishRoundAsNine(roundId: string): RoundAction {
+  return editRound(roundId, (round, now) => finishRound(truncateToCompleteNine(round, now), now));
+}
+
+export function setRoundNote(roundId: string, note: string): RoundAction {
+  return editRound(roundId, (round, now) => updateSharing(round, { note }, now));
+}
+
+/** Also becomes the default of the next round. */
+export function setRoundVisibility(roundId: string, visibility: Visibility): RoundAction {
+  return (dispatch) => {
+    dispatch(updatePreferences({ lastVisibility: visibility }));
+    return dispatch(editRound(roundId, (round, now) => updateSharing(round, { visibility }, now)));
+  };
+}
+
+export function postRoundToFeed(roundId: string): RoundAction {
+  return editRound(roundId, postRound);
 }

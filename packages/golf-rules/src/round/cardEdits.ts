@@ -1,0 +1,83 @@
+import { divideRoundingHalfUp } from '../arithmetic';
+import { assertIntegerInRange, LIMITS } from '../limits';
+import { listBlankHoles } from './playOrder';
+import { updateProgress, updateSetup } from './roundEdits';
+import type { CardHole, HoleSelection, Round, Timestamp } from './types';
+
+export type NineName = Exclude<HoleSelection, '18'>;
+
+export interface Nine<Hole> {
+  name: NineName;
+  holes: Hole[];
+}
+
+/** The front and the back nine of a card, or the only nine of a nine-hole card. */
+export function splitIntoNines<Hole extends CardHole>(card: readonly Hole[]): Nine<Hole>[] {
+  const nines: Nine<Hole>[] = [
+    { name: 'front', holes: card.filter((hole) => hole.number <= 9) },
+    { name: 'back', holes: card.filter((hole) => hole.number > 9) },
+  ];
+  return nines.filter(({ holes }) => holes.length > 0);
+}
+
+/** Throws a `RangeError` when `card` has no such hole. */
+export function getCardHole<Hole extends CardHole>(
+  card: readonly Hole[],
+  holeNumber: number,
+): Hole {
+  const cardHole = card.find((hole) => hole.number === holeNumber);
+  if (!cardHole) throw new RangeError(`holeNumber must be on the card, received ${holeNumber}`);
+  return cardHole;
+}
+
+/** The fully scored nine of an 18-hole round whose other nine has blanks, otherwise `null`. */
+export function findCompleteNine(round: Round): Nine<CardHole> | null {
+  const blankHoles = listBlankHoles(round);
+  if (blankHoles.length === 0) return null;
+  const completeNine = splitIntoNines(round.setup.card).find(({ holes }) =>
+    holes.every((hole) => !blankHoles.includes(hole.number)),
+  );
+  return completeNine ?? null;
+}
+
+/**
+ * Makes `round` a nine-hole round of its complete nine, with half the rating and the same slope.
+ * Returns it unchanged when `findCompleteNine` finds none.
+ */
+export function truncateToCompleteNine(round: Round, now: Timestamp): Round {
+  const nine = findCompleteNine(round);
+  const firstHole = nine?.holes[0];
+  if (!nine || !firstHole) return round;
+
+  const { rating, manualCourseHandicap } = round.setup;
+  return updateSetup(
+    updateProgress(round, { currentHole: firstHole.number }, now),
+    {
+      courseId: firstHole.courseId,
+      holesPlayed: nine.name,
+      card: nine.holes,
+      startingHole: firstHole.number,
+      rating: rating === null ? null : rating / 2,
+      manualCourseHandicap:
+        manualCourseHandicap === null ? null : divideRoundingHalfUp(manualCourseHandicap, 2),
+    },
+    now,
+  );
+}
+
+/** Sets the par of a physical hole, which a nine played twice has on the card twice. */
+export function updateHolePar(
+  round: Round,
+  holeNumber: number,
+  par: number,
+  now: Timestamp,
+): Round {
+  assertIntegerInRange('par', par, LIMITS.par);
+  const { courseId, courseHoleNumber } = getCardHole(round.setup.card, holeNumber);
+  const card = round.setup.card.map((hole) =>
+    hole.courseId === courseId && hole.courseHoleNumber === courseHoleNumber
+      ? { ...hole, par }
+      : hole,
+  );
+  return updateSetup(round, { card }, now);
+}

@@ -1,0 +1,41 @@
+import type { EntryLevel } from '@tap-in/golf-rules';
+import type { ReactElement } from 'react';
+
+import { Column } from '@/components/common';
+
+import { FairwayKeys } from './keypad/FairwayKeys';
+import { FirstPuttKeys } from './keypad/FirstPuttKeys';
+import type { HoleKeysProps } from './keypad/keyProps';
+import { ParKeys } from './keypad/ParKeys';
+import { PuttKeys } from './keypad/PuttKeys';
+import { StrokeKeys } from './keypad/StrokeKeys';
+
+interface ScoreKeypadProps extends HoleKeysProps {
+  entryLevel?: EntryLevel;
+  /** With this handler, par keys replace the score keys while `par` is `null`. */
+  onParChange?: (par: number) => void;
+}
+
+/** The keys of one player's hole. Pressing a selected key clears its value. */
+export function ScoreKeypad({
+  entryLevel = 'strokes',
+  onParChange,
+  ...keysProps
+}: ScoreKeypadProps): ReactElement {
+  return (
+    <Column gap="sm">
+      {keysProps.par === null && onParChange ? (
+        <ParKeys par={null} onChange={onParChange} />
+      ) : (
+        <StrokeKeys {...keysProps} />
+      )}
+      {entryLevel !== 'strokes' && (
+        <>
+          <PuttKeys {...keysProps} />
+          <FairwayKeys {...keysProps} />
+        </>
+      )}
+      {entryLevel === 'firstPutt' && <FirstPuttKeys {...keysProps} />}
+    </Column>
+  );
+}

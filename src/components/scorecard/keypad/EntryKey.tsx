@@ -1,0 +1,98 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useRef, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { DOUBLE_TAP_INTERVAL_MS, Icon, Text, Touchable, type IconName } from '@/components/common';
+import { createThemedStyles, radii, sizes, spacing, type TextVariant } from '@/theme';
+
+/** In a shorter window the keys shrink to their minimum, which leaves room for the distances. */
+const TALL_WINDOW_HEIGHT = 760;
+
+const KEY_VARIANTS = {
+  score: { textVariant: 'figure', shortHeight: sizes.button, tallHeight: 72 },
+  number: { textVariant: 'figureSmall', shortHeight: sizes.touchTarget, tallHeight: 52 },
+  range: { textVariant: 'figureTiny', shortHeight: sizes.touchTarget, tallHeight: 48 },
+  word: { textVariant: 'bodyStrong', shortHeight: sizes.touchTarget, tallHeight: 52 },
+} satisfies Record<string, { textVariant: TextVariant; shortHeight: number; tallHeight: number }>;
+
+interface EntryKeyProps {
+  variant: keyof typeof KEY_VARIANTS;
+  label: string;
+  spokenLabel: string;
+  caption?: string;
+  icon?: IconName;
+  /** A `button` opens more choices. */
+  role?: 'radio' | 'button';
+  isSelected: boolean;
+  isDisabled?: boolean;
+  onPress?: () => void;
+}
+
+export function EntryKey({
+  variant,
+  label,
+  spokenLabel,
+  caption,
+  icon,
+  role = 'radio',
+  isSelected,
+  isDisabled,
+  onPress,
+}: EntryKeyProps): ReactElement {
+  const styles = useStyles();
+  const isTallWindow = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  const lastPressedAt = useRef(0);
+  const { textVariant, shortHeight, tallHeight } = KEY_VARIANTS[variant];
+  const color = isSelected ? 'onPrimary' : 'onSurface';
+
+  function handlePress(): void {
+    // Pressing a selected key clears it, which an accidental double tap must not do.
+    if (isSelected && Date.now() - lastPressedAt.current < DOUBLE_TAP_INTERVAL_MS) return;
+    lastPressedAt.current = Date.now();
+    onPress?.();
+    void impactAsync(ImpactFeedbackStyle.Light);
+  }
+
+  return (
+    <Touchable
+      role={role}
+      aria-label={spokenLabel}
+      aria-checked={role === 'radio' ? isSelected : undefined}
+      disabled={isDisabled}
+      onPress={handlePress}
+      style={[
+        styles.key,
+        { minHeight: isTallWindow ? tallHeight : shortHeight },
+        icon && styles.keyWithIcon,
+        isSelected && styles.selectedKey,
+      ]}
+    >
+      {icon && <Icon name={icon} size={17} color={color} />}
+      <Text variant={textVariant} color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+      {caption ? (
+        <Text
+          variant="micro"
+          color={isSelected ? 'onPrimary' : 'onSurfaceVariant'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {caption}
+        </Text>
+      ) : null}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  key: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.key,
+    backgroundColor: colors.surfaceVariant,
+  },
+  keyWithIcon: { flexDirection: 'row', gap: spacing.xs },
+  selectedKey: { backgroundColor: colors.primary },
+}));
