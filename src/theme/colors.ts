@@ -113,8 +113,13 @@ export const lightMapColors = {
   fairwayEdge: '#4F9556',
   green: '#B4E596',
   sand: '#F3E6BD',
+  shore: '#D8D2A6',
   water: '#2F7FA6',
+  waterEdge: '#58A3C2',
   player: '#1A73E8',
+  playerHalo: 'rgba(26, 115, 232, 0.3)',
+  ghostLine: 'rgba(255, 255, 255, 0.45)',
+  scrim: 'rgba(5, 34, 18, 0.4)',
 };
 
 export const darkMapColors: typeof lightMapColors = {
@@ -125,6 +130,11 @@ export const darkMapColors: typeof lightMapColors = {
   fairwayEdge: '#2E6639',
   green: '#83C071',
   sand: '#C9BD94',
+  shore: '#7D7D5E',
   water: '#17475F',
+  waterEdge: '#27627D',
   player: '#1A73E8',
+  playerHalo: 'rgba(66, 145, 255, 0.35)',
+  ghostLine: 'rgba(255, 255, 255, 0.4)',
+  scrim: 'rgba(0, 0, 0, 0.3)',
 };

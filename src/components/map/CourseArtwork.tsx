@@ -1,17 +1,66 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
-import { HillsIllustration } from '@/components/common';
+import { useGetCourseGeometryQuery } from '@/store/courses/courseQueries';
+import { createThemedStyles } from '@/theme';
 
-export interface CourseArtworkProps {
+import { BackdropArtwork } from './artwork/BackdropArtwork';
+import { HillsScene } from './artwork/HillsScene';
+import { RoutingArtwork, type RoutingOptions } from './artwork/RoutingArtwork';
+import { ThumbnailArtwork } from './artwork/ThumbnailArtwork';
+import { MapCanvas } from './drawing/MapCanvas';
+import { useLayoutSize } from './drawing/useLayoutSize';
+
+export interface CourseArtworkProps extends RoutingOptions {
   courseId: string;
-  /** Draws the green of this hole of the course, in place of the whole routing. */
+  /** In place of the whole routing, a `backdrop` draws this hole's green and a `thumbnail` the hole. */
   holeNumber?: number;
   /** A `backdrop` sits at the right and fades out under text. A `routing` numbers the holes. */
   variant: 'thumbnail' | 'backdrop' | 'routing';
 }
 
 /** Fills its parent with the course's geometry, or with the hills when it is unmapped. */
-export function CourseArtwork(_props: CourseArtworkProps): ReactElement {
-  return <HillsIllustration style={StyleSheet.absoluteFill} />;
+export function CourseArtwork({
+  courseId,
+  holeNumber,
+  variant,
+  ...routingOptions
+}: CourseArtworkProps): ReactElement {
+  const styles = useStyles();
+  const [size, handleLayout] = useLayoutSize();
+  const course = useGetCourseGeometryQuery(courseId).currentData;
+  const hole = course?.holes.find(({ number }) => number === holeNumber);
+
+  function renderArtwork(): ReactElement | null {
+    if (course === undefined) return null;
+    if (variant === 'thumbnail') return <ThumbnailArtwork course={course} hole={hole} />;
+    if (!size) return null;
+    if (variant === 'backdrop') return <BackdropArtwork course={course} hole={hole} size={size} />;
+    if (course) return <RoutingArtwork course={course} size={size} {...routingOptions} />;
+    return (
+      <MapCanvas size={size}>
+        <HillsScene size={size} cup={{ x: size.width / 2, y: size.height * 0.72 }} scale={1} />
+      </MapCanvas>
+    );
+  }
+
+  return (
+    <View
+      onLayout={variant === 'thumbnail' ? undefined : handleLayout}
+      style={[styles.frame, variant === 'backdrop' && styles.backdropFrame]}
+    >
+      {renderArtwork()}
+    </View>
+  );
 }
+
+const useStyles = createThemedStyles(({ colors, mapColors }) => ({
+  frame: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    backgroundColor: mapColors.land,
+    pointerEvents: 'none',
+  },
+  backdropFrame: { backgroundColor: colors.brandShade },
+}));

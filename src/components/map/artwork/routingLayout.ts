@@ -1,0 +1,66 @@
+import type { HoleGeometry } from '@tap-in/course-catalog';
+import {
+  calculatePathMeters,
+  createProjection,
+  findPointAlongPath,
+  getPathEnds,
+  type Projection,
+} from '@tap-in/golf-rules';
+
+import {
+  convertToScreenPoint,
+  fitCamera,
+  type Camera,
+  type Padding,
+  type ScreenPoint,
+  type Size,
+} from '../drawing/camera';
+
+/** Ordered by preference, so that north stays up unless a rotation makes the course clearly larger. */
+const BEARINGS_DEGREES = [0, 20, -20, 40, -40, 60, -60, 90];
+const MIN_ROTATION_GAIN = 1.12;
+/** Positions along a hole for its number, ordered by preference. */
+const MARKER_FRACTIONS = [0.55, 0.4, 0.7, 0.25, 0.85, 0.1, 1, 0];
+
+export interface RoutingView {
+  projection: Projection;
+  camera: Camera;
+}
+
+export interface HoleMarker extends ScreenPoint {
+  holeNumber: number;
+}
+
+export function fitRouting(holes: HoleGeometry[], size: Size, padding: Padding): RoutingView {
+  const points = holes.flatMap((hole) => hole.line);
+  const [origin] = getPathEnds(points);
+  return BEARINGS_DEGREES.map((bearing) => {
+    const projection = createProjection(origin, bearing);
+    return { projection, camera: fitCamera(points.map(projection.projectPoint), size, padding) };
+  }).reduce((best, view) =>
+    view.camera.scale > best.camera.scale * MIN_ROTATION_GAIN ? view : best,
+  );
+}
+
+/** Puts each hole's number on its line, `minGap` from the earlier numbers or as far as it can be. */
+export function positionHoleMarkers(
+  holes: HoleGeometry[],
+  { projection, camera }: RoutingView,
+  minGap: number,
+): HoleMarker[] {
+  const markers: HoleMarker[] = [];
+  const measureGap = (point: ScreenPoint): number =>
+    Math.min(minGap, ...markers.map(({ x, y }) => Math.hypot(x - point.x, y - point.y)));
+  // A short hole has the least room to move its number, so it is positioned first.
+  const holesByLength = holes
+    .map((hole) => ({ ...hole, meters: calculatePathMeters(hole.line) }))
+    .sort((a, b) => a.meters - b.meters);
+
+  for (const { number, line, meters } of holesByLength) {
+    const point = MARKER_FRACTIONS.map((fraction) => findPointAlongPath(line, meters * fraction))
+      .map((position) => convertToScreenPoint(projection.projectPoint(position), camera))
+      .reduce((best, candidate) => (measureGap(candidate) > measureGap(best) ? candidate : best));
+    markers.push({ ...point, holeNumber: number });
+  }
+  return markers;
+}

@@ -1,0 +1,74 @@
+import type { CourseGeometry, HoleGeometry } from '@tap-in/course-catalog';
+import type { Projection } from '@tap-in/golf-rules';
+import type { ReactElement } from 'react';
+import { Path } from 'react-native-svg';
+
+import { useAppTheme } from '@/theme';
+
+import { Band, PlainTurf, StripedFairways, Water } from './terrainLayers';
+import { buildTurfPaths, listNeighboringHoles } from './terrainPaths';
+
+const ROUGH_WIDTH_METERS = 90;
+const NEIGHBOR_OPACITY = 0.2;
+
+export interface TerrainProps {
+  course: CourseGeometry;
+  projection: Projection;
+}
+
+/** Every hole of a course, in plane meters. */
+export function CourseTerrain({ course, projection }: TerrainProps): ReactElement {
+  const { mapColors } = useAppTheme();
+  const paths = buildTurfPaths(course.holes, projection);
+  return (
+    <>
+      <Band
+        path={paths.lines}
+        color={mapColors.rough}
+        width={ROUGH_WIDTH_METERS * 2}
+        opacity={0.3}
+      />
+      <Band path={paths.lines} color={mapColors.rough} width={ROUGH_WIDTH_METERS} />
+      <Water course={course} projection={projection} shoreWidth={5} />
+      <PlainTurf paths={paths} />
+    </>
+  );
+}
+
+/** One hole in full detail among its faded neighbors, in plane meters. */
+export function HoleTerrain({
+  course,
+  hole,
+  projection,
+}: TerrainProps & { hole: HoleGeometry }): ReactElement {
+  const { mapColors } = useAppTheme();
+  const paths = buildTurfPaths([hole], projection);
+  const neighborPaths = buildTurfPaths(listNeighboringHoles(course, hole), projection);
+
+  return (
+    <>
+      <Band
+        path={paths.lines}
+        color={mapColors.rough}
+        width={ROUGH_WIDTH_METERS + 26}
+        opacity={0.3}
+      />
+      <Band path={paths.lines} color={mapColors.rough} width={ROUGH_WIDTH_METERS} />
+      <PlainTurf paths={neighborPaths} opacity={NEIGHBOR_OPACITY} />
+      {paths.fairways ? (
+        <StripedFairways path={paths.fairways} />
+      ) : (
+        <>
+          <Band path={paths.lines} color={mapColors.fairwayEdge} width={46} opacity={0.4} />
+          <Band path={paths.lines} color={mapColors.fairwayEdge} width={30} opacity={0.6} />
+        </>
+      )}
+      <Water course={course} projection={projection} shoreWidth={2} />
+      <Band path={paths.tees} color={mapColors.fairwayEdge} width={2.5} />
+      <Path d={paths.tees} fill={mapColors.fairwayStripe} />
+      <Band path={paths.greens} color={mapColors.fairway} width={5} />
+      <Path d={paths.greens} fill={mapColors.green} />
+      <Path d={paths.bunkers} fill={mapColors.sand} stroke={mapColors.shore} strokeWidth={0.6} />
+    </>
+  );
+}
