@@ -14,8 +14,8 @@ const DRILLS = [
   { type: 'putting', drill: 'Gate drill', attempts: 20, puttDistanceFt: 6, successRate: 0.72 },
   { type: 'range', drill: 'Fairway finder', attempts: 14, puttDistanceFt: null, successRate: 0.66 },
   { type: 'shortgame', drill: 'Up and down', attempts: 18, puttDistanceFt: null, successRate: 0.5 },
-  { type: 'putting', drill: 'Clock drill', attempts: 24, puttDistanceFt: 3, successRate: 0.9 },
-  { type: 'putting', drill: 'Ten-footers', attempts: 20, puttDistanceFt: 10, successRate: 0.42 },
+  { type: 'putting', drill: 'Around the clock', attempts: 24, puttDistanceFt: 3, successRate: 0.9 },
+  { type: 'putting', drill: 'Birdie range', attempts: 20, puttDistanceFt: 12, successRate: 0.36 },
 ] as const;
 
 /** Cycles through the drills, newest first, so that success rates rise over time. */
