@@ -13,7 +13,7 @@ const deniedLocationService: LocationService = {
   requestPermission: async () => 'denied',
   openSettings: async () => undefined,
   getCurrentReading: () => Promise.reject(new Error('location permission is denied')),
-  watchReadings: () => Promise.reject(new Error('location permission is denied')),
+  watchReadings: () => () => undefined,
 };
 
 function createMemoryTokenStore(): TokenStore {

@@ -20,6 +20,10 @@ export class SimulatedLocation implements LocationService {
 
   constructor(private readonly realLocation: LocationService) {}
 
+  getSimulation(): LocationSimulation | null {
+    return this.simulation;
+  }
+
   setSimulation(simulation: LocationSimulation | null): void {
     this.simulation = simulation;
   }
@@ -44,11 +48,22 @@ export class SimulatedLocation implements LocationService {
     return { position, accuracyMeters, timestamp: Date.now() };
   }
 
-  async watchReadings(onReading: (reading: LocationReading) => void): Promise<() => void> {
-    if (!this.simulation) return this.realLocation.watchReadings(onReading);
+  /** Follows `setSimulation` while it runs, so that the dev menu takes effect on an open screen. */
+  watchReadings(onReading: (reading: LocationReading) => void): () => void {
+    let stopRealWatch: (() => void) | undefined;
+    const reportReading = (): void => {
+      if (this.simulation?.permission === 'granted') void this.getCurrentReading().then(onReading);
+      if (this.simulation) return;
+      stopRealWatch ??= this.realLocation.watchReadings((reading) => {
+        if (!this.simulation) onReading(reading);
+      });
+    };
 
-    onReading(await this.getCurrentReading());
-    const timer = setInterval(() => this.getCurrentReading().then(onReading), READING_INTERVAL_MS);
-    return () => clearInterval(timer);
+    reportReading();
+    const timer = setInterval(reportReading, READING_INTERVAL_MS);
+    return () => {
+      clearInterval(timer);
+      stopRealWatch?.();
+    };
   }
 }

@@ -3,6 +3,7 @@ import type {
   LocationReading,
   LocationService,
 } from '@/services/locationService';
+import { watchWithRestart } from '@/services/locationWatch';
 
 function convertToReading({ coords, timestamp }: GeolocationPosition): LocationReading {
   return {
@@ -23,17 +24,20 @@ function getCurrentReading(): Promise<LocationReading> {
   ).then(convertToReading);
 }
 
+async function subscribeToReadings(
+  onReading: (reading: LocationReading) => void,
+): Promise<{ remove(): void }> {
+  const watchId = navigator.geolocation.watchPosition((position) =>
+    onReading(convertToReading(position)),
+  );
+  return { remove: () => navigator.geolocation.clearWatch(watchId) };
+}
+
 export const browserLocationService: LocationService = {
   getPermission,
   getCurrentReading,
   requestPermission: () => getCurrentReading().then(getPermission, getPermission),
   openSettings: async () =>
     alert("Allow location in the browser's site settings, or simulate it from the dev menu."),
-
-  async watchReadings(onReading) {
-    const watchId = navigator.geolocation.watchPosition((position) =>
-      onReading(convertToReading(position)),
-    );
-    return () => navigator.geolocation.clearWatch(watchId);
-  },
+  watchReadings: (onReading) => watchWithRestart(subscribeToReadings, onReading),
 };

@@ -32,6 +32,7 @@ type MapRoutes = {
   HolePreview: { courseId: string; holeNumber: number };
   HoleMap: { roundId: string };
   RoundReplay: { roundId: string };
+  GreenPosition: { courseId: string; holeNumber: number };
 };
 
 type RoundRoutes = {

@@ -2,7 +2,10 @@ import type { GeoPoint, Timestamp } from '@tap-in/golf-rules';
 import * as Location from 'expo-location';
 import { Linking } from 'react-native';
 
+import { watchWithRestart } from './locationWatch';
+
 export const LOCATION_INTERVAL_MS = 2_000;
+const MAX_CACHED_READING_AGE_MS = 15_000;
 
 export type LocationPermission = 'granted' | 'denied' | 'undetermined';
 
@@ -20,7 +23,7 @@ export interface LocationService {
   /** One quick reading, accurate enough to find nearby courses. */
   getCurrentReading(): Promise<LocationReading>;
   /** Precise readings until the returned function is called. */
-  watchReadings(onReading: (reading: LocationReading) => void): Promise<() => void>;
+  watchReadings(onReading: (reading: LocationReading) => void): () => void;
 }
 
 function convertToReading({ coords, timestamp }: Location.LocationObject): LocationReading {
@@ -31,6 +34,28 @@ function convertToReading({ coords, timestamp }: Location.LocationObject): Locat
   };
 }
 
+function subscribeToReadings(
+  onReading: (reading: LocationReading) => void,
+): Promise<Location.LocationSubscription> {
+  let isFirstReading = true;
+  return Location.watchPositionAsync(
+    {
+      accuracy: Location.Accuracy.Highest,
+      timeInterval: LOCATION_INTERVAL_MS,
+      distanceInterval: 0,
+      // Android's dialog sends the app to the background, so each return would open it again.
+      mayShowUserSettingsDialog: false,
+    },
+    (location) => {
+      // A subscription can open with a cached position from several holes ago.
+      const isCached =
+        isFirstReading && Date.now() - location.timestamp > MAX_CACHED_READING_AGE_MS;
+      isFirstReading = false;
+      if (!isCached) onReading(convertToReading(location));
+    },
+  );
+}
+
 export const deviceLocationService: LocationService = {
   getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
   requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
@@ -39,16 +64,5 @@ export const deviceLocationService: LocationService = {
     convertToReading(
       await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }),
     ),
-
-  async watchReadings(onReading) {
-    const subscription = await Location.watchPositionAsync(
-      {
-        accuracy: Location.Accuracy.Highest,
-        timeInterval: LOCATION_INTERVAL_MS,
-        distanceInterval: 0,
-      },
-      (location) => onReading(convertToReading(location)),
-    );
-    return () => subscription.remove();
-  },
+  watchReadings: (onReading) => watchWithRestart(subscribeToReadings, onReading),
 };

@@ -13,6 +13,7 @@ import type { ApiContext } from '@/services/api/baseApi';
 import { accountSlice } from './account/accountSlice';
 import { preferencesSlice } from './account/preferencesSlice';
 import type { AccountContext } from './context';
+import { gpsSlice } from './gpsSlice';
 import { localApi } from './localApi';
 import { roundsSlice } from './rounds/roundsSlice';
 import { snackbarSlice } from './snackbarSlice';
@@ -22,6 +23,7 @@ const rootReducer = combineSlices(
   api,
   localApi,
   accountSlice,
+  gpsSlice,
   preferencesSlice,
   roundsSlice,
   snackbarSlice,

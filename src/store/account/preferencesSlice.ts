@@ -7,6 +7,7 @@ export const preferencesSchema = z.object({
   colorScheme: z.enum(['system', 'light', 'dark']).default('system'),
   isAskingFirstPuttDistance: z.boolean().default(false),
   isKeepingScreenAwake: z.boolean().default(false),
+  isShowingSatellite: z.boolean().default(false),
   /** The default of a new round's setup. */
   isTrackingPuttsAndFairways: z.boolean().default(true),
   lastVisibility: z.enum(VISIBILITIES).nullable().default(null),

@@ -1,5 +1,6 @@
+import { isPresent } from '../arithmetic';
 import { calculateDistanceYards } from './distance';
-import type { Shot } from '../round/types';
+import type { GeoPoint, Shot } from '../round/types';
 
 /**
  * The yards of each of one hole's `shots`: to its "Ball finished here" mark, else to the next
@@ -10,4 +11,9 @@ export function calculateShotDistances(shots: readonly Shot[]): (number | null)[
     const end = shot.finish ?? shots[index + 1]?.start;
     return end ? calculateDistanceYards(shot.start, end) : null;
   });
+}
+
+/** Every marked position of one hole's `shots`, in the order played. */
+export function listShotPoints(shots: readonly Shot[]): GeoPoint[] {
+  return shots.flatMap(({ start, finish }) => [start, finish]).filter(isPresent);
 }

@@ -48,7 +48,7 @@ function GreenScene({ course, hole, size }: SceneProps & { hole: HoleGeometry })
   return (
     <>
       <CameraGroup camera={camera}>
-        <HoleTerrain course={course} hole={hole} projection={projection} />
+        <HoleTerrain course={course} hole={hole} />
       </CameraGroup>
       <FlagGlyph {...convertToScreenPoint(cupPoint, camera)} scale={1.2} />
     </>

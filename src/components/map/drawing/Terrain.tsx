@@ -1,5 +1,5 @@
 import type { CourseGeometry, HoleGeometry } from '@tap-in/course-catalog';
-import type { Projection } from '@tap-in/golf-rules';
+import { createProjectionToward, getPathEnds, type Projection } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
@@ -35,13 +35,18 @@ export function CourseTerrain({ course, projection }: TerrainProps): ReactElemen
   );
 }
 
-/** One hole in full detail among its faded neighbors, in plane meters. */
-export function HoleTerrain({
-  course,
-  hole,
-  projection,
-}: TerrainProps & { hole: HoleGeometry }): ReactElement {
+interface HoleTerrainProps {
+  course: CourseGeometry;
+  hole: HoleGeometry;
+}
+
+/**
+ * One hole in full detail among its faded neighbors, in the plane that runs from its tee to the end
+ * of its line. Its props come from the query cache, so it renders once per hole.
+ */
+export function HoleTerrain({ course, hole }: HoleTerrainProps): ReactElement {
   const { mapColors } = useAppTheme();
+  const projection = createProjectionToward(...getPathEnds(hole.line));
   const paths = buildTurfPaths([hole], projection);
   const neighborPaths = buildTurfPaths(listNeighboringHoles(course, hole), projection);
 

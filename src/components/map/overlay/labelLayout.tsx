@@ -1,0 +1,82 @@
+import type { GeoPoint } from '@tap-in/golf-rules';
+
+import type { MapMarker } from '@/services/satelliteMap';
+
+import { LABEL_GAP, MapLabel, type MapLabelProps } from './markerViews';
+import type { ScreenPoint, Size } from '../drawing/camera';
+
+export type ScreenBox = ScreenPoint & Size;
+
+export interface Label extends MapLabelProps {
+  id: string;
+  position: GeoPoint;
+}
+
+export interface LabelArea {
+  width: number;
+  /** The parts of the map that the screen's controls cover. */
+  coveredBoxes: readonly ScreenBox[];
+  locatePoint: (position: GeoPoint) => ScreenPoint;
+}
+
+export function calculateMarkerBox(
+  { width, height, anchor }: MapMarker,
+  point: ScreenPoint,
+): ScreenBox {
+  return { x: point.x - anchor.x * width, y: point.y - anchor.y * height, width, height };
+}
+
+function createLabelMarker({ id, position, ...labelProps }: Label): MapMarker {
+  const isLarge = labelProps.kind === 'toTarget' || labelProps.kind === 'toGreen';
+  return {
+    id,
+    position,
+    width: LABEL_GAP + 28 + labelProps.text.length * (isLarge ? 12 : 7.5),
+    height: isLarge ? 30 : 22,
+    anchor: { x: labelProps.side === 'left' ? 1 : 0, y: 0.5 },
+    content: <MapLabel {...labelProps} />,
+  };
+}
+
+function areOverlapping(first: ScreenBox, second: ScreenBox): boolean {
+  return (
+    first.x < second.x + second.width &&
+    second.x < first.x + first.width &&
+    first.y < second.y + second.height &&
+    second.y < first.y + first.height
+  );
+}
+
+/**
+ * Positions `labels` in order of priority. A distance moves to the other side of its point when its
+ * own side is taken. A hazard's label is omitted then, because there it would cover the fairway.
+ */
+export function layOutLabels(
+  labels: readonly Label[],
+  markers: readonly MapMarker[],
+  area: LabelArea,
+): MapMarker[] {
+  const calculateBox = (marker: MapMarker): ScreenBox =>
+    calculateMarkerBox(marker, area.locatePoint(marker.position));
+  const calculatePillBox = (marker: MapMarker): ScreenBox => {
+    const box = calculateBox(marker);
+    return { ...box, x: box.x + LABEL_GAP * (1 - marker.anchor.x), width: box.width - LABEL_GAP };
+  };
+  const takenBoxes = [...area.coveredBoxes, ...markers.map(calculateBox)];
+  const hasRoom = (marker: MapMarker): boolean => {
+    const box = calculatePillBox(marker);
+    const isOnScreen = box.x >= 0 && box.x + box.width <= area.width;
+    return isOnScreen && !takenBoxes.some((takenBox) => areOverlapping(box, takenBox));
+  };
+
+  return labels.flatMap((label) => {
+    const preferred = createLabelMarker(label);
+    const flipped = createLabelMarker({ ...label, side: label.side === 'left' ? 'right' : 'left' });
+    const isHazard = label.kind === 'bunker' || label.kind === 'water';
+    const marker = isHazard ? [preferred].find(hasRoom) : [preferred, flipped].find(hasRoom);
+    const isRequired = label.kind === 'toTarget' || label.kind === 'toGreen';
+    if (!marker) return isRequired ? [preferred] : [];
+    takenBoxes.push(calculatePillBox(marker));
+    return [marker];
+  });
+}

@@ -1,0 +1,53 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { useThrottledCallback } from 'use-debounce';
+
+import { useLocationPermission } from '@/hooks/useLocationPermission';
+import { useServices } from '@/hooks/useServices';
+import { LOCATION_INTERVAL_MS, type LocationReading } from '@/services/locationService';
+import { clearGpsReading, clearStaleGpsReading, receiveGpsReading } from '@/store/gpsSlice';
+import { useAppDispatch } from '@/store/hooks';
+
+function subscribeToAppState(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+function isAppInForeground(): boolean {
+  return AppState.currentState !== 'background';
+}
+
+/**
+ * Stores GPS readings while the calling screen is focused and the app is in the foreground. A
+ * reading does not re-render the caller.
+ */
+export function useGpsTracking(): void {
+  const dispatch = useAppDispatch();
+  const { locationService } = useServices();
+  const isFocused = useIsFocused();
+  const isInForeground = useSyncExternalStore(subscribeToAppState, isAppInForeground);
+  const isAllowed = useLocationPermission().permission === 'granted' && isInForeground;
+  // iOS ignores the requested interval. The arrival time replaces the satellites' timestamp, which
+  // a phone with a wrong clock would always judge stale.
+  const storeReading = useThrottledCallback(
+    (reading: LocationReading) =>
+      dispatch(receiveGpsReading({ ...reading, timestamp: Date.now() })),
+    LOCATION_INTERVAL_MS,
+  );
+
+  useEffect(() => {
+    if (!isAllowed) dispatch(clearGpsReading());
+    if (!isAllowed || !isFocused) return;
+
+    const clearStaleReading = (): unknown => dispatch(clearStaleGpsReading(Date.now()));
+    clearStaleReading();
+    const timer = setInterval(clearStaleReading, LOCATION_INTERVAL_MS);
+    const stopWatch = locationService.watchReadings(storeReading);
+    return () => {
+      stopWatch();
+      clearInterval(timer);
+      storeReading.cancel();
+    };
+  }, [dispatch, isAllowed, isFocused, locationService, storeReading]);
+}
