@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { CourseCardEditorScreen } from '@/screens/courses/CourseCardEditorScreen';
+import { CourseDetailScreen } from '@/screens/courses/CourseDetailScreen';
+import { CourseFormScreen } from '@/screens/courses/CourseFormScreen';
+import { CourseSearchScreen } from '@/screens/courses/CourseSearchScreen';
+import { RoundSetupScreen } from '@/screens/setup/RoundSetupScreen';
+
 import { Stack, useStackOptions } from './stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -7,6 +13,11 @@ export function AccountNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="CourseSearch" component={CourseSearchScreen} />
+      <Stack.Screen name="CourseDetail" component={CourseDetailScreen} />
+      <Stack.Screen name="CourseForm" component={CourseFormScreen} />
+      <Stack.Screen name="CourseCardEditor" component={CourseCardEditorScreen} />
+      <Stack.Screen name="RoundSetup" component={RoundSetupScreen} />
     </Stack.Navigator>
   );
 }

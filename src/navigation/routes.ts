@@ -23,9 +23,11 @@ type AuthRoutes = {
 };
 
 type CourseRoutes = {
-  CourseSearch: undefined;
+  CourseSearch: { isTyping?: boolean } | undefined;
   CourseDetail: { courseId: string };
-  RoundSetup: { courseId: string };
+  CourseForm: { courseId?: string; initialName?: string };
+  CourseCardEditor: { courseId: string; teeId: string };
+  RoundSetup: { courseId: string; teeId?: string };
 };
 
 type MapRoutes = {

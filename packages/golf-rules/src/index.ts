@@ -1,5 +1,6 @@
 export * from './arithmetic';
 export * from './course/courseChanges';
+export * from './course/holeCorrections';
 export * from './course/holeFigures';
 export * from './course/roundSetup';
 export * from './course/tees';

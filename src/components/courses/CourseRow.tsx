@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, Icon, Row, Text, Touchable } from '@/components/common';
+import { CourseThumbnail } from '@/components/map/CourseThumbnail';
 import { spacing } from '@/theme';
 import { formatCount } from '@/utils/formatNumbers';
 import { joinDetails } from '@/utils/formatText';
@@ -20,6 +21,7 @@ interface CourseRowProps {
 export function CourseRow({ course, origin, onPress }: CourseRowProps): ReactElement {
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
+      <CourseThumbnail courseId={course.id} />
       <Column flex={1}>
         <Row gap="xs">
           <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>

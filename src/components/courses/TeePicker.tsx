@@ -2,19 +2,11 @@ import { getTeeForGender, listPlayableTees, type CourseCard, type Tee } from '@t
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, type LayoutChangeEvent } from 'react-native';
 
-import {
-  Column,
-  Icon,
-  Row,
-  SegmentedControl,
-  TeeMarker,
-  Text,
-  Touchable,
-} from '@/components/common';
+import { Column, Icon, Row, TeeMarker, Text, Touchable } from '@/components/common';
 import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 import { formatRatingAndSlope } from '@/utils/formatGolf';
 
-import { GENDER_CHOICES } from './formatCourse';
+import { GenderControl } from './GenderControl';
 import { Yardage } from './Yardage';
 
 const CARD_WIDTH = 106;
@@ -43,14 +35,10 @@ export function TeePicker({ course, value, onChange, onAddTee }: TeePickerProps)
     <Column gap="sm">
       <Row justify="space-between">
         <Text variant="bodyStrong">Tee</Text>
-        <Column style={styles.genderControl}>
-          <SegmentedControl
-            label="Ratings for"
-            choices={GENDER_CHOICES}
-            value={value.gender}
-            onChange={(gender) => onChange(getTeeForGender(course, value, gender))}
-          />
-        </Column>
+        <GenderControl
+          value={value.gender}
+          onChange={(gender) => onChange(getTeeForGender(course, value, gender))}
+        />
       </Row>
       <ScrollView
         ref={scrollViewRef}
@@ -95,7 +83,6 @@ export function TeePicker({ course, value, onChange, onAddTee }: TeePickerProps)
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  genderControl: { minWidth: 164 },
   scrollView: { flexGrow: 0, marginHorizontal: -spacing.lg },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: sizes.hairline },
   card: {

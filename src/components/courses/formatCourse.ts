@@ -6,18 +6,17 @@ import {
   type Gender,
   type GeoPoint,
   type HoleSelection,
-  GENDERS,
+  type Tee,
 } from '@tap-in/golf-rules';
 
 import type { Choice } from '@/components/common';
 import { HOLE_SELECTION_LABELS } from '@/utils/formatGolf';
 import { formatDecimal, formatInteger } from '@/utils/formatNumbers';
+import { joinDetails } from '@/utils/formatText';
 
 const YARDS_PER_MILE = 1760;
 
 export const GENDER_LABELS: Record<Gender, string> = { men: 'Men', women: 'Women' };
-
-export const GENDER_CHOICES = GENDERS.map((value) => ({ value, label: GENDER_LABELS[value] }));
 
 export const HOLE_COUNT_CHOICES: Choice<9 | 18>[] = [
   { value: 18, label: '18 holes' },
@@ -39,4 +38,9 @@ export function listHoleChoices(course: Pick<CourseCard, 'holeCount'>): Choice<H
 export function formatDistanceMiles(from: GeoPoint, to: GeoPoint): string {
   const miles = calculateDistanceYards(from, to) / YARDS_PER_MILE;
   return `${miles < 10 ? formatDecimal(miles) : formatInteger(miles)} mi`;
+}
+
+/** "Red tees · Women" */
+export function formatTee({ name, gender }: Pick<Tee, 'name' | 'gender'>): string {
+  return joinDetails(`${name} tees`, GENDER_LABELS[gender]);
 }

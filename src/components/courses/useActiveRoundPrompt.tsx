@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button, ListRow, Sheet, Text } from '@/components/common';
+import { CourseThumbnail } from '@/components/map/CourseThumbnail';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { deleteRound } from '@/store/rounds/roundActions';
 import { selectActiveRound } from '@/store/rounds/roundSelectors';
@@ -54,6 +55,7 @@ export function useActiveRoundPrompt(newRoundId?: string): ActiveRoundPrompt {
       }
     >
       <ListRow
+        leading={<CourseThumbnail courseId={otherRound.setup.courseId} />}
         title={otherRound.setup.courseName}
         subtitle={describeRoundProgress(otherRound)}
       />

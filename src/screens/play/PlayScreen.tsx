@@ -1,7 +1,36 @@
 import type { ReactElement } from 'react';
 
-import { DetailLayout } from '@/components/common';
+import { DetailLayout, Row } from '@/components/common';
+import { IndexCard } from '@/components/handicap/IndexCard';
+import { PracticeCard } from '@/components/practice/PracticeCard';
+import { InboxButton } from '@/components/social/InboxButton';
+import { useAppDispatch } from '@/store/hooks';
+import { synchronizeAccount } from '@/store/sync/outboxThunks';
+
+import { CourseSearchButton } from './CourseSearchButton';
+import { HomeCourseSection } from './HomeCourseSection';
+import { NearbySection } from './NearbySection';
+import { NextRoundCard } from './NextRoundCard';
+import { SavedRounds } from './SavedRounds';
 
 export function PlayScreen(): ReactElement {
-  return <DetailLayout variant="tab" title="Play" />;
+  const dispatch = useAppDispatch();
+  return (
+    <DetailLayout
+      variant="tab"
+      title="Play"
+      actions={<InboxButton />}
+      onRefresh={() => dispatch(synchronizeAccount())}
+    >
+      <NextRoundCard />
+      <SavedRounds />
+      <CourseSearchButton />
+      <Row gap="md" align="stretch">
+        <IndexCard />
+        <PracticeCard />
+      </Row>
+      <HomeCourseSection />
+      <NearbySection />
+    </DetailLayout>
+  );
 }

@@ -10,6 +10,7 @@ import {
   applyCourseChanges,
   calculateDistanceMeters,
   isPresent,
+  type CourseChange,
   type CustomCourseEdit,
 } from '@tap-in/golf-rules';
 
@@ -35,29 +36,36 @@ function createCustomCourse(id: string, { kind, ...fields }: CustomCourseEdit): 
   };
 }
 
-/** A catalog course or a custom one, with the golfer's corrections. */
-export async function getCourse(
-  { catalog, database }: CourseSources,
+export async function listCourseChanges(
+  { database }: CourseSources,
   courseId: string,
-): Promise<Course | null> {
+): Promise<CourseChange[]> {
   const edits = await database.execute((orm) => listCourseEdits(orm, courseId));
-  const changes = edits.map(({ change }) => change);
+  return edits.map(({ change }) => change);
+}
+
+/** A catalog course or a custom one, with the golfer's corrections. */
+export async function getCourse(sources: CourseSources, courseId: string): Promise<Course | null> {
+  const changes = await listCourseChanges(sources, courseId);
   const customCourse = changes.find((change) => change.kind === 'course');
   const course =
-    (await catalog.getCourse(courseId)) ??
+    (await sources.catalog.getCourse(courseId)) ??
     (customCourse && createCustomCourse(courseId, customCourse));
   return course ? applyCourseChanges(course, changes) : null;
+}
+
+async function getCourses(sources: CourseSources, courseIds: string[]): Promise<Course[]> {
+  const courses = await Promise.all(courseIds.map((courseId) => getCourse(sources, courseId)));
+  return courses.filter(isPresent);
 }
 
 /** The custom courses, and the catalog courses with a corrected hole count. */
 async function listEditedCourses(sources: CourseSources): Promise<CourseListing[]> {
   const edits = await sources.database.execute((orm) => listCourseEdits(orm));
-  const courses = await Promise.all(
-    edits
-      .filter(({ change }) => change.kind === 'course')
-      .map(({ courseId }) => getCourse(sources, courseId)),
-  );
-  return courses.filter(isPresent);
+  const courseIds = edits
+    .filter(({ change }) => change.kind === 'course')
+    .map(({ courseId }) => courseId);
+  return getCourses(sources, courseIds);
 }
 
 /** The custom courses that satisfy `isMatch`, followed by `listings` with their corrections. */
@@ -73,8 +81,16 @@ async function mergeEditedCourses(
   ];
 }
 
-export async function listCustomCourses(sources: CourseSources): Promise<CourseListing[]> {
-  return (await listEditedCourses(sources)).filter((course) => course.source === 'custom');
+/** The courses with `courseIds`, followed by the remaining custom courses. */
+export async function listGolferCourses(
+  sources: CourseSources,
+  courseIds: string[],
+): Promise<CourseListing[]> {
+  const editedCourses = await listEditedCourses(sources);
+  return [
+    ...(await getCourses(sources, courseIds)),
+    ...editedCourses.filter(({ id, source }) => source === 'custom' && !courseIds.includes(id)),
+  ];
 }
 
 export async function searchCourses(
@@ -101,6 +117,8 @@ export async function findNearbyCourses(
 /** Every course and nine of a club, with the golfer's corrections. */
 export async function listClubCourses(sources: CourseSources, clubId: string): Promise<Course[]> {
   const listings = await sources.catalog.listClubCourses(clubId);
-  const courses = await Promise.all(listings.map(({ id }) => getCourse(sources, id)));
-  return courses.filter(isPresent);
+  return getCourses(
+    sources,
+    listings.map(({ id }) => id),
+  );
 }

@@ -3,15 +3,14 @@ import {
   findHoleEdit,
   getCourseEditId,
   type CourseChange,
-  type HoleEdit,
-  type HoleFigureName,
+  type HoleCorrection,
 } from '@tap-in/golf-rules';
 
 import { listCourseEdits, readCourseEdits } from '@/services/storage/courseEditStorage';
 import { saveLocalChange } from '@/services/sync/changes';
 import { courseEditCollection } from '@/services/sync/collections';
 
-import { setHomeCourseId } from '../account/accountSlice';
+import { selectAccount, setHomeCourseId } from '../account/accountSlice';
 import type { AppThunk } from '../createStore';
 import { localApi } from '../localApi';
 import { queueMutation, writeAndSync } from '../sync/outboxThunks';
@@ -53,10 +52,6 @@ export function saveCourseChange(courseId: string, change: CourseChange): Course
   return writeCourseChanges(courseId, () => [change]);
 }
 
-/** An omitted figure keeps its stored correction, and `null` removes it. */
-export type HoleCorrection = Pick<HoleEdit, 'teeId' | 'holeNumber'> &
-  Partial<Pick<HoleEdit, HoleFigureName>>;
-
 /** For example `correctHoles(courseId, [{ teeId: null, holeNumber: 3, par: 4 }])`. */
 export function correctHoles(courseId: string, corrections: HoleCorrection[]): CourseAction {
   return writeCourseChanges(courseId, (storedChanges) =>
@@ -90,5 +85,12 @@ export function saveHomeCourse(homeCourseId: string | null): CourseAction {
     );
     if (isSaved) dispatch(setHomeCourseId(homeCourseId));
     return isSaved;
+  };
+}
+
+export function deleteCustomCourse(courseId: string): CourseAction {
+  return async (dispatch, getState) => {
+    if (selectAccount(getState()).homeCourseId === courseId) await dispatch(saveHomeCourse(null));
+    return dispatch(revertCourseChanges(courseId, () => true));
   };
 }

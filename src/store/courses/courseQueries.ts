@@ -5,12 +5,14 @@ import type {
   CourseSearchOptions,
   NearbySearchOptions,
 } from '@tap-in/course-catalog';
+import type { CourseChange } from '@tap-in/golf-rules';
 
 import {
   findNearbyCourses,
   getCourse,
   listClubCourses,
-  listCustomCourses,
+  listCourseChanges,
+  listGolferCourses,
   searchCourses,
 } from '@/services/catalog/golferCourses';
 
@@ -27,12 +29,16 @@ export const courseQueries = localApi.injectEndpoints({
       queryFn: createLocalQuery(findNearbyCourses),
       providesTags: ['CourseEdits'],
     }),
-    listCustomCourses: build.query<CourseListing[], void>({
-      queryFn: createLocalQuery(listCustomCourses),
+    listGolferCourses: build.query<CourseListing[], string[]>({
+      queryFn: createLocalQuery(listGolferCourses),
       providesTags: ['CourseEdits'],
     }),
     listClubCourses: build.query<Course[], string>({
       queryFn: createLocalQuery(listClubCourses),
+      providesTags: ['CourseEdits'],
+    }),
+    listCourseChanges: build.query<CourseChange[], string>({
+      queryFn: createLocalQuery(listCourseChanges),
       providesTags: ['CourseEdits'],
     }),
     getCourse: build.query<Course | null, string>({
@@ -48,8 +54,9 @@ export const courseQueries = localApi.injectEndpoints({
 export const {
   useSearchCoursesQuery,
   useFindNearbyCoursesQuery,
-  useListCustomCoursesQuery,
+  useListGolferCoursesQuery,
   useListClubCoursesQuery,
+  useListCourseChangesQuery,
   useGetCourseQuery,
   useGetCourseGeometryQuery,
 } = courseQueries;

@@ -73,7 +73,7 @@ function renumberNine(holes: CardHole[], nineIndex: 0 | 1): CardHole[] {
   }));
 }
 
-type LayoutSnapshot = Pick<
+export type LayoutSnapshot = Pick<
   NewRoundSetup,
   'courseName' | 'holesPlayed' | 'card' | 'rating' | 'slope'
 >;
@@ -95,7 +95,7 @@ function buildTwoNineSnapshot(
   };
 }
 
-function buildLayoutSnapshot({
+export function buildLayoutSnapshot({
   course,
   tee,
   holesPlayed,
@@ -117,18 +117,25 @@ function buildLayoutSnapshot({
   };
 }
 
-/** The snapshot that a round keeps. A `startingHole` that is not on the card becomes its first hole. */
+/** `holeNumber` when it is on `card`, else the first hole of `card`. */
+export function resolveStartingHole(
+  card: readonly CardHole[],
+  holeNumber: number | undefined,
+): number {
+  return (card.find(({ number }) => number === holeNumber) ?? card[0])?.number ?? 1;
+}
+
+/** The snapshot of course, tee and holes that a round keeps. */
 export function buildRoundSetup(options: RoundSetupOptions): NewRoundSetup {
   const { course, tee, handicapIndex } = options;
   const snapshot = buildLayoutSnapshot(options);
-  const startingHole = snapshot.card.find(({ number }) => number === options.startingHole);
   return {
     ...snapshot,
     courseId: course.id,
     teeId: tee.id,
     teeName: tee.name,
     gender: tee.gender,
-    startingHole: startingHole?.number ?? (snapshot.holesPlayed === 'back' ? 10 : 1),
+    startingHole: resolveStartingHole(snapshot.card, options.startingHole),
     handicapIndex,
     manualCourseHandicap: handicapIndex === null ? (options.manualCourseHandicap ?? null) : null,
     localDate: options.localDate,

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { Notice } from '@/components/common';
+
+interface MissingRatingNoticeProps {
+  teeName: string;
+  onPress: () => void;
+}
+
+export function MissingRatingNotice({ teeName, onPress }: MissingRatingNoticeProps): ReactElement {
+  return (
+    <Notice
+      icon="pencil-outline"
+      tone="warning"
+      title="Enter the rating and slope"
+      message={`Rounds from the ${teeName} tees need them to count for handicap.`}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+
+import { IconButton } from '@/components/common';
+import { listHoleChoices } from '@/components/courses/formatCourse';
+import { useRoundStart } from '@/components/courses/useRoundStart';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useRound } from '@/hooks/useRound';
+import type { RoundChoices } from '@/store/courses/startRoundToday';
+import { joinDetails } from '@/utils/formatText';
+
+import { FeatureButton } from './FeatureButton';
+import { FeatureCard, FeatureCardSkeleton } from './FeatureCard';
+import { useRepeatChoices } from './useRepeatChoices';
+
+/** Names every choice that differs from an ordinary round, since one tap accepts them all. */
+function describeChoices({
+  course,
+  tee,
+  holesPlayed,
+  startingHole,
+  countsForHandicap,
+}: RoundChoices): string {
+  const firstHole = holesPlayed === 'back' ? 10 : 1;
+  return joinDetails(
+    `${tee.name} tees`,
+    listHoleChoices(course).find(({ value }) => value === holesPlayed)?.label,
+    startingHole !== firstHole && `From hole ${startingHole}`,
+    !countsForHandicap && 'Not for handicap',
+  );
+}
+
+/** Starts a round like the one with `roundId` in one tap. */
+export function RepeatRoundCard({ roundId }: { roundId: string }): ReactElement {
+  const navigation = useAppNavigation();
+  const setup = useRound(roundId)?.setup;
+  const choices = useRepeatChoices(setup);
+  const { requestStart } = useRoundStart();
+  if (!setup || choices === undefined) return <FeatureCardSkeleton />;
+
+  const { courseId, courseName } = setup;
+  if (choices === null) {
+    return (
+      <FeatureCard
+        courseId={courseId}
+        label="Next round"
+        title="Where to today?"
+        details="Pick a course and a tee."
+      >
+        <FeatureButton
+          label="Find a course"
+          icon="golf"
+          onPress={() => navigation.navigate('CourseSearch')}
+        />
+      </FeatureCard>
+    );
+  }
+
+  return (
+    <FeatureCard
+      courseId={courseId}
+      label="Play again"
+      title={courseName}
+      details={describeChoices(choices)}
+    >
+      <FeatureButton label="Tee off" icon="golf-tee" onPress={() => requestStart(choices)} />
+      <IconButton
+        icon="tune-variant"
+        label="Change setup"
+        isOverlay
+        onPress={() => navigation.navigate('RoundSetup', { courseId })}
+      />
+    </FeatureCard>
+  );
+}
