@@ -5,6 +5,10 @@ import { CourseDetailScreen } from '@/screens/courses/CourseDetailScreen';
 import { CourseFormScreen } from '@/screens/courses/CourseFormScreen';
 import { CourseSearchScreen } from '@/screens/courses/CourseSearchScreen';
 import { RoundSetupScreen } from '@/screens/setup/RoundSetupScreen';
+import { ArchiveScreen } from '@/screens/round/ArchiveScreen';
+import { HolePlayScreen } from '@/screens/round/HolePlayScreen';
+import { RoundSummaryScreen } from '@/screens/round/RoundSummaryScreen';
+import { ScorecardScreen } from '@/screens/round/ScorecardScreen';
 
 import { Stack, useStackOptions } from './stack';
 import { TabNavigator } from './TabNavigator';
@@ -18,6 +22,10 @@ export function AccountNavigator(): ReactElement {
       <Stack.Screen name="CourseForm" component={CourseFormScreen} />
       <Stack.Screen name="CourseCardEditor" component={CourseCardEditorScreen} />
       <Stack.Screen name="RoundSetup" component={RoundSetupScreen} />
+      <Stack.Screen name="HolePlay" component={HolePlayScreen} />
+      <Stack.Screen name="Scorecard" component={ScorecardScreen} />
+      <Stack.Screen name="RoundSummary" component={RoundSummaryScreen} />
+      <Stack.Screen name="Archive" component={ArchiveScreen} />
     </Stack.Navigator>
   );
 }

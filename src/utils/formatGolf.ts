@@ -1,6 +1,7 @@
-import type { HoleSelection, Ranked } from '@tap-in/golf-rules';
+import type { CardHole, HoleSelection, Ranked } from '@tap-in/golf-rules';
 
 import { BLANK, formatDecimal, formatSigned } from './formatNumbers';
+import { joinDetails } from './formatText';
 
 /** "+3", "E" or "−2". */
 export function formatToPar(toPar: number | null): string {
@@ -31,6 +32,19 @@ export function formatRatingAndSlope({
 }): string {
   if (rating === null || slope === null) return 'Not rated';
   return `${formatDecimal(rating, 2).replace(/0$/, '')} / ${slope}`;
+}
+
+/** "Par 4 · 364 yd · Stroke index 4", without the figures that are unknown. */
+export function formatHoleDetails({
+  par,
+  yards,
+  strokeIndex,
+}: Pick<CardHole, 'par' | 'yards' | 'strokeIndex'>): string {
+  return joinDetails(
+    par !== null && `Par ${par}`,
+    yards !== null && `${yards} yd`,
+    strokeIndex !== null && `Stroke index ${strokeIndex}`,
+  );
 }
 
 export const HOLE_SELECTION_LABELS: Record<HoleSelection, string> = {

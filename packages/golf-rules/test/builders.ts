@@ -36,6 +36,7 @@ export interface RoundOptions extends Partial<NewRoundSetup> {
   id?: string;
   startedAt?: number;
   status?: RoundStatus;
+  currentHole?: number;
   sharing?: Partial<RoundSharing>;
   /** One per card hole: strokes, a full entry, or `null` for a blank hole. */
   scores?: (number | HoleChanges | null)[];
@@ -49,6 +50,7 @@ export function buildRound(options: RoundOptions = {}): Round {
     id = randomUUID(),
     startedAt = Date.UTC(2026, 5, 6, 15),
     status = 'finished',
+    currentHole,
     sharing,
     scores,
     gross,
@@ -96,7 +98,12 @@ export function buildRound(options: RoundOptions = {}): Round {
 
   return {
     ...round,
-    progress: { ...round.progress, status, finishedAt: status === 'finished' ? startedAt : null },
+    progress: {
+      ...round.progress,
+      status,
+      currentHole: currentHole ?? round.setup.startingHole,
+      finishedAt: status === 'finished' ? startedAt : null,
+    },
     sharing: { ...round.sharing, ...sharing },
   };
 }

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column, IconButton, Row, Text } from '@/components/common';
 import { createThemedStyles, radii, sizes, spacing } from '@/theme';
-import { joinDetails } from '@/utils/formatText';
+import { formatHoleDetails } from '@/utils/formatGolf';
 
 const PILL_HEIGHT = 54;
 
@@ -43,11 +43,7 @@ export function HoleHeader({
 }: HoleHeaderProps): ReactElement {
   const styles = useStyles();
   const top = useHeaderTop();
-  const details = joinDetails(
-    par !== null && `Par ${par}`,
-    yards !== null && `${yards} yd`,
-    strokeIndex !== null && `Stroke index ${strokeIndex}`,
-  );
+  const details = formatHoleDetails({ par, yards, strokeIndex });
 
   return (
     <Row gap="sm" style={[styles.header, { top }]}>

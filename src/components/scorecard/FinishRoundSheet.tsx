@@ -66,7 +66,7 @@ export function FinishRoundSheet({ round, onClose }: FinishRoundSheetProps): Rea
               : 'Saved as a complete nine-hole round.',
           icon: 'numeric-9-circle-outline',
           isHidden: nine === null,
-          onPress: () => void dispatch(finishRoundAsNine(round.id)),
+          onPress: () => void dispatch(finishRoundAsNine(round)),
         },
         {
           label: 'Finish as incomplete',

@@ -88,7 +88,7 @@ export function ScoreEntry({ round, isPaused = false }: ScoreEntryProps): ReactE
           void dispatch(updateHole(round.id, currentHole, changes));
           registerEntry();
         }}
-        onParChange={(par) => void dispatch(setHolePar(round.id, currentHole, par))}
+        onParChange={(par) => void dispatch(setHolePar(round, currentHole, par))}
         onOpenPicker={cancelCountdown}
       />
       <Row gap="sm" style={styles.footer}>

@@ -1,6 +1,9 @@
 import {
   createRound,
+  findCompleteNine,
   finishRound,
+  getCardHole,
+  isPresent,
   postRound,
   truncateToCompleteNine,
   updateHolePar,
@@ -10,11 +13,15 @@ import {
   updateSharing,
   type HoleChanges,
   type NewRoundSetup,
+  type Round,
   type RoundStatus,
   type Visibility,
 } from '@tap-in/golf-rules';
 
+import { getCourse } from '@/services/catalog/golferCourses';
+
 import { updatePreferences } from '../account/preferencesSlice';
+import { correctHoles } from '../courses/courseActions';
 import type { AppThunk } from '../createStore';
 import { selectDefaultVisibility, selectOpenRounds, selectRound } from './roundSelectors';
 import { addRound, editRound } from './roundThunks';
@@ -68,8 +75,21 @@ export function setCurrentHole(roundId: string, currentHole: number): RoundActio
   return editRound(roundId, (round, now) => updateProgress(round, { currentHole }, now));
 }
 
-export function setHolePar(roundId: string, holeNumber: number, par: number): RoundAction {
-  return editRound(roundId, (round, now) => updateHolePar(round, holeNumber, par, now));
+/** Also corrects the course, so that the next round there has this par. */
+export function setHolePar({ id, setup }: Round, holeNumber: number, par: number): RoundAction {
+  return async (dispatch, _getState, context) => {
+    const edit = editRound(id, (round, now) => updateHolePar(round, holeNumber, par, now));
+    if (!(await dispatch(edit))) return false;
+
+    const { courseId, courseHoleNumber } = getCardHole(setup.card, holeNumber);
+    const course = await getCourse(context, courseId);
+    const tee = course?.tees.find((candidate) => candidate.id === setup.teeId);
+    // The course holds the men's pars, and a tee's override would hide a correction of them.
+    const isTeeSpecific =
+      setup.gender === 'women' || isPresent(tee?.holePars[courseHoleNumber - 1]);
+    const teeId = isTeeSpecific ? setup.teeId : null;
+    return dispatch(correctHoles(courseId, [{ teeId, holeNumber: courseHoleNumber, par }]));
+  };
 }
 
 /** Also becomes the default of the next round. */
@@ -90,8 +110,17 @@ export function finishRoundAsScored(roundId: string): RoundAction {
   return editRound(roundId, finishRound);
 }
 
-export function finishRoundAsNine(roundId: string): RoundAction {
-  return editRound(roundId, (round, now) => finishRound(truncateToCompleteNine(round, now), now));
+/** Finishes an 18-hole round as the nine that is complete. */
+export function finishRoundAsNine(shownRound: Round): RoundAction {
+  return async (dispatch, _getState, context) => {
+    const courseId = findCompleteNine(shownRound)?.holes[0]?.courseId;
+    const course = courseId === undefined ? null : await getCourse(context, courseId);
+    return dispatch(
+      editRound(shownRound.id, (round, now) =>
+        finishRound(truncateToCompleteNine(round, course, now), now),
+      ),
+    );
+  };
 }
 
 export function setRoundNote(roundId: string, note: string): RoundAction {

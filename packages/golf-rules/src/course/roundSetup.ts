@@ -47,7 +47,7 @@ function joinCourseNames(firstNine: CourseCard, secondNine: CourseCard): string 
 }
 
 /** `tees` has one entry per nine played. Their nine-hole ratings are added and their slopes averaged. */
-function combineRatings(tees: Tee[]): Pick<NewRoundSetup, 'rating' | 'slope'> {
+export function combineRatings(tees: Tee[]): Pick<NewRoundSetup, 'rating' | 'slope'> {
   const slopes = tees.map((tee) => tee.slope);
   const ratingsInHundredths = tees.map(({ rating, ratedHoleCount }) =>
     rating === null ? null : (convertToHundredths(rating) * 9) / ratedHoleCount,

@@ -2,7 +2,10 @@ import { divideRoundingHalfUp } from '../arithmetic';
 import { assertIntegerInRange, LIMITS } from '../limits';
 import { listBlankHoles } from './playOrder';
 import { updateProgress, updateSetup } from './roundEdits';
-import type { CardHole, HoleSelection, Round, Timestamp } from './types';
+import type { CardHole, HoleSelection, Round, RoundSetup, Timestamp } from './types';
+import { combineRatings } from '../course/roundSetup';
+import { resolveTee } from '../course/tees';
+import type { CourseCard } from '../course/types';
 
 export type NineName = Exclude<HoleSelection, '18'>;
 
@@ -40,24 +43,41 @@ export function findCompleteNine(round: Round): Nine<CardHole> | null {
   return completeNine ?? null;
 }
 
+type NineFigures = Pick<RoundSetup, 'courseName' | 'rating' | 'slope'>;
+
+/** One of two different nines has its own figures. Any other takes half the rating and the same slope. */
+function calculateNineFigures(setup: RoundSetup, course: CourseCard | null): NineFigures {
+  const { courseName, rating, slope } = setup;
+  const isOneCourse = setup.card.every(({ courseId }) => courseId === setup.courseId);
+  if (isOneCourse || !course)
+    return { courseName, rating: rating === null ? null : rating / 2, slope };
+
+  const tee = resolveTee(course, { id: setup.teeId, name: setup.teeName, gender: setup.gender });
+  return { courseName: course.name, ...combineRatings([tee]) };
+}
+
 /**
- * Makes `round` a nine-hole round of its complete nine, with half the rating and the same slope.
- * Returns it unchanged when `findCompleteNine` finds none.
+ * Makes `round` a nine-hole round of its complete nine, which is on `course`. Returns it unchanged
+ * when `findCompleteNine` finds none.
  */
-export function truncateToCompleteNine(round: Round, now: Timestamp): Round {
+export function truncateToCompleteNine(
+  round: Round,
+  course: CourseCard | null,
+  now: Timestamp,
+): Round {
   const nine = findCompleteNine(round);
   const firstHole = nine?.holes[0];
   if (!nine || !firstHole) return round;
 
-  const { rating, manualCourseHandicap } = round.setup;
+  const { manualCourseHandicap } = round.setup;
   return updateSetup(
     updateProgress(round, { currentHole: firstHole.number }, now),
     {
+      ...calculateNineFigures(round.setup, course),
       courseId: firstHole.courseId,
       holesPlayed: nine.name,
       card: nine.holes,
       startingHole: firstHole.number,
-      rating: rating === null ? null : rating / 2,
       manualCourseHandicap:
         manualCourseHandicap === null ? null : divideRoundingHalfUp(manualCourseHandicap, 2),
     },

@@ -1,0 +1,39 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { Round } from '@tap-in/golf-rules';
+import type { ReactElement } from 'react';
+
+import { Button, DetailLayout, EmptyState, LoadingSkeleton } from '@/components/common';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useRound } from '@/hooks/useRound';
+
+function DeletedRoundState(): ReactElement | null {
+  const navigation = useAppNavigation();
+  // A screen that deletes its round is already leaving, and must not flash this message.
+  if (!useIsFocused()) return null;
+
+  return (
+    <EmptyState
+      title="This round was deleted"
+      message="It was removed here or on another of your devices, so it no longer counts anywhere."
+    >
+      <Button label="Back to Play" onPress={() => navigation.popTo('Tabs', { screen: 'Play' })} />
+    </EmptyState>
+  );
+}
+
+interface RoundLoaderProps {
+  roundId: string;
+  children: (round: Round) => ReactElement;
+}
+
+/** Renders a screen of one of the golfer's rounds, or its loading or deleted state. */
+export function RoundLoader({ roundId, children }: RoundLoaderProps): ReactElement {
+  const round = useRound(roundId);
+  if (round) return children(round);
+
+  return (
+    <DetailLayout title="Round">
+      {round === null ? <DeletedRoundState /> : <LoadingSkeleton shape="cards" />}
+    </DetailLayout>
+  );
+}

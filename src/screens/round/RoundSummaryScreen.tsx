@@ -1,0 +1,87 @@
+import { calculateScorecard, summarizeRound, type Round } from '@tap-in/golf-rules';
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { FigureRow, HeroLayout, IconButton, Notice } from '@/components/common';
+import { RoundIndexNotice } from '@/components/handicap/RoundIndexNotice';
+import { CourseArtwork } from '@/components/map/CourseArtwork';
+import { RoundLoader } from '@/components/rounds/RoundLoader';
+import { ScorecardTable } from '@/components/scorecard/ScorecardTable';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import type { ScreenProps } from '@/navigation/routes';
+import { isRoundOpen } from '@/store/rounds/roundsSlice';
+
+import { HoleEditSheet } from './HoleEditSheet';
+import { RoundLinks } from './summary/RoundLinks';
+import { ScoreHeadline } from './summary/ScoreHeadline';
+import { ShareRoundSheet } from './summary/ShareRoundSheet';
+import { SharingSection } from './summary/SharingSection';
+import { SummaryActions } from './summary/SummaryActions';
+import { formatRoundDetails, listSummaryFigures } from './summary/summaryText';
+
+function FinishedRound({ round }: { round: Round }): ReactElement {
+  const navigation = useAppNavigation();
+  const [editedHole, setEditedHole] = useState<number | null>(null);
+  const [isSharing, setIsSharing] = useState(false);
+  const summary = summarizeRound(round);
+  const scorecard = calculateScorecard(round);
+  const isOpen = isRoundOpen(round);
+
+  // A finish that SQLite could not store is undone, which returns the golfer to the round.
+  useEffect(() => {
+    if (isOpen) navigation.replace('HolePlay', { roundId: round.id });
+  }, [navigation, round.id, isOpen]);
+
+  return (
+    <HeroLayout
+      variant="modal"
+      title={summary.courseName}
+      subtitle={formatRoundDetails(summary)}
+      actions={
+        <IconButton
+          icon="share-variant"
+          label="Share round"
+          color="onBrand"
+          onPress={() => setIsSharing(true)}
+        />
+      }
+      artwork={<CourseArtwork courseId={summary.courseId} variant="backdrop" />}
+      hero={<ScoreHeadline summary={summary} />}
+      footer={<SummaryActions summary={summary} />}
+    >
+      <FigureRow figures={listSummaryFigures(summary)} />
+      <RoundIndexNotice roundId={round.id} />
+      {summary.isPastScore ? (
+        <Notice
+          icon="history"
+          tone="neutral"
+          title="Entered as a total"
+          message="A past score has no holes, so it adds nothing to your fairways, greens or putting."
+        />
+      ) : (
+        <>
+          <ScorecardTable scorecard={scorecard} onHolePress={setEditedHole} />
+          <SharingSection round={round} />
+          <RoundLinks round={round} onHolePress={setEditedHole} />
+        </>
+      )}
+      {editedHole !== null && (
+        <HoleEditSheet round={round} holeNumber={editedHole} onClose={() => setEditedHole(null)} />
+      )}
+      {isSharing && (
+        <ShareRoundSheet
+          summary={summary}
+          scorecard={scorecard}
+          onClose={() => setIsSharing(false)}
+        />
+      )}
+    </HeroLayout>
+  );
+}
+
+export function RoundSummaryScreen({ route }: ScreenProps<'RoundSummary'>): ReactElement {
+  return (
+    <RoundLoader roundId={route.params.roundId}>
+      {(round) => <FinishedRound key={round.id} round={round} />}
+    </RoundLoader>
+  );
+}

@@ -1,0 +1,58 @@
+import { getHoleScore, type Round } from '@tap-in/golf-rules';
+import type { ReactElement } from 'react';
+
+import { ListRow, RowGroup, SectionHeader } from '@/components/common';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+
+interface RoundLinksProps {
+  round: Round;
+  onHolePress: (holeNumber: number) => void;
+}
+
+/** The other views of a round that was played hole by hole, and its hole notes. */
+export function RoundLinks({ round, onHolePress }: RoundLinksProps): ReactElement {
+  const navigation = useAppNavigation();
+  const roundId = round.id;
+  const holesWithNotes = round.setup.card
+    .map(({ number }) => getHoleScore(round, number))
+    .filter(({ note }) => note.trim() !== '');
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon="grid"
+          title="Full scorecard"
+          onPress={() => navigation.navigate('Scorecard', { roundId })}
+        />
+        <ListRow
+          icon="map-marker-path"
+          title="Replay on the map"
+          onPress={() => navigation.navigate('RoundReplay', { roundId })}
+        />
+        {round.sharing.postedAt !== null && (
+          <ListRow
+            icon="comment-outline"
+            title="Kudos and comments"
+            onPress={() => navigation.navigate('Post', { roundId })}
+          />
+        )}
+      </RowGroup>
+      {holesWithNotes.length > 0 && (
+        <>
+          <SectionHeader title="Hole notes" />
+          <RowGroup>
+            {holesWithNotes.map(({ holeNumber, note }) => (
+              <ListRow
+                key={holeNumber}
+                title={`Hole ${holeNumber}`}
+                subtitle={note}
+                onPress={() => onHolePress(holeNumber)}
+              />
+            ))}
+          </RowGroup>
+        </>
+      )}
+    </>
+  );
+}
