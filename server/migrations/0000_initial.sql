@@ -81,6 +81,7 @@ CREATE TABLE "course_edits" (
 	"id" text NOT NULL,
 	"user_id" uuid NOT NULL,
 	"revision" bigint NOT NULL,
+	"clamp_log" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"document" jsonb NOT NULL,
 	CONSTRAINT "course_edits_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
@@ -89,6 +90,7 @@ CREATE TABLE "practice_sessions" (
 	"id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
 	"revision" bigint NOT NULL,
+	"clamp_log" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"document" jsonb NOT NULL,
 	CONSTRAINT "practice_sessions_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
@@ -97,6 +99,7 @@ CREATE TABLE "rounds" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"revision" bigint NOT NULL,
+	"clamp_log" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"document" jsonb NOT NULL,
 	"summary" jsonb NOT NULL,
 	"status" text NOT NULL,

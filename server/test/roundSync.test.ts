@@ -95,6 +95,17 @@ describe('pushing a round', () => {
 
     expect(merged.holes[0].strokes).toBe(4);
   });
+
+  it('keeps a later edit when a future-dated one is sent again', async () => {
+    const round = buildRound({ status: 'active' });
+    const futureDatedRound = updateHoleScore(round, 1, { strokes: 9 }, now + DAY_MS);
+    await pushRound(user, futureDatedRound);
+    await pushRound(user, updateHoleScore(round, 1, { strokes: 4 }, now + 1));
+
+    const merged = await pushRound(user, futureDatedRound);
+
+    expect(merged.holes[0].strokes).toBe(4);
+  });
 });
 
 describe('pulling changes', () => {

@@ -1,5 +1,5 @@
-import type { Round, RoundProgress, RoundStatus, Timestamp } from './types';
-import { clampVersion, selectNewer, type Versioned } from './versioning';
+import type { Round, RoundProgress, RoundStatus } from './types';
+import { selectNewer, type Versioned } from './versioning';
 
 /** A status never gives way to one of lower rank: finished never reverts, and deletion is final. */
 const STATUS_RANKS: Record<RoundStatus, number> = { active: 0, saved: 0, finished: 1, deleted: 2 };
@@ -10,7 +10,7 @@ export function mergeProgress(first: RoundProgress, second: RoundProgress): Roun
   return rankDifference > 0 ? first : second;
 }
 
-interface VersionedHole extends Versioned {
+export interface VersionedHole extends Versioned {
   holeNumber: number;
 }
 
@@ -36,27 +36,5 @@ export function mergeRounds(first: Round, second: Round): Round {
     progress: mergeProgress(first.progress, second.progress),
     sharing: selectNewer(first.sharing, second.sharing),
     holes: mergeHoles(first.holes, second.holes),
-  };
-}
-
-export function clampHoleTimestamps<Hole extends VersionedHole>(
-  incoming: readonly Hole[],
-  stored: readonly Hole[],
-  now: Timestamp,
-): Hole[] {
-  return incoming.map((hole) => {
-    const storedHole = stored.find(({ holeNumber }) => holeNumber === hole.holeNumber);
-    return clampVersion(hole, storedHole, now);
-  });
-}
-
-/** Applies `clampVersion` to every part of `incoming`. */
-export function clampRoundTimestamps(incoming: Round, stored: Round | null, now: Timestamp): Round {
-  return {
-    ...incoming,
-    setup: clampVersion(incoming.setup, stored?.setup, now),
-    progress: clampVersion(incoming.progress, stored?.progress, now),
-    sharing: clampVersion(incoming.sharing, stored?.sharing, now),
-    holes: clampHoleTimestamps(incoming.holes, stored?.holes ?? [], now),
   };
 }

@@ -28,16 +28,3 @@ export function selectNewer<Version extends Versioned>(first: Version, second: V
   }
   return serializeCanonically(first) >= serializeCanonically(second) ? first : second;
 }
-
-/**
- * Limits a timestamp from a device whose clock is ahead to the server's `now`. The clamped version
- * still supersedes `stored`, so two quick edits from that device keep their order.
- */
-export function clampVersion<Version extends Versioned>(
-  incoming: Version,
-  stored: Versioned | null | undefined,
-  now: Timestamp,
-): Version {
-  const latestAllowed = calculateEditTimestamp(stored, now);
-  return incoming.updatedAt > latestAllowed ? { ...incoming, updatedAt: latestAllowed } : incoming;
-}

@@ -4,6 +4,7 @@ import type {
   Round,
   RoundStatus,
   RoundSummary,
+  Timestamp,
   Visibility,
 } from '@tap-in/golf-rules';
 import { sql } from 'drizzle-orm';
@@ -11,10 +12,14 @@ import { bigint, date, index, jsonb, pgTable, primaryKey, text, uuid } from 'dri
 
 import { defineTimestamp, defineUserReference } from './columns';
 
+/** The server's timestamp for each future-dated version that it has clamped. */
+export type ClampLog = Record<string, Timestamp>;
+
 const syncColumns = {
   userId: defineUserReference(),
   /** The value of `users.syncRevision` at the last write. */
   revision: bigint({ mode: 'number' }).notNull(),
+  clampLog: jsonb().$type<ClampLog>().notNull().default({}),
 };
 
 /** `document` is the source of truth. The columns after it are derived from it on every write. */

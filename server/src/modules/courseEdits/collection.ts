@@ -1,4 +1,4 @@
-import { clampVersion, selectNewer, type CourseEdit } from '@tap-in/golf-rules';
+import { selectNewer, type CourseEdit } from '@tap-in/golf-rules';
 
 import { courseEdits } from '../../db/schema';
 import type { SyncedCollection } from '../sync/queries';
@@ -6,8 +6,8 @@ import type { SyncedCollection } from '../sync/queries';
 export const courseEditCollection: SyncedCollection<CourseEdit> = {
   table: courseEdits,
 
-  mergeItem: (incoming, stored, now) => {
-    const clamped = clampVersion(incoming, stored, now);
+  mergeItem: (incoming, stored, { clampPart }) => {
+    const clamped = clampPart('edit', incoming, stored);
     return selectNewer(stored ?? clamped, clamped);
   },
 

@@ -1,4 +1,4 @@
-import { clampVersion, mergePracticeSessions, type PracticeSession } from '@tap-in/golf-rules';
+import { mergePracticeSessions, type PracticeSession } from '@tap-in/golf-rules';
 
 import { practiceSessions } from '../../db/schema';
 import type { SyncedCollection } from '../sync/queries';
@@ -6,8 +6,8 @@ import type { SyncedCollection } from '../sync/queries';
 export const practiceCollection: SyncedCollection<PracticeSession> = {
   table: practiceSessions,
 
-  mergeItem: (incoming, stored, now) => {
-    const clamped = clampVersion(incoming, stored, now);
+  mergeItem: (incoming, stored, { clampPart }) => {
+    const clamped = clampPart('session', incoming, stored);
     const session = mergePracticeSessions(stored ?? clamped, clamped);
     return session.isDeleted ? { ...session, note: '' } : session;
   },

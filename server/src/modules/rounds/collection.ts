@@ -1,10 +1,4 @@
-import {
-  clampRoundTimestamps,
-  mergeRounds,
-  summarizeRound,
-  type Round,
-  type Timestamp,
-} from '@tap-in/golf-rules';
+import { mergeRounds, summarizeRound, type Round, type Timestamp } from '@tap-in/golf-rules';
 import { eq } from 'drizzle-orm';
 
 import type { Database } from '../../db/client';
@@ -12,9 +6,20 @@ import { comments, kudos, rounds } from '../../db/schema';
 import { NotFoundError } from '../../errors';
 import { deleteNotifications } from '../notifications/queries';
 import type { SyncedCollection, SyncedRow } from '../sync/queries';
+import type { VersionClamp } from '../sync/versionClamp';
 
-function mergeItem(incoming: Round, stored: Round | null, now: Timestamp): Round {
-  const clamped = clampRoundTimestamps(incoming, stored, now);
+function mergeItem(
+  incoming: Round,
+  stored: Round | null,
+  { clampPart, clampHoles }: VersionClamp,
+): Round {
+  const clamped = {
+    ...incoming,
+    setup: clampPart('setup', incoming.setup, stored?.setup),
+    progress: clampPart('progress', incoming.progress, stored?.progress),
+    sharing: clampPart('sharing', incoming.sharing, stored?.sharing),
+    holes: clampHoles('holes', incoming.holes, stored?.holes),
+  };
   // Merging a new round with itself orders its holes and removes duplicates.
   const round = mergeRounds(stored ?? clamped, clamped);
   if (round.progress.status !== 'deleted') return round;

@@ -2,8 +2,15 @@ import type { Timestamp } from '@tap-in/golf-rules';
 import { and, eq, gt, sql } from 'drizzle-orm';
 
 import type { Changes } from './schemas';
+import { createVersionClamp, type VersionClamp } from './versionClamp';
 import { getOnlyRow, type Database } from '../../db/client';
-import { users, type courseEdits, type practiceSessions, type rounds } from '../../db/schema';
+import {
+  users,
+  type ClampLog,
+  type courseEdits,
+  type practiceSessions,
+  type rounds,
+} from '../../db/schema';
 
 export const CHANGES_PAGE_SIZE = 100;
 
@@ -12,13 +19,14 @@ export interface SyncedRow<Item> {
   userId: string;
   revision: number;
   document: Item;
+  clampLog: ClampLog;
 }
 
 /** A kind of item that a user's devices edit offline and exchange through the server. */
 export interface SyncedCollection<Item> {
   table: typeof rounds | typeof practiceSessions | typeof courseEdits;
   /** Clamps the timestamps of `incoming` and resolves its conflicts with `stored`. */
-  mergeItem(incoming: Item, stored: Item | null, now: Timestamp): Item;
+  mergeItem(incoming: Item, stored: Item | null, clamp: VersionClamp): Item;
   upsertRow(tx: Database, row: SyncedRow<Item>): Promise<unknown>;
 }
 
@@ -47,11 +55,12 @@ export function putItem<Item extends { id: string }>(
   return db.transaction(async (tx) => {
     const revision = await allocateRevision(tx, userId);
     const [stored] = await tx
-      .select({ document: sql<Item>`${table.document}` })
+      .select({ document: sql<Item>`${table.document}`, clampLog: table.clampLog })
       .from(table)
       .where(and(eq(table.userId, userId), eq(table.id, id)));
-    const document = mergeItem(incoming, stored?.document ?? null, now);
-    await upsertRow(tx, { id, userId, revision, document });
+    const clamp = createVersionClamp(now, stored?.clampLog);
+    const document = mergeItem(incoming, stored?.document ?? null, clamp);
+    await upsertRow(tx, { id, userId, revision, document, clampLog: clamp.clampLog });
     return document;
   });
 }
