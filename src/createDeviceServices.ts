@@ -1,5 +1,9 @@
 import keyValueStore from 'expo-sqlite/kv-store';
 
+import {
+  GoogleSatelliteMap,
+  hasGoogleMapsApiKey,
+} from '@/components/map/satellite/GoogleSatelliteMap';
 import { createServerBilling } from '@/services/billingService';
 import { startCrashReporter } from '@/services/crashReporter';
 import { deviceLocationService } from '@/services/locationService';
@@ -16,6 +20,7 @@ export function createDeviceServices(apiUrl: string): Services {
     crashReporter: startCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
     databaseService: createExpoDatabaseService(keyValueStore),
     locationService: deviceLocationService,
+    SatelliteMap: hasGoogleMapsApiKey() ? GoogleSatelliteMap : null,
     shareService: deviceShareService,
     tokenStore: secureTokenStore,
   };

@@ -34,6 +34,7 @@ export function createTestServices() {
     crashReporter: { setUserId: jest.fn(), reportError: jest.fn() },
     databaseService: createSqliteDatabaseService(),
     locationService: new SimulatedLocation(deniedLocationService),
+    SatelliteMap: null as Services['SatelliteMap'],
     shareService: { shareText: jest.fn(), shareFile: jest.fn(), shareImage: jest.fn() },
     tokenStore,
   } satisfies Services;

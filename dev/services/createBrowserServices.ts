@@ -22,6 +22,7 @@ export function createBrowserServices(apiUrl: string): Services {
     crashReporter: { setUserId: () => undefined, reportError: (error) => console.error(error) },
     databaseService: browserDatabaseService,
     locationService: browserLocationService,
+    SatelliteMap: null,
     shareService: browserShareService,
     tokenStore: browserTokenStore,
   };

@@ -4,11 +4,15 @@ import { CourseCardEditorScreen } from '@/screens/courses/CourseCardEditorScreen
 import { CourseDetailScreen } from '@/screens/courses/CourseDetailScreen';
 import { CourseFormScreen } from '@/screens/courses/CourseFormScreen';
 import { CourseSearchScreen } from '@/screens/courses/CourseSearchScreen';
-import { RoundSetupScreen } from '@/screens/setup/RoundSetupScreen';
+import { GreenPositionScreen } from '@/screens/map/GreenPositionScreen';
+import { HoleMapScreen } from '@/screens/map/HoleMapScreen';
+import { HolePreviewScreen } from '@/screens/map/HolePreviewScreen';
+import { RoundReplayScreen } from '@/screens/map/RoundReplayScreen';
 import { ArchiveScreen } from '@/screens/round/ArchiveScreen';
 import { HolePlayScreen } from '@/screens/round/HolePlayScreen';
 import { RoundSummaryScreen } from '@/screens/round/RoundSummaryScreen';
 import { ScorecardScreen } from '@/screens/round/ScorecardScreen';
+import { RoundSetupScreen } from '@/screens/setup/RoundSetupScreen';
 
 import { Stack, useStackOptions } from './stack';
 import { TabNavigator } from './TabNavigator';
@@ -26,6 +30,10 @@ export function AccountNavigator(): ReactElement {
       <Stack.Screen name="Scorecard" component={ScorecardScreen} />
       <Stack.Screen name="RoundSummary" component={RoundSummaryScreen} />
       <Stack.Screen name="Archive" component={ArchiveScreen} />
+      <Stack.Screen name="HoleMap" component={HoleMapScreen} />
+      <Stack.Screen name="HolePreview" component={HolePreviewScreen} />
+      <Stack.Screen name="RoundReplay" component={RoundReplayScreen} />
+      <Stack.Screen name="GreenPosition" component={GreenPositionScreen} />
     </Stack.Navigator>
   );
 }

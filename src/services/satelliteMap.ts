@@ -9,6 +9,7 @@ export interface MapLine {
 }
 
 export interface MapMarker {
+  /** Changes with `content`, because Android draws a marker's view into a bitmap when it mounts. */
   id: string;
   position: GeoPoint;
   width: number;

@@ -1,6 +1,7 @@
 import type { Billing } from './billingService';
 import type { CrashReporter } from './crashReporter';
 import type { LocationService } from './locationService';
+import type { SatelliteMapComponent } from './satelliteMap';
 import type { ShareService } from './shareService';
 import type { DatabaseService } from './storage/database';
 import type { TokenStore } from './tokenStore';
@@ -12,6 +13,8 @@ export interface Services {
   crashReporter: CrashReporter;
   databaseService: DatabaseService;
   locationService: LocationService;
+  /** `null` in a build without a Google Maps API key, where mounting the map would crash. */
+  SatelliteMap: SatelliteMapComponent | null;
   shareService: ShareService;
   tokenStore: TokenStore;
 }

@@ -22,8 +22,8 @@ export interface HoleHeaderProps {
   par: number | null;
   yards: number | null;
   strokeIndex: number | null;
-  onPrevious: () => void;
-  onNext: () => void;
+  onPrevious?: () => void;
+  onNext?: () => void;
   /** An overlay `IconButton` before the pill. */
   leading: ReactNode;
   /** An overlay `IconButton` after the pill. */
@@ -49,12 +49,16 @@ export function HoleHeader({
     <Row gap="sm" style={[styles.header, { top }]}>
       <View style={styles.slot}>{leading}</View>
       <Row flex={1} style={styles.pill}>
-        <IconButton
-          icon="chevron-left"
-          label="Previous hole"
-          color="onBrand"
-          onPress={onPrevious}
-        />
+        <View style={styles.slot}>
+          {onPrevious && (
+            <IconButton
+              icon="chevron-left"
+              label="Previous hole"
+              color="onBrand"
+              onPress={onPrevious}
+            />
+          )}
+        </View>
         <Column flex={1} style={styles.text}>
           <Text role="heading" variant="titleSmall" color="onBrand" align="center">
             Hole {holeNumber}
@@ -73,7 +77,11 @@ export function HoleHeader({
             </Text>
           ) : null}
         </Column>
-        <IconButton icon="chevron-right" label="Next hole" color="onBrand" onPress={onNext} />
+        <View style={styles.slot}>
+          {onNext && (
+            <IconButton icon="chevron-right" label="Next hole" color="onBrand" onPress={onNext} />
+          )}
+        </View>
       </Row>
       <View style={styles.slot}>{trailing}</View>
     </Row>

@@ -29,7 +29,7 @@ export function calculateMarkerBox(
 function createLabelMarker({ id, position, ...labelProps }: Label): MapMarker {
   const isLarge = labelProps.kind === 'toTarget' || labelProps.kind === 'toGreen';
   return {
-    id,
+    id: `${id}-${labelProps.side}-${labelProps.text}`,
     position,
     width: LABEL_GAP + 28 + labelProps.text.length * (isLarge ? 12 : 7.5),
     height: isLarge ? 30 : 22,

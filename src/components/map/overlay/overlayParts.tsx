@@ -48,7 +48,7 @@ export function createTargetMarker(position: GeoPoint): MapMarker {
 export function createShotMarkers(shots: readonly Shot[]): MapMarker[] {
   return shots.flatMap(({ id, start, finish }, index) => [
     ...(finish ? [createDisc(`${id}-finish`, finish, 10, <ShotDot />)] : []),
-    createDisc(id, start, 22, <ShotDot number={index + 1} />),
+    createDisc(`${id}-${index}`, start, 22, <ShotDot number={index + 1} />),
   ]);
 }
 

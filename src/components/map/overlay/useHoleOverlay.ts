@@ -41,6 +41,10 @@ export interface HoleScene {
   hazards?: readonly Hazard[];
 }
 
+export function isSceneLive({ mode }: HoleScene): boolean {
+  return mode === 'play' || mode === 'locate';
+}
+
 function buildHoleOverlay(
   scene: HoleScene,
   position: GeoPoint | null,
@@ -83,7 +87,7 @@ function buildHoleOverlay(
 
 /** Re-renders its caller on each GPS reading, so the caller draws nothing but the overlay. */
 export function useHoleOverlay(scene: HoleScene, area: LabelArea): MapOverlay {
-  const isLive = scene.mode === 'play' || scene.mode === 'locate';
+  const isLive = isSceneLive(scene);
   const position = useAppSelector((state) => (isLive ? selectGpsReading(state)?.position : null));
   return buildHoleOverlay(scene, position ?? null, area);
 }

@@ -1,22 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 import { useThrottledCallback } from 'use-debounce';
 
 import { useLocationPermission } from '@/hooks/useLocationPermission';
 import { useServices } from '@/hooks/useServices';
 import { LOCATION_INTERVAL_MS, type LocationReading } from '@/services/locationService';
 import { clearGpsReading, clearStaleGpsReading, receiveGpsReading } from '@/store/gpsSlice';
-import { useAppDispatch } from '@/store/hooks';
-
-function subscribeToAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
-
-function isAppInForeground(): boolean {
-  return AppState.currentState !== 'background';
-}
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectIsInForeground } from '@/store/sync/connectivity';
 
 /**
  * Stores GPS readings while the calling screen is focused and the app is in the foreground. A
@@ -26,7 +17,7 @@ export function useGpsTracking(): void {
   const dispatch = useAppDispatch();
   const { locationService } = useServices();
   const isFocused = useIsFocused();
-  const isInForeground = useSyncExternalStore(subscribeToAppState, isAppInForeground);
+  const isInForeground = useAppSelector(selectIsInForeground);
   const isAllowed = useLocationPermission().permission === 'granted' && isInForeground;
   // iOS ignores the requested interval. The arrival time replaces the satellites' timestamp, which
   // a phone with a wrong clock would always judge stale.

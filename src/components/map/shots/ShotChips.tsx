@@ -1,27 +1,22 @@
 import type { Shot } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Column, Text, Touchable } from '@/components/common';
 import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 
 import { describeShotResult } from './shotLabels';
+import { HorizontalScroller } from '../HorizontalScroller';
 
 interface ShotChipsProps {
   shots: readonly Shot[];
   onSelect: (shotId: string) => void;
 }
 
-/** One hole's shots in a row that scrolls to the edges of its padded container. */
 export function ShotChips({ shots, onSelect }: ShotChipsProps): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}
-    >
+    <HorizontalScroller gap="sm">
       {shots.map(({ id, club }, index) => {
         const result = describeShotResult(shots, index);
         return (
@@ -45,13 +40,11 @@ export function ShotChips({ shots, onSelect }: ShotChipsProps): ReactElement {
           </Touchable>
         );
       })}
-    </ScrollView>
+    </HorizontalScroller>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   chip: {
     minHeight: sizes.button,
     flexDirection: 'row',

@@ -15,6 +15,11 @@ const KEY_VARIANTS = {
   word: { textVariant: 'bodyStrong', shortHeight: sizes.touchTarget, tallHeight: 52 },
 } satisfies Record<string, { textVariant: TextVariant; shortHeight: number; tallHeight: number }>;
 
+export function useKeyHeight(variant: keyof typeof KEY_VARIANTS): number {
+  const { shortHeight, tallHeight } = KEY_VARIANTS[variant];
+  return useWindowDimensions().height >= TALL_WINDOW_HEIGHT ? tallHeight : shortHeight;
+}
+
 interface EntryKeyProps {
   variant: keyof typeof KEY_VARIANTS;
   label: string;
@@ -40,9 +45,9 @@ export function EntryKey({
   onPress,
 }: EntryKeyProps): ReactElement {
   const styles = useStyles();
-  const isTallWindow = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  const minHeight = useKeyHeight(variant);
   const lastPressedAt = useRef(0);
-  const { textVariant, shortHeight, tallHeight } = KEY_VARIANTS[variant];
+  const { textVariant } = KEY_VARIANTS[variant];
   const color = isSelected ? 'onPrimary' : 'onSurface';
 
   function handlePress(): void {
@@ -62,7 +67,7 @@ export function EntryKey({
       onPress={handlePress}
       style={[
         styles.key,
-        { minHeight: isTallWindow ? tallHeight : shortHeight },
+        { minHeight },
         icon && styles.keyWithIcon,
         isSelected && styles.selectedKey,
       ]}
