@@ -4,6 +4,7 @@ import { DetailLayout, Row } from '@/components/common';
 import { IndexCard } from '@/components/handicap/IndexCard';
 import { PracticeCard } from '@/components/practice/PracticeCard';
 import { InboxButton } from '@/components/social/InboxButton';
+import { SyncIndicator } from '@/components/sync/SyncIndicator';
 import { useAppDispatch } from '@/store/hooks';
 import { synchronizeAccount } from '@/store/sync/outboxThunks';
 
@@ -19,7 +20,12 @@ export function PlayScreen(): ReactElement {
     <DetailLayout
       variant="tab"
       title="Play"
-      actions={<InboxButton />}
+      actions={
+        <>
+          <SyncIndicator />
+          <InboxButton />
+        </>
+      }
       onRefresh={() => dispatch(synchronizeAccount())}
     >
       <NextRoundCard />
