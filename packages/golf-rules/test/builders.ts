@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   createRound,
+  DAY_MS,
   updateHoleScore,
   type CardHole,
   type HoleChanges,
@@ -106,4 +107,17 @@ export function buildRound(options: RoundOptions = {}): Round {
     },
     sharing: { ...round.sharing, ...sharing },
   };
+}
+
+/** One round a day, oldest first, the last one at `lastStartedAt`. */
+export function buildRoundSeries(
+  options: RoundOptions[],
+  lastStartedAt = Date.UTC(2026, 5, 6, 15),
+) {
+  return options.map((roundOptions, index) =>
+    buildRound({
+      startedAt: lastStartedAt - (options.length - 1 - index) * DAY_MS,
+      ...roundOptions,
+    }),
+  );
 }

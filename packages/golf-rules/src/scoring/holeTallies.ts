@@ -26,7 +26,7 @@ export interface HoleTallies {
   holesByPutts: Record<'zero' | 'one' | 'two' | 'threePlus', number>;
 }
 
-function createEmptyTallies(): HoleTallies {
+export function createEmptyTallies(): HoleTallies {
   return {
     scores: { eagle: 0, birdie: 0, par: 0, bogey: 0, double: 0, triple: 0 },
     strokesByPar: {
