@@ -4,10 +4,15 @@ import { CourseCardEditorScreen } from '@/screens/courses/CourseCardEditorScreen
 import { CourseDetailScreen } from '@/screens/courses/CourseDetailScreen';
 import { CourseFormScreen } from '@/screens/courses/CourseFormScreen';
 import { CourseSearchScreen } from '@/screens/courses/CourseSearchScreen';
+import { AddPastScoreScreen } from '@/screens/handicap/AddPastScoreScreen';
+import { HandicapRoundScreen } from '@/screens/handicap/HandicapRoundScreen';
+import { HandicapScreen } from '@/screens/handicap/HandicapScreen';
 import { GreenPositionScreen } from '@/screens/map/GreenPositionScreen';
 import { HoleMapScreen } from '@/screens/map/HoleMapScreen';
 import { HolePreviewScreen } from '@/screens/map/HolePreviewScreen';
 import { RoundReplayScreen } from '@/screens/map/RoundReplayScreen';
+import { EditPracticeScreen } from '@/screens/practice/EditPracticeScreen';
+import { PracticeScreen } from '@/screens/practice/PracticeScreen';
 import { ArchiveScreen } from '@/screens/round/ArchiveScreen';
 import { HolePlayScreen } from '@/screens/round/HolePlayScreen';
 import { RoundSummaryScreen } from '@/screens/round/RoundSummaryScreen';
@@ -34,6 +39,11 @@ export function AccountNavigator(): ReactElement {
       <Stack.Screen name="HolePreview" component={HolePreviewScreen} />
       <Stack.Screen name="RoundReplay" component={RoundReplayScreen} />
       <Stack.Screen name="GreenPosition" component={GreenPositionScreen} />
+      <Stack.Screen name="Handicap" component={HandicapScreen} />
+      <Stack.Screen name="HandicapRound" component={HandicapRoundScreen} />
+      <Stack.Screen name="AddPastScore" component={AddPastScoreScreen} />
+      <Stack.Screen name="Practice" component={PracticeScreen} />
+      <Stack.Screen name="EditPractice" component={EditPracticeScreen} />
     </Stack.Navigator>
   );
 }

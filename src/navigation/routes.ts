@@ -59,6 +59,7 @@ type StatsRoutes = {
 
 type PracticeRoutes = {
   Practice: { courseName?: string } | undefined;
+  EditPractice: { sessionId: string };
 };
 
 type PremiumRoutes = {

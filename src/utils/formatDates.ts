@@ -7,6 +7,10 @@ export function getLocalDate(timestamp: Timestamp): LocalDate {
   return format(timestamp, 'yyyy-MM-dd');
 }
 
+export function getToday(): LocalDate {
+  return getLocalDate(Date.now());
+}
+
 function formatWithOptionalYear(value: LocalDate | Timestamp, pattern: string): string {
   const date = typeof value === 'string' ? parseISO(value) : value;
   return format(date, isThisYear(date) ? pattern : `${pattern}, yyyy`);

@@ -22,7 +22,12 @@ export function formatCourseHandicap(courseHandicap: number | null): string {
   return formatHandicap(courseHandicap, 0);
 }
 
-/** "71.7 / 135". Half of an 18-hole rating keeps its second decimal, as in "35.85 / 135". */
+/** "71.7". Half of an 18-hole rating keeps its second decimal, as in "35.85". */
+export function formatRating(rating: number): string {
+  return formatDecimal(rating, 2).replace(/0$/, '');
+}
+
+/** "71.7 / 135" */
 export function formatRatingAndSlope({
   rating,
   slope,
@@ -31,7 +36,7 @@ export function formatRatingAndSlope({
   slope: number | null;
 }): string {
   if (rating === null || slope === null) return 'Not rated';
-  return `${formatDecimal(rating, 2).replace(/0$/, '')} / ${slope}`;
+  return `${formatRating(rating)} / ${slope}`;
 }
 
 /** "Par 4 · 364 yd · Stroke index 4", without the figures that are unknown. */

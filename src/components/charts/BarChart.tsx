@@ -11,6 +11,7 @@ import { calculateDomain } from './chartGeometry';
 
 const TICK_COUNT = 3;
 const MIN_BAR_HEIGHT = 2;
+const MAX_BAR_WIDTH = 52;
 const VALUE_LABEL_HEIGHT = 24;
 const GAP_FRACTION = 0.26;
 
@@ -44,7 +45,8 @@ export function BarChart<Item>({
 
   function renderPlot({ width, xScale, touchedIndex }: PlotLayout): ReactElement {
     const slotWidth = xScale(1) - xScale(0);
-    const barWidth = slotWidth - Math.min(slotWidth * GAP_FRACTION, spacing.sm);
+    const gap = Math.min(slotWidth * GAP_FRACTION, spacing.sm);
+    const barWidth = Math.min(slotWidth - gap, MAX_BAR_WIDTH);
     const bars = items.map((item, index) => {
       const value = getValue(item);
       const barHeight = Math.max(Math.abs(yScale(value) - yScale(0)), MIN_BAR_HEIGHT);

@@ -39,15 +39,23 @@ export const EXCLUSION_TEXT: Record<ExclusionReason, { label: string; explanatio
   },
 };
 
-/** "average of your best 2, minus 1.0" */
-export function describeIndexRule({ usedCount, adjustment }: IndexRule): string {
-  const basis = usedCount === 1 ? 'best one' : `average of your best ${usedCount}`;
-  return adjustment === 0 ? basis : `${basis}, minus ${formatDecimal(-adjustment)}`;
+/** ", minus 1.0", or an empty string. */
+export function describeAdjustment({ adjustment }: IndexRule): string {
+  return adjustment === 0 ? '' : `, minus ${formatDecimal(-adjustment)}`;
+}
+
+function describeIndexRule(rule: IndexRule): string {
+  const basis = rule.usedCount === 1 ? 'best one' : `average of your best ${rule.usedCount}`;
+  return basis + describeAdjustment(rule);
 }
 
 /** "2 more scores" */
 export function formatMissingScoreCount(differentialCount: number): string {
   return formatCount(MIN_DIFFERENTIAL_COUNT - differentialCount, 'more score');
+}
+
+export function getEntryTitle({ rounds }: HandicapEntry): string {
+  return rounds.length === 2 ? 'Two nines combined' : rounds[0].courseName;
 }
 
 function describeEntry({ differential, localDate }: HandicapEntry): string {
@@ -86,12 +94,19 @@ function describeCauses(change: IndexChange, rule: IndexRule): string {
     .join(' ');
 }
 
-export interface IndexEffect {
+interface IndexEffect {
   icon: IconName;
   tone: Tone;
   title: string;
   message: string;
 }
+
+export const UNRATED_NOTICE: IndexEffect = {
+  icon: 'pencil-plus-outline',
+  tone: 'warning',
+  title: 'This round needs a rating',
+  message: EXCLUSION_TEXT.unrated.explanation,
+};
 
 function describeMovement(before: number | null, after: number): Omit<IndexEffect, 'message'> {
   const afterText = formatHandicapIndex(after);
@@ -109,16 +124,10 @@ function describeMovement(before: number | null, after: number): Omit<IndexEffec
 
 /** What a finished round did to the index, and why. `change` is `null` for a round outside the record. */
 export function describeIndexEffect(round: RoundSummary, change: IndexChange | null): IndexEffect {
+  if (round.exclusionReason === 'unrated') return UNRATED_NOTICE;
   if (round.exclusionReason !== null) {
     const message = EXCLUSION_TEXT[round.exclusionReason].explanation;
-    return round.exclusionReason === 'unrated'
-      ? {
-          icon: 'pencil-plus-outline',
-          tone: 'warning',
-          title: 'This round needs a rating',
-          message,
-        }
-      : { icon: 'minus-circle-outline', tone: 'neutral', title: 'Not in your index', message };
+    return { icon: 'minus-circle-outline', tone: 'neutral', title: 'Not in your index', message };
   }
   if (!change) {
     return {

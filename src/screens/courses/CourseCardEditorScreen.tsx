@@ -8,6 +8,7 @@ import { Button, DetailLayout, DiscardGuard, RowGroup, SwitchRow, Text } from '@
 import { CourseLoader } from '@/components/courses/CourseLoader';
 import { formatTee } from '@/components/courses/formatCourse';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useExitAfterSave } from '@/hooks/useExitAfterSave';
 import type { ScreenProps } from '@/navigation/routes';
 import { correctHoles } from '@/store/courses/courseActions';
 import { useAppDispatch } from '@/store/hooks';
@@ -16,7 +17,6 @@ import { joinDetails } from '@/utils/formatText';
 import { CardGrid } from './editor/CardGrid';
 import { cardSchema } from './editor/cardSchema';
 import { RepeatedStrokeIndexNotice } from './editor/RepeatedStrokeIndexNotice';
-import { useExitAfterSave } from './editor/useExitAfterSave';
 
 function CourseCardEditor(props: { course: Course; tee: Tee }): ReactElement {
   // Edits are compared with the card as it was opened, so saving keeps a correction that synced since.

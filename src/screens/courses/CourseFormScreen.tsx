@@ -21,12 +21,12 @@ import { HOLE_COUNT_CHOICES } from '@/components/courses/formatCourse';
 import { LocationNotice } from '@/components/courses/LocationNotice';
 import { useCoarsePosition } from '@/components/courses/useCoarsePosition';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useExitAfterSave } from '@/hooks/useExitAfterSave';
 import type { ScreenProps } from '@/navigation/routes';
 import { deleteCustomCourse, saveCourseChange } from '@/store/courses/courseActions';
 import { useAppDispatch } from '@/store/hooks';
 
 import { DeleteCourseButton } from './editor/DeleteCourseButton';
-import { useExitAfterSave } from './editor/useExitAfterSave';
 
 const courseSchema = z.object({
   // Search matches letters and digits only, so a name needs one to be found again.

@@ -1,0 +1,53 @@
+import { findIndexChange, summarizeRound, type Round } from '@tap-in/golf-rules';
+import type { ReactElement } from 'react';
+
+import { DetailLayout, Notice } from '@/components/common';
+import { describeIndexEffect } from '@/components/handicap/handicapText';
+import { RoundIndexNotice } from '@/components/handicap/RoundIndexNotice';
+import { formatHolesPlayed } from '@/components/rounds/roundLabels';
+import { RoundLoader } from '@/components/rounds/RoundLoader';
+import type { ScreenProps } from '@/navigation/routes';
+import { useAppSelector } from '@/store/hooks';
+import { selectHandicapRecord } from '@/store/rounds/roundSelectors';
+import { formatWeekdayDate } from '@/utils/formatDates';
+import { joinDetails } from '@/utils/formatText';
+
+import { AdjustedScoreSection } from './round/AdjustedScoreSection';
+import { DifferentialCard } from './round/DifferentialCard';
+import { PairSection } from './round/PairSection';
+import { RoundOptions } from './round/RoundOptions';
+
+function RoundArithmetic({ round }: { round: Round }): ReactElement {
+  const record = useAppSelector(selectHandicapRecord);
+  const summary = summarizeRound(round);
+  const change = findIndexChange(record, round.id);
+
+  return (
+    <DetailLayout
+      title={summary.courseName}
+      subtitle={joinDetails(
+        formatWeekdayDate(summary.localDate),
+        summary.teeName,
+        formatHolesPlayed(summary),
+      )}
+    >
+      <DifferentialCard summary={summary} entry={change?.entry} />
+      {summary.exclusionReason === 'unrated' ? (
+        <RoundIndexNotice roundId={round.id} />
+      ) : (
+        <Notice {...describeIndexEffect(summary, change)} />
+      )}
+      {change && <PairSection entry={change.entry} nine={summary} />}
+      {summary.isComplete && !summary.isPastScore && <AdjustedScoreSection round={round} />}
+      <RoundOptions round={round} summary={summary} />
+    </DetailLayout>
+  );
+}
+
+export function HandicapRoundScreen({ route }: ScreenProps<'HandicapRound'>): ReactElement {
+  return (
+    <RoundLoader roundId={route.params.roundId}>
+      {(round) => <RoundArithmetic round={round} />}
+    </RoundLoader>
+  );
+}

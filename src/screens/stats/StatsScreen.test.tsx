@@ -1,0 +1,89 @@
+import { buildCard, buildRound, buildRoundSeries, PARS } from '@tap-in/golf-rules/test';
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { renderApp } from '@test/renderApp';
+
+const route = { name: 'Tabs', params: { screen: 'Stats' } } as const;
+const BOGEYS = PARS.map((par) => ({ strokes: par + 1, putts: 2 }));
+
+describe('Stats', () => {
+  it('shows no index and no charts on a new account (acceptance check 1)', async () => {
+    await renderApp({ route });
+
+    expect(await screen.findByText('Index not yet established')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Play your first round' })).toBeVisible();
+    expect(screen.queryByRole('img')).toBeNull();
+  });
+
+  it('shows index 10.0 for differentials 15.0, 12.0 and 18.0 (acceptance check 4)', async () => {
+    const rounds = buildRoundSeries([87, 84, 90].map((gross) => ({ gross, slope: 113 })));
+
+    await renderApp({ route, rounds });
+
+    expect(await screen.findByLabelText('Handicap index 10.0, details')).toBeVisible();
+    expect(screen.getByRole('img', { name: 'Index trend: 10.0 so far' })).toBeVisible();
+  });
+
+  it('shows progress and the existing statistics after two rounds', async () => {
+    await renderApp({ route, rounds: buildRoundSeries([{ gross: 90 }, { gross: 85 }]) });
+
+    expect(await screen.findByText('Index not yet established')).toBeVisible();
+    expect(screen.getByLabelText('2 of 3 scores')).toBeVisible();
+    expect(
+      screen.getByLabelText('Score trend: from 90 to 85, lowest 85, highest 90'),
+    ).toBeVisible();
+  });
+
+  it('keeps a nine and three holes out of the per-round figures', async () => {
+    const rounds = buildRoundSeries([
+      { scores: BOGEYS },
+      { scores: BOGEYS, card: buildCard(PARS.slice(0, 9)) },
+      { scores: [5, 5, 4] },
+    ]);
+
+    await renderApp({ route, rounds });
+
+    expect(await screen.findByLabelText('Average: 90.0')).toBeVisible();
+    expect(screen.getByLabelText('Best: 90')).toBeVisible();
+    expect(screen.getByLabelText('Putts per round: 36.0, 1 round')).toBeVisible();
+    expect(screen.getByLabelText('Putts per nine: 18.0, 1 nine')).toBeVisible();
+  });
+
+  it('leaves fairways, greens and putts blank for a round with strokes only', async () => {
+    await renderApp({ route, rounds: [buildRound({ gross: 90 })] });
+
+    expect(await screen.findByLabelText('Fairways: None yet')).toBeVisible();
+    expect(screen.getByLabelText('Greens in regulation: None yet')).toBeVisible();
+    expect(screen.getByLabelText('Putts per round: None yet')).toBeVisible();
+    expect(screen.queryByText(/NaN/)).toBeNull();
+  });
+
+  it('divides each percentage by the holes where its value was entered', async () => {
+    const round = buildRound({
+      scores: [
+        { strokes: 4, putts: 2, fairway: 'hit' },
+        { strokes: 5, putts: 1, fairway: 'left' },
+        ...PARS.slice(2),
+      ],
+    });
+
+    await renderApp({ route, rounds: [round] });
+
+    expect(
+      await screen.findByLabelText('Fairways: 50% hit, 50% left, 0% right, 2 tee shots'),
+    ).toBeVisible();
+    expect(screen.getByLabelText('Greens in regulation: 50%, 1 of 2')).toBeVisible();
+    expect(screen.getByLabelText('Scrambling: 100%, 1 of 1')).toBeVisible();
+  });
+
+  it('limits the statistics to the selected range', async () => {
+    const rounds = buildRoundSeries([110, 80, 80, 80, 80, 80].map((gross) => ({ gross })));
+    await renderApp({ route, rounds });
+    expect(await screen.findByLabelText('Average: 85.0')).toBeVisible();
+
+    await userEvent.press(screen.getByLabelText('Showing Last 20 rounds'));
+    await userEvent.press(await screen.findByText('Last 5 rounds'));
+
+    expect(await screen.findByLabelText('Average: 80.0')).toBeVisible();
+  });
+});
