@@ -5,6 +5,7 @@ import { buildStateCourses } from './buildStateCourses';
 import { STATE_NAMES } from '../format/states';
 import type { CatalogManifest } from '../format/types';
 import { flagDistantCopies } from './cards/duplicateCards';
+import { removeDuplicateCourses } from './courses/duplicateCourses';
 import { listChampionshipCards, parseScorecards } from './input/cardFiles';
 import { findDataFiles, listFilePaths, parseDataFile, type DataFiles } from './input/dataFiles';
 import { parseMapFeatures } from './input/mapFeatures';
@@ -38,19 +39,15 @@ export interface BuildResult {
   wasRebuilt: boolean;
 }
 
-/** Yields one state's courses at a time, so that only one state's geometry is in memory. */
-function* generateCourses(
-  files: DataFiles,
-  onProgress: BuildOptions['onProgress'],
-): Generator<CatalogCourse> {
+function buildCourses(files: DataFiles, onProgress: BuildOptions['onProgress']): CatalogCourse[] {
   const scorecards = [...files.scorecards].flatMap(([state, filePath]) =>
     parseDataFile(filePath, (text) => parseScorecards(text, state)),
   );
   const allCards = flagDistantCopies([...listChampionshipCards(), ...scorecards]);
-  for (const [index, state] of STATES.entries()) {
+  const allCourses = STATES.flatMap((state, index) => {
     const mapPath = files.osm.get(state);
     const cards = allCards.filter((card) => card.state === state);
-    if (!mapPath && cards.length === 0) continue;
+    if (!mapPath && cards.length === 0) return [];
     const features = mapPath ? parseDataFile(mapPath, parseMapFeatures) : parseMapFeatures('');
     const courses = buildStateCourses(state, { features, cards });
     if (mapPath || files.scorecards.has(state)) {
@@ -58,8 +55,9 @@ function* generateCourses(
         `[${index + 1}/${STATES.length}] ${STATE_NAMES[state]}: ${courses.length} courses`,
       );
     }
-    yield* courses;
-  }
+    return courses;
+  });
+  return removeDuplicateCourses(allCourses);
 }
 
 /** Builds the catalog from the verified cards and whatever course data exists. */
@@ -77,10 +75,11 @@ export function buildCatalog(options: BuildOptions): BuildResult {
   if (existingManifest?.inputHash === inputHash)
     return { manifest: existingManifest, wasRebuilt: false };
 
-  const { database, courseCount } = serializeCatalog(generateCourses(files, options.onProgress));
+  const courses = buildCourses(files, options.onProgress);
+  const database = serializeCatalog(courses);
   const manifest = {
     version: calculateHash(database),
-    courseCount,
+    courseCount: courses.length,
     isComplete: dataFiles.osm.size === STATES.length,
     inputHash,
   };

@@ -1,22 +1,16 @@
-import { isPresent } from '@tap-in/golf-rules';
-import { groupBy, sortBy, zip } from 'es-toolkit';
-
 import { splitCombinationCards } from './cards/combinationCards';
 import { removeDuplicateCards } from './cards/duplicateCards';
 import { checkHoleFigures } from './cards/holeFigures';
 import { checkRatings } from './cards/ratings';
 import { assignCardFacilities } from './courses/cardFacilities';
+import { createCatalogCourses } from './courses/catalogCourses';
 import { removeClosedCourses, type StateSources } from './courses/closures';
-import { selectFigures, type CourseFigures } from './courses/courseFigures';
 import { createFacilities } from './courses/facilities';
-import { assignClubIds, createCourseId, type NamedCourse } from './courses/identity';
 import { mergeSources } from './courses/mergeSources';
-import { createTownFinder } from './courses/towns';
 import { createGeometryBuilder } from './geometry/courseGeometry';
 import { indexByBox, indexByPosition, type BoxSearch } from './geometry/spatialIndex';
 import { attachGreens } from './holes/greens';
 import { groupHolesIntoSites, isPlayableLine } from './holes/mappedHoles';
-import { nameClubCourses } from './names/courseNames';
 import { classifyVenue } from './names/venueKinds';
 import { reconcileNines } from './routing/nines';
 import { createRoutings } from './routing/routings';
@@ -47,47 +41,14 @@ function findDistinctCourses(sources: StateSources, holes: OrientedHole[]): Cour
   return mergeSources(facilities, cards, routings);
 }
 
-function describeCourses(courses: CourseSources[]): (NamedCourse & CourseFigures)[] {
-  // The order from west to east decides the letters of unnamed courses.
-  const coursesByClub = groupBy(
-    sortBy(courses, [({ position }) => position[0]]),
-    ({ facility, card, position }) =>
-      facility?.id ?? (card ? `${card.clubName}/${card.city}` : position.join()),
-  );
-  return Object.values(coursesByClub).flatMap((clubCourses) =>
-    zip(clubCourses, nameClubCourses(clubCourses)).map(([course, name]) => ({
-      ...course,
-      ...selectFigures(course, clubCourses.length === 1),
-      id: createCourseId(course, clubCourses.length === 1),
-      name,
-    })),
-  );
-}
-
 /** Runs every stage of the builder on the map features and cards of one state. */
 export function buildStateCourses(state: string, allSources: StateSources): CatalogCourse[] {
   const sources = removeClosedCourses(allSources);
   const { features } = sources;
-  const orientedHoles = attachGreens(features.holeLines.filter(isPlayableLine), features.greens);
-  const courses = describeCourses(findDistinctCourses(sources, orientedHoles));
-  const clubIds = assignClubIds(courses);
-  const findTown = createTownFinder(state);
-  const buildGeometry = createGeometryBuilder(orientedHoles, features);
-
-  return courses.map((course) => {
-    const { id, name, position, holes, tees, mappedHoles, facility, card } = course;
-    const { town, otherTowns } = findTown(course);
-    return {
-      id,
-      name,
-      town,
-      aliases: [facility?.name, card?.name, ...otherTowns].filter(isPresent),
-      position,
-      isVerified: card?.isVerified ?? false,
-      clubId: clubIds.get(course) ?? null,
-      holes,
-      tees,
-      geometry: mappedHoles.some(({ green }) => green) ? buildGeometry(mappedHoles) : null,
-    };
-  });
+  const holes = attachGreens(features.holeLines.filter(isPlayableLine), features.greens);
+  return createCatalogCourses(
+    state,
+    findDistinctCourses(sources, holes),
+    createGeometryBuilder(holes, features),
+  );
 }

@@ -1,6 +1,6 @@
 import type { Gender } from '@tap-in/golf-rules';
 
-import type { CourseGeometry, CourseHole } from '../format/types';
+import type { CourseHole } from '../format/types';
 
 export type Point = [lng: number, lat: number];
 /** The closed outer ring followed by the closed inner rings. */
@@ -111,5 +111,6 @@ export interface CatalogCourse {
   /** Empty when the hole count is unknown. */
   holes: CourseHole[];
   tees: CardTee[];
-  geometry: CourseGeometry | null;
+  /** Encoded at once, because every state's geometry together does not fit in memory. */
+  encodedGeometry: string | null;
 }

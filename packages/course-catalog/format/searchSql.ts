@@ -1,8 +1,8 @@
 import { convertToRadians, type GeoPoint } from '@tap-in/golf-rules';
-import { and, between, desc, like, lte, or, sql, type SQL } from 'drizzle-orm';
+import { and, between, desc, inArray, like, lte, or, sql, type SQL } from 'drizzle-orm';
 
 import { courses } from './schema';
-import { parseSearchQuery, parseTownQuery, type SearchTerm } from './searchText';
+import { buildNamePrefix, listQueryTowns, parseSearchQuery, type SearchTerm } from './searchText';
 
 /** Relevance points. The first three are earned per term, the others once. */
 const SCORES = {
@@ -58,17 +58,14 @@ export function buildSearchClauses(
 ): { filter: SQL | undefined; order: SQL[] } | null {
   const terms = parseSearchQuery(query);
   const requiredTerms = terms.filter((term) => term.isRequired);
-  const [firstTerm] = requiredTerms;
-  if (!firstTerm) return null;
+  if (requiredTerms.length === 0) return null;
 
-  const town = parseTownQuery(query);
+  const isExactTown = inArray(sql`lower(replace(${courses.town}, '.', ''))`, listQueryTowns(query));
   const scores = [
     ...terms.map(buildTermScore),
-    sql`(${like(courses.searchName, ` ${firstTerm.word}%`)}) * ${SCORES.nameStart}`,
+    sql`(${like(courses.searchName, `${buildNamePrefix(requiredTerms)}%`)}) * ${SCORES.nameStart}`,
     sql`${courses.isVerified} * ${SCORES.verified}`,
-    ...(town
-      ? [sql`(lower(replace(${courses.town}, '.', '')) = ${town}) * ${SCORES.exactTown}`]
-      : []),
+    sql`(${isExactTown}) * ${SCORES.exactTown}`,
     ...(near ? [sql`${buildRadiusFilter(near, LOCAL_RADIUS_DEGREES)} * ${SCORES.local}`] : []),
   ];
   return {

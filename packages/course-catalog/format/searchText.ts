@@ -41,13 +41,24 @@ export function splitSearchWords(text: string): string[] {
     .filter((word) => word !== '');
 }
 
+function abbreviateWord(word: string): string {
+  return EQUIVALENT_SPELLINGS.find((group) => group.includes(word))?.[0] ?? word;
+}
+
+/** Lists the significant words in order, abbreviated, and then every other word and spelling. */
 function listIndexWords(text: string): string[] {
-  const words = splitSearchWords(text).filter((word, index) => index > 0 || word !== 'the');
-  const phrase = padWords(words);
+  const words = splitSearchWords(text);
+  const phrase = ` ${words.join(' ')} `;
   const spellings = EQUIVALENT_SPELLINGS.filter((group) =>
     group.some((spelling) => phrase.includes(` ${spelling} `)),
   );
-  return [...words, ...spellings.flat(), ...splitSearchWords(text).slice(0, 1)];
+  const significantWords = words.filter((word) => !GENERIC_WORDS.includes(word));
+  return [...significantWords.map(abbreviateWord), ...words, ...spellings.flat()];
+}
+
+/** Returns how `searchName` begins for a course whose name begins with `terms`. */
+export function buildNamePrefix(terms: SearchTerm[]): string {
+  return ` ${terms.map(({ word }) => abbreviateWord(word)).join(' ')}`;
 }
 
 /** Surrounds every word with spaces, so that a pattern can anchor on either end of a word. */
@@ -62,9 +73,9 @@ export function buildSearchColumns({ name, town, aliases = [] }: SearchableCours
   const nameWords = listIndexWords(name);
   const stateName = STATE_NAMES[town.split(',').pop()?.trim().toUpperCase() ?? ''] ?? '';
   // "Stone Bridge" is also found as "stonebridge".
-  const compoundWord = nameWords
-    .slice(0, 2)
+  const compoundWord = splitSearchWords(name)
     .filter((word) => !GENERIC_WORDS.includes(word))
+    .slice(0, 2)
     .join('');
   const otherWords = [town, stateName, ...aliases, compoundWord].flatMap(listIndexWords);
   return { searchName: padWords(nameWords), searchText: padWords([...nameWords, ...otherWords]) };
@@ -92,14 +103,14 @@ export function parseSearchQuery(query: string): SearchTerm[] {
     : terms.map((term) => ({ ...term, isRequired: true }));
 }
 
-/** Returns "austin, tx" for a query such as "Austin Texas", or `null` if it ends in no state. */
-export function parseTownQuery(query: string): string | null {
+/** Lists the towns that `query` can mean: "austin, tx" for "Austin Texas". */
+export function listQueryTowns(query: string): string[] {
   const phrase = splitSearchWords(query).join(' ');
-  for (const [code, name] of Object.entries(STATE_NAMES)) {
-    const suffix = [code, name].find((state) => phrase.endsWith(` ${state.toLowerCase()}`));
-    if (suffix) return `${phrase.slice(0, -suffix.length - 1)}, ${code.toLowerCase()}`;
-  }
-  return null;
+  return Object.entries(STATE_NAMES).flatMap(([code, name]) =>
+    [code, name]
+      .filter((state) => phrase.endsWith(` ${state.toLowerCase()}`))
+      .map((state) => `${phrase.slice(0, -state.length - 1)}, ${code.toLowerCase()}`),
+  );
 }
 
 /** Applies the catalog's search filter to a course that is not in the catalog. */

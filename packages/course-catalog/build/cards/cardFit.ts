@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { memoize, sumBy } from 'es-toolkit';
 
 import type { Card, MappedHole } from '../types';
 import { isLengthPlausible } from './holeFigures';
@@ -7,6 +7,7 @@ import { isLengthPlausible } from './holeFigures';
 const EVIDENCE = {
   backTeeLength: 1.3,
   otherTeeLength: 0.4,
+  plausibleLength: 0.2,
   nearLength: -0.8,
   wrongLength: -2.5,
   samePar: 0.5,
@@ -17,13 +18,19 @@ const EVIDENCE = {
 /** A total fit that unrelated holes do not reach by chance. */
 export const CONCLUSIVE_FIT = 9;
 
-function listYardages(card: Card, index: number): number[] {
-  return card.tees.flatMap((tee) => tee.holeYards[index] ?? []);
-}
+/** Each hole's yardages, ascending. Tracing scores a card thousands of times. */
+const listHoleYardages = memoize((card: Card): number[][] =>
+  card.pars.map((_, index) =>
+    card.tees.flatMap((tee) => tee.holeYards[index] ?? []).sort((first, second) => first - second),
+  ),
+);
 
 function scoreLength(yards: number, par: number, cardYards: number[]): number {
-  if (cardYards.length === 0) return isLengthPlausible(par, yards) ? 0.2 : EVIDENCE.wrongLength;
-  const [shortest, longest] = [Math.min(...cardYards), Math.max(...cardYards)];
+  const shortest = cardYards[0];
+  const longest = cardYards.at(-1);
+  if (!shortest || !longest) {
+    return isLengthPlausible(par, yards) ? EVIDENCE.plausibleLength : EVIDENCE.wrongLength;
+  }
   const tolerance = 8 + longest * 0.04;
   if (Math.abs(yards - longest) <= tolerance) return EVIDENCE.backTeeLength;
   if (yards < longest && yards >= shortest - tolerance) return EVIDENCE.otherTeeLength;
@@ -36,7 +43,7 @@ function scoreHole(hole: MappedHole, card: Card, index: number): number {
   if (par === undefined) return 0;
   const parScore = hole.par === par ? EVIDENCE.samePar : EVIDENCE.otherPar;
   return (
-    scoreLength(hole.yards, par, listYardages(card, index)) +
+    scoreLength(hole.yards, par, listHoleYardages(card)[index] ?? []) +
     (hole.par === null ? 0 : parScore) +
     (hole.strokeIndex === card.strokeIndexes[index] ? EVIDENCE.sameStrokeIndex : 0)
   );

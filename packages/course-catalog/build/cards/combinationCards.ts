@@ -1,97 +1,101 @@
-import { calculateSum, isPresent } from '@tap-in/golf-rules';
-import { maxBy, range, sumBy, uniqWith } from 'es-toolkit';
+import { maxBy, range, sumBy } from 'es-toolkit';
 
 import { findConnectedGroups } from '../collections';
 import { indexByPosition } from '../geometry/spatialIndex';
-import type { Card, CardTee } from '../types';
+import type { Card } from '../types';
 import {
   belongToSameClub,
   CLUB_RADIUS_METERS,
   haveSameHoles,
   removeDuplicateCards,
 } from './duplicateCards';
-import { checkRatings } from './ratings';
+import { extractNine } from './nineCards';
 
-function sliceTee(tee: CardTee, startIndex: number): CardTee {
-  const holeYards = tee.holeYards.slice(startIndex, startIndex + 9);
-  const knownYards = holeYards.filter(isPresent);
-  return {
-    ...tee,
-    holeYards,
-    totalYards: knownYards.length === 9 ? calculateSum(knownYards) : null,
-  };
+const FILLER_WORD_PATTERN = /^(nine|9|and|&|to|the|course|no\.|)$/i;
+
+function listNines(card: Card): Card[] {
+  return [extractNine(card, 0), extractNine(card, 9)];
 }
 
-/** The nine keeps each 18-hole rating, marked as such, whose half is plausible for its length. */
-function extractNine(card: Card, startIndex: 0 | 9): Card {
-  const strokeIndexes = card.strokeIndexes.slice(startIndex, startIndex + 9);
-  return checkRatings({
-    ...card,
-    holeCount: 9,
-    pars: card.pars.slice(startIndex, startIndex + 9),
-    strokeIndexes: strokeIndexes.map(
-      (value) => strokeIndexes.filter((other) => other <= value).length,
-    ),
-    tees: card.tees.map((tee) => sliceTee(tee, startIndex)),
-  });
-}
-
-/** Converts the 18-hole card of a nine that is played twice. */
-export function convertToSingleNine(card: Card): Card {
-  const nine = extractNine(card, 0);
-  const tees = card.tees.map((tee) => {
-    const frontTee = sliceTee(tee, 0);
-    const halfTotalYards = tee.totalYards && Math.round(tee.totalYards / 2);
-    return { ...frontTee, totalYards: frontTee.totalYards ?? halfTotalYards };
-  });
-  return checkRatings({ ...nine, tees });
+function containsNine(card: Card, nine: Card): boolean {
+  return listNines(card).some((ownNine) => haveSameHoles(ownNine, nine));
 }
 
 function listDesignationWords({ designation }: Card): string[] {
-  return (designation ?? '')
-    .split(/[\s/-]+/)
-    .filter((word) => !/^(nine|9|and|&|to|the|course|no\.|)$/i.test(word));
+  return (designation ?? '').split(/[\s/-]+/).filter((word) => !FILLER_WORD_PATTERN.test(word));
+}
+
+function mentionsNine(card: Card, nineName: string): boolean {
+  const phrase = ` ${listDesignationWords(card).join(' ')} `;
+  return phrase.startsWith(` ${nineName} `) || phrase.endsWith(` ${nineName} `);
 }
 
 /** Splits "Red Hawk Egret" where the designations of `siblings` show a name to start or end. */
 function splitDesignation(card: Card, siblings: Card[]): string[] {
   const words = listDesignationWords(card);
-  const phrases = siblings.map((sibling) => ` ${listDesignationWords(sibling).join(' ')} `);
-  const scorePart = (part: string): number =>
-    phrases.some((phrase) => phrase.startsWith(` ${part} `) || phrase.endsWith(` ${part} `))
-      ? part.length
-      : 0;
+  const scoreName = (name: string): number =>
+    siblings.some((sibling) => mentionsNine(sibling, name)) ? name.length : 0;
   const splits = range(1, Math.max(1, words.length)).map((index) => {
-    const parts = [words.slice(0, index).join(' '), words.slice(index).join(' ')];
-    return { parts, score: sumBy(parts, scorePart) + Number(index === words.length / 2) };
+    const names = [words.slice(0, index).join(' '), words.slice(index).join(' ')];
+    return { names, score: sumBy(names, scoreName) + Number(index === words.length / 2) };
   });
   return (
     maxBy(
       splits.filter(({ score }) => score > 0),
       ({ score }) => score,
-    )?.parts ?? []
+    )?.names ?? []
   );
 }
 
 /** Splits the card of a combination such as "Egret Osprey" into a card for each nine. */
 export function splitCard(card: Card, siblings: Card[] = []): Card[] {
-  const designations = splitDesignation(card, siblings);
-  return ([0, 9] as const).map((startIndex, nineIndex) => ({
-    ...extractNine(card, startIndex),
-    id: `${card.id}/${startIndex + 1}`,
+  const nines = listNines(card);
+  const names = splitDesignation(card, siblings);
+  // Some cards name their nines in reverse. A sibling that has a nine also has that nine's name.
+  const countAgreements = (orderedNames: string[]): number =>
+    nines.flatMap((nine, index) =>
+      siblings.filter(
+        (sibling) =>
+          containsNine(sibling, nine) && mentionsNine(sibling, orderedNames[index] ?? ''),
+      ),
+    ).length;
+  const orderedNames = maxBy([names, names.toReversed()], countAgreements);
+  return nines.map((nine, index) => ({
+    ...nine,
+    id: `${card.id}/${index + 1}`,
     name: card.clubName,
-    designation: designations[nineIndex] ?? null,
+    designation: orderedNames[index] ?? null,
   }));
+}
+
+/** True for "Bobcat Gator" and "Gator Panther". */
+function continuesDesignation(card: Card, other: Card): boolean {
+  const [words, otherWords] = [listDesignationWords(card), listDesignationWords(other)];
+  return words.length === 2 && otherWords.length === 2 && words[1] === otherWords[0];
 }
 
 function shareNine(card: Card, other: Card): boolean {
   return (
     card !== other &&
     belongToSameClub(card, other) &&
-    splitCard(card).some((nine) =>
-      splitCard(other).some((otherNine) => haveSameHoles(nine, otherNine)),
-    )
+    (continuesDesignation(card, other) ||
+      continuesDesignation(other, card) ||
+      listNines(card).some((nine) => containsNine(other, nine)))
   );
+}
+
+function splitGroup(group: Card[]): Card[] {
+  if (group.length === 1) return group;
+  const nines = removeDuplicateCards(
+    group.flatMap((card) =>
+      splitCard(
+        card,
+        group.filter((other) => other !== card),
+      ),
+    ),
+  );
+  // Two real eighteens and a composite of them have more nines than cards, and stay whole.
+  return nines.length <= Math.max(3, group.length) ? nines : group;
 }
 
 /** Replaces the 18-hole combinations of a 27-hole club (A/B, B/C, C/A) with its nines. */
@@ -103,17 +107,5 @@ export function splitCombinationCards(cards: Card[]): Card[] {
       ? searchCards(card.position, CLUB_RADIUS_METERS).filter((other) => shareNine(card, other))
       : [],
   );
-  return removeDuplicateCards(
-    groups.flatMap((group) => {
-      if (group.length === 1) return group;
-      const nines = group.flatMap((card) =>
-        splitCard(
-          card,
-          group.filter((other) => other !== card),
-        ),
-      );
-      // Two real eighteens and a composite of them have more nines than cards, and stay whole.
-      return uniqWith(nines, haveSameHoles).length <= Math.max(3, group.length) ? nines : group;
-    }),
-  );
+  return removeDuplicateCards(groups.flatMap(splitGroup));
 }

@@ -1,18 +1,16 @@
 import { isPresent } from '@tap-in/golf-rules';
-import { groupBy, isEqual, meanBy, orderBy, uniq } from 'es-toolkit';
+import { groupBy, meanBy, orderBy, uniq } from 'es-toolkit';
 
 import { measureDistance } from '../geometry/measurements';
-import { indexByPosition } from '../geometry/spatialIndex';
-import {
-  areNamesEquivalent,
-  calculateNameSimilarity,
-  haveSameClubType,
-} from '../names/nameMatching';
+import { removeNearbyDuplicates } from '../geometry/spatialIndex';
+import { areNamesEquivalent, calculateNameSimilarity } from '../names/nameMatching';
 import type { Card, CardTee } from '../types';
 
 /** The courses of one club, with the error of their listed positions, lie within this distance. */
 export const CLUB_RADIUS_METERS = 5000;
-const MAX_YARDAGE_DEVIATION = 0.025;
+/** Two editions of a card differ a little. A varied par sequence in common allows for more. */
+const MAX_YARDAGE_DEVIATION = { default: 0.025, withSamePars: 0.045 };
+const MAX_PAR_MISMATCH_COUNT = 2;
 
 function listYardageKeys(card: Card): string[] {
   return uniq(card.tees.map((tee) => tee.holeYards.join()).filter((key) => key !== ''));
@@ -31,12 +29,12 @@ export function flagDistantCopies(cards: Card[]): Card[] {
   });
 }
 
-function haveSameYardages(tee: CardTee, other: CardTee): boolean {
-  const deviations = tee.holeYards.flatMap((yards, index) => {
+function haveSameYardages(tee: CardTee, other: CardTee, maxDeviation: number): boolean {
+  const deviations = tee.holeYards.map((yards, index) => {
     const otherYards = other.holeYards[index];
-    return isPresent(yards) && isPresent(otherYards) ? [(yards - otherYards) / yards] : [];
+    return yards && otherYards ? (yards - otherYards) / yards : null;
   });
-  return meanBy(deviations, Math.abs) <= MAX_YARDAGE_DEVIATION;
+  return meanBy(deviations.filter(isPresent), Math.abs) <= maxDeviation;
 }
 
 function hasYardages(card: Card): boolean {
@@ -52,26 +50,28 @@ export function belongToSameClub(card: Card, other: Card): boolean {
 
 /** True when two nearby cards describe the same holes. */
 export function haveSameHoles(card: Card, other: Card): boolean {
-  if (card.holeCount !== other.holeCount) return false;
-  if (card.tees.some((tee) => other.tees.some((otherTee) => haveSameYardages(tee, otherTee)))) {
-    return true;
-  }
-  // Two nines of a club can share a par sequence by chance, but two varied eighteens do not.
-  const areParsConclusive =
-    uniq(card.pars).length >= 3 &&
-    (card.holeCount === 18 || !hasYardages(card) || !hasYardages(other));
-  return areParsConclusive && isEqual(card.pars, other.pars) && belongToSameClub(card, other);
+  const parMismatchCount = card.pars.filter((par, index) => par !== other.pars[index]).length;
+  if (card.holeCount !== other.holeCount || parMismatchCount > MAX_PAR_MISMATCH_COUNT) return false;
+  const haveSamePars = parMismatchCount === 0 && uniq(card.pars).length >= 3;
+  const maxDeviation = MAX_YARDAGE_DEVIATION[haveSamePars ? 'withSamePars' : 'default'];
+  // Two nines of a club can share a par sequence by chance, but two eighteens do not.
+  const areParsConclusive = card.holeCount === 18 || !hasYardages(card) || !hasYardages(other);
+  return (
+    (haveSamePars && areParsConclusive && belongToSameClub(card, other)) ||
+    card.tees.some((tee) =>
+      other.tees.some((otherTee) => haveSameYardages(tee, otherTee, maxDeviation)),
+    )
+  );
 }
 
-function haveSameName(card: Card, other: Card): boolean {
-  return (
-    areNamesEquivalent(card.name, other.name) &&
-    haveSameClubType(card.name, other.name) &&
+function repeatsCard(card: Card, other: Card): boolean {
+  // One of two neighboring clubs has the other's figures, and only the map can tell which.
+  if (card.facility && other.facility && !belongToSameClub(card, other)) return false;
+  const hasSameName =
     card.holeCount === other.holeCount &&
-    card.facility === other.facility &&
-    card.designation === other.designation &&
-    !(hasYardages(card) && hasYardages(other))
-  );
+    areNamesEquivalent(card.designation, other.designation) &&
+    areNamesEquivalent(card.clubName, other.clubName);
+  return hasSameName || haveSameHoles(card, other);
 }
 
 /** Keeps one card per course: the verified one, else the one that names its course, else the fullest. */
@@ -87,21 +87,5 @@ export function removeDuplicateCards(cards: Card[]): Card[] {
     ],
     ['desc'],
   );
-  const searchCards = indexByPosition(cards);
-  const keptCards = new Set<Card>();
-  for (const card of rankedCards) {
-    const isDuplicate = searchCards(card.position, CLUB_RADIUS_METERS).some(
-      (other) =>
-        keptCards.has(other) &&
-        (haveSameHoles(card, other) || haveSameName(card, other)) &&
-        !belongToOtherFacilities(card, other),
-    );
-    if (!isDuplicate) keptCards.add(card);
-  }
-  return [...keptCards];
-}
-
-/** One of two such cards copies its neighbor's figures, and only the map can tell which. */
-function belongToOtherFacilities(card: Card, other: Card): boolean {
-  return card.facility !== null && other.facility !== null && !belongToSameClub(card, other);
+  return removeNearbyDuplicates(rankedCards, CLUB_RADIUS_METERS, repeatsCard);
 }

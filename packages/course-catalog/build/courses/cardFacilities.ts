@@ -3,6 +3,7 @@ import { maxBy } from 'es-toolkit';
 import { measureDistance } from '../geometry/measurements';
 import type { BoxSearch } from '../geometry/spatialIndex';
 import {
+  areNamesEquivalent,
   calculateNameCoverage,
   calculateNameSimilarity,
   haveSameClubType,
@@ -12,15 +13,18 @@ import type { Card, Facility } from '../types';
 import { measureDistanceToFacility } from './facilities';
 
 /** Some cards are positioned at their town or post office. */
-const MAX_POSITION_ERROR_METERS = 40_000;
+export const MAX_POSITION_ERROR_METERS = 40_000;
 const NEARBY_METERS = 3000;
 const ADJACENT_METERS = 600;
-const SAME_LOCATION_METERS = 200;
+const SAME_LOCATION_METERS = 350;
+const PARTIAL_NAME_WEIGHT = 0.85;
+const DISTANCE_WEIGHT = 0.7;
 
 interface Candidate {
   facility: Facility;
   similarity: number;
-  clubSimilarity: number;
+  /** The similarity of a part of the card's name: its club or, nearby, its designation. */
+  partialSimilarity: number;
   distance: number;
 }
 
@@ -29,7 +33,10 @@ function listCandidates(card: Card, searchFacilities: BoxSearch<Facility>): Cand
   return searchFacilities([card.position], MAX_POSITION_ERROR_METERS).map((facility) => ({
     facility,
     similarity: calculateNameSimilarity(card.name, facility.name),
-    clubSimilarity: calculateNameSimilarity(card.clubName, facility.name),
+    partialSimilarity:
+      nearbyFacilities.has(facility) && areNamesEquivalent(card.designation, facility.name)
+        ? 1
+        : calculateNameSimilarity(card.clubName, facility.name),
     distance: nearbyFacilities.has(facility)
       ? measureDistanceToFacility(card.position, facility)
       : measureDistance(card.position, facility.position),
@@ -39,15 +46,15 @@ function listCandidates(card: Card, searchFacilities: BoxSearch<Facility>): Cand
 function selectBestFacility(candidates: Candidate[]): Facility | null {
   const best = maxBy(
     candidates,
-    ({ similarity, clubSimilarity, distance }) =>
-      Math.max(similarity, clubSimilarity * 0.85) -
-      Math.sqrt(distance / MAX_POSITION_ERROR_METERS) * 0.7,
+    ({ similarity, partialSimilarity, distance }) =>
+      Math.max(similarity, partialSimilarity * PARTIAL_NAME_WEIGHT) -
+      Math.sqrt(distance / MAX_POSITION_ERROR_METERS) * DISTANCE_WEIGHT,
   );
   return best?.facility ?? null;
 }
 
-function isNearbyNamesake({ similarity, clubSimilarity, distance }: Candidate): boolean {
-  const bestSimilarity = Math.max(similarity, clubSimilarity);
+function isNearbyNamesake({ similarity, partialSimilarity, distance }: Candidate): boolean {
+  const bestSimilarity = Math.max(similarity, partialSimilarity);
   return distance <= NEARBY_METERS && bestSimilarity >= (distance <= ADJACENT_METERS ? 0.55 : 0.8);
 }
 
@@ -59,7 +66,9 @@ function attachFacility(card: Card, facility: Facility | null): Card {
     card.designation === null &&
     !/(golf( course| links)?|club|resort|center)$/i.test(card.name) &&
     calculateNameCoverage(facility.name, card.name) === 1;
-  const designation = extendsFacilityName ? subtractClubName(card.name, facility.name) : null;
+  const designation = extendsFacilityName
+    ? subtractClubName(card.name, `${facility.name} ${card.city ?? ''}`)
+    : null;
   const isSuffix =
     designation !== null &&
     !card.name.includes(` at ${designation}`) &&
@@ -83,8 +92,8 @@ export function assignCardFacilities(cards: Card[], searchFacilities: BoxSearch<
   });
   const matchedFacilities = new Set(matches.map(({ facility }) => facility));
   return matches.map(({ card, candidates, facility: namesake }) => {
-    const fallbacks = candidates.filter(({ facility, similarity, clubSimilarity, distance }) => {
-      const bestSimilarity = Math.max(similarity, clubSimilarity);
+    const fallbacks = candidates.filter(({ facility, similarity, partialSimilarity, distance }) => {
+      const bestSimilarity = Math.max(similarity, partialSimilarity);
       const hasSameName = bestSimilarity === 1 && haveSameClubType(card.name, facility.name);
       if (matchedFacilities.has(facility))
         return hasSameName && distance <= MAX_POSITION_ERROR_METERS / 3;

@@ -7,6 +7,7 @@ import { indexByPosition } from '../geometry/spatialIndex';
 import { calculateNameCoverage, calculateNameSimilarity } from '../names/nameMatching';
 import { shiftHoleNumbers } from '../routing/routings';
 import type { Card, MappedHole, Routing } from '../types';
+import { MAX_POSITION_ERROR_METERS } from './cardFacilities';
 
 /** Added to the fit of the figures when ranking candidate pairs. */
 const BONUSES = { verified: 100, sameFacility: 4, sameLabel: 8, designation: 3, sameHoleCount: 3 };
@@ -56,6 +57,16 @@ function alignHoles(card: Card, routing: Routing): Pick<Candidate, 'holes' | 'fi
   return { holes: card.isVerified ? swappedHoles : [], fit: swappedFit };
 }
 
+/** A card that no facility anchors can be far from its holes, and then needs a stronger fit. */
+function isWithinReach(card: Card, routing: Routing): boolean {
+  return (
+    measureDistance(card.position, routing.position) <= CLUB_RADIUS_METERS ||
+    (!card.facility?.boundary.length &&
+      !routing.facility &&
+      scoreCardFit(routing.holes, card) >= 1.5 * CONCLUSIVE_FIT)
+  );
+}
+
 function createCandidate(card: Card, routing: Routing): Candidate[] {
   if (routing.holeCount > card.holeCount) return [];
   const { holes, fit } = alignHoles(card, routing);
@@ -96,9 +107,9 @@ function isAmbiguous(candidate: Candidate, alternatives: Candidate[]): boolean {
 export function matchCardsToRoutings(cards: Card[], routings: Routing[]): CardMatch[] {
   const searchRoutings = indexByPosition(routings);
   const candidates = cards.flatMap((card) =>
-    searchRoutings(card.position, CLUB_RADIUS_METERS).flatMap((routing) =>
-      createCandidate(card, routing),
-    ),
+    searchRoutings(card.position, MAX_POSITION_ERROR_METERS)
+      .filter((routing) => isWithinReach(card, routing))
+      .flatMap((routing) => createCandidate(card, routing)),
   );
   const matchedRecords = new Set<Card | Routing>();
   const isAvailable = ({ card, routing }: Candidate): boolean =>

@@ -16,12 +16,13 @@ function getHoleCount(
   isOnlyCourse: boolean,
 ): HoleCount | null {
   if (!routing) return card?.holeCount ?? null;
-  const isHalfMapped =
-    isOnlyCourse &&
-    !card?.pars.length &&
-    !card?.tees.length &&
-    (routing.numberOffset === 9 || (facility?.greenCount ?? 0) >= MIN_EIGHTEEN_GREEN_COUNT);
-  return isHalfMapped ? 18 : routing.holeCount;
+  if (card && card.pars.length + card.tees.length > 0) return card.holeCount;
+  if (/\b(nine|9)\b/i.test(facility?.name ?? '')) return routing.holeCount;
+  const hasUnmappedNine =
+    routing.numberOffset === 9 || (facility?.greenCount ?? 0) >= MIN_EIGHTEEN_GREEN_COUNT;
+  if (isOnlyCourse && hasUnmappedNine) return 18;
+  // A tenth hole alone is a spare hole.
+  return routing.holes.some(({ number }) => number > 10) ? 18 : 9;
 }
 
 /** Parses "412", "412 yd" or "377 m". US mappers omit the unit when it is yards. */
@@ -63,7 +64,9 @@ export function selectFigures(sources: CourseSources, isOnlyCourse: boolean): Co
   const holeCount = getHoleCount(sources, isOnlyCourse);
   if (holeCount === null) return { holes: [], tees: [], mappedHoles: [] };
   const isBackNine = routing?.numberOffset === 9 && holeCount > routing.holeCount;
-  const mappedHoles = shiftHoleNumbers(routing?.holes ?? [], isBackNine ? 9 : 0);
+  const mappedHoles = shiftHoleNumbers(routing?.holes ?? [], isBackNine ? 9 : 0).filter(
+    ({ number }) => number <= holeCount,
+  );
   const slots = range(holeCount).map((index) =>
     mappedHoles.find(({ number }) => number === index + 1),
   );

@@ -13,13 +13,18 @@ import {
 } from '../geometry/measurements';
 import { indexByPosition, indexPolygons, type BoxSearch } from '../geometry/spatialIndex';
 import type { FacilityFeature } from '../input/mapFeatures';
-import { areNamesEquivalent, haveSameClubType } from '../names/nameMatching';
-import { normalizeName } from '../names/nameParsing';
+import {
+  areNamesEquivalent,
+  calculateNameSimilarity,
+  haveSameClubType,
+} from '../names/nameMatching';
+import { normalizeName, parseCourseName } from '../names/nameParsing';
 import { classifyVenue } from '../names/venueKinds';
 import type { Facility, Point, Polygon } from '../types';
 
 const MAX_DUPLICATE_METERS = 3000;
 const MAX_CLUBHOUSE_METERS = 300;
+const DESIGNATION_NAME_PATTERN = /^(The )?\S+( \S+)?(?<! Golf) (Course|Nine)$/i;
 const PLACEHOLDER_NAME_PATTERN = /^((private |public )?golf( course| club)?|course|[\d\W]*)$/i;
 
 type Area = Pick<Facility, 'position' | 'boundary'>;
@@ -91,6 +96,21 @@ function mergeFeatures(
   };
 }
 
+/** Prefixes a name such as "North Course" with that of the club around it or at its clubhouse. */
+function qualifyName(facility: Facility, facilities: Facility[]): Facility {
+  if (!DESIGNATION_NAME_PATTERN.test(facility.name)) return facility;
+  const club = facilities.find(
+    (other) =>
+      !DESIGNATION_NAME_PATTERN.test(other.name) &&
+      (other.boundary.length > 0
+        ? isInsideBoundary(facility.position, other)
+        : measureDistanceToFacility(other.position, facility) <= MAX_CLUBHOUSE_METERS),
+  );
+  return club && calculateNameSimilarity(club.name, facility.name) === 0
+    ? { ...facility, name: `${parseCourseName(club.name).clubName} (${facility.name})` }
+    : facility;
+}
+
 /** Keeps the named features that can be golf courses, and merges those that are mapped twice. */
 export function createFacilities(features: FacilityFeature[], greens: Polygon[]): Facility[] {
   const candidates = orderBy(features, [measureBoundaryArea], ['desc']).filter((feature) =>
@@ -102,9 +122,10 @@ export function createFacilities(features: FacilityFeature[], greens: Polygon[])
   );
   const searchFeatures = indexByPosition(namedFeatures);
   const searchGreens = indexPolygons(greens);
-  return findConnectedGroups(namedFeatures, (feature) =>
+  const facilities = findConnectedGroups(namedFeatures, (feature) =>
     searchFeatures(feature.position, MAX_DUPLICATE_METERS).filter((other) =>
       areSameFacility(feature, other),
     ),
   ).map((group) => mergeFeatures(group, unnamedFeatures, searchGreens));
+  return facilities.map((facility) => qualifyName(facility, facilities));
 }

@@ -2,13 +2,13 @@ import { createHash } from 'node:crypto';
 
 import { findConnectedGroups } from '../collections';
 import { indexByPosition } from '../geometry/spatialIndex';
-import { areNamesEquivalent } from '../names/nameMatching';
+import { areNamesEquivalent, listDistinctiveWords } from '../names/nameMatching';
 import { parseCourseName } from '../names/nameParsing';
 import type { CourseSources } from '../types';
 
 const MAX_CLUB_SPAN_METERS = 6000;
 
-export interface NamedCourse extends CourseSources {
+interface NamedCourse extends CourseSources {
   id: string;
   name: string;
 }
@@ -26,26 +26,35 @@ export function createCourseId(
   return `c_${createHash('sha256').update(key).digest('hex').slice(0, 10)}`;
 }
 
-function listClubNames({ name, card }: NamedCourse): string[] {
-  return [parseCourseName(name).clubName, ...(card ? [card.clubName] : [])];
+function listClubNames({ facility, card }: NamedCourse): string[] {
+  return [facility && parseCourseName(facility.name), card].flatMap((name) => name?.clubName ?? []);
+}
+
+/** True for "TPC Scottsdale Champions Course" and "Merion (East)", but not "Salem Golf Course". */
+function namesCourseOfClub({ name, card }: NamedCourse): boolean {
+  return (
+    Boolean(card?.designation ?? parseCourseName(name).designation) ||
+    /(?<!Golf) Course$/.test(name)
+  );
+}
+
+function getNameStem({ name }: NamedCourse): string {
+  return listDistinctiveWords(name).slice(0, 2).join(' ');
 }
 
 function shareClub(course: NamedCourse, other: NamedCourse): boolean {
   if (course.facility !== null && course.facility === other.facility) return true;
-  // Without a designation, "Salem Golf Club" and "Salem Country Club" are separate clubs.
-  const hasDesignation = [course, other].some(
-    ({ name, card }) => card?.designation ?? parseCourseName(name).designation,
-  );
+  if (![course, other].some(namesCourseOfClub)) return false;
   return (
-    hasDesignation &&
+    ([course, other].every(namesCourseOfClub) && getNameStem(course) === getNameStem(other)) ||
     listClubNames(course).some((name) =>
       listClubNames(other).some((otherName) => areNamesEquivalent(name, otherName)),
     )
   );
 }
 
-/** Returns the club id of every course that shares a facility or a club name with another. */
-export function assignClubIds(courses: NamedCourse[]): Map<NamedCourse, string> {
+/** Returns, by course id, the club id of every course that shares a facility or a club name with another. */
+export function assignClubIds(courses: NamedCourse[]): Map<string, string> {
   const searchCourses = indexByPosition(courses);
   const clubs = findConnectedGroups(courses, (course) =>
     searchCourses(course.position, MAX_CLUB_SPAN_METERS).filter((other) =>
@@ -57,7 +66,7 @@ export function assignClubIds(courses: NamedCourse[]): Map<NamedCourse, string> 
       .filter((club) => club.length > 1)
       .flatMap((club) => {
         const [firstId = ''] = club.map(({ id }) => id).sort();
-        return club.map((course) => [course, firstId.replace('c_', 'club_')]);
+        return club.map((course) => [course.id, firstId.replace('c_', 'club_')]);
       }),
   );
 }

@@ -38,3 +38,20 @@ export function indexByPosition<Item extends { position: Point }>(
       (item) => measureDistance(center, item.position) <= radiusMeters,
     );
 }
+
+/** Removes every item that duplicates an earlier, retained item within `radiusMeters`. */
+export function removeNearbyDuplicates<Item extends { position: Point }>(
+  items: Item[],
+  radiusMeters: number,
+  isDuplicateOf: (item: Item, earlierItem: Item) => boolean,
+): Item[] {
+  const searchItems = indexByPosition(items);
+  const retainedItems = new Set<Item>();
+  for (const item of items) {
+    const isDuplicate = searchItems(item.position, radiusMeters).some(
+      (other) => retainedItems.has(other) && isDuplicateOf(item, other),
+    );
+    if (!isDuplicate) retainedItems.add(item);
+  }
+  return [...retainedItems];
+}

@@ -50,6 +50,7 @@ export function parseScorecards(text: string, state: string): Card[] {
   return scorecardFileSchema.parse(JSON.parse(text)).courses.map((course) => {
     const holeCount = course.holes.length > 9 ? 18 : 9;
     const name = repairCardName(course.name);
+
     return {
       id: `scorecard/${state}/${course.id}`,
       name,

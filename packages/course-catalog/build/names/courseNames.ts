@@ -1,18 +1,16 @@
-import { isShortCourse } from '../courses/mergeSources';
+import { isShortCourse } from '../routing/routings';
 import type { Card, CourseSources, Facility } from '../types';
 import {
   calculateNameCoverage,
   calculateNameSimilarity,
   listDistinctiveWords,
 } from './nameMatching';
-import { convertLabelToDesignation, parseCourseName, type ParsedName } from './nameParsing';
-
-const UNNAMED_COURSE = 'Unnamed course';
-
-function formatName({ clubName, designation }: ParsedName): string {
-  const baseName = clubName.replace(/ \((.*)\)$/, ', $1');
-  return designation === null ? clubName : `${baseName} (${designation})`;
-}
+import {
+  convertLabelToDesignation,
+  formatCourseName,
+  parseCourseName,
+  type ParsedName,
+} from './nameParsing';
 
 /** True for a facility such as "Blue Course", whose club is named only on the card. */
 function omitsClubName(facility: Facility, card: Card): boolean {
@@ -25,74 +23,98 @@ function omitsClubName(facility: Facility, card: Card): boolean {
   );
 }
 
-/** The map spells names better, and the cards know more designations. */
-function selectName({ facility, card, routing }: CourseSources, isOnlyCourse: boolean): ParsedName {
-  if (card?.isVerified) return { clubName: card.name, designation: null };
+/** The map's name is preferred, because the scorecards have lost case and punctuation. */
+function selectSourceName(
+  { facility, card }: CourseSources,
+  isOnlyCourse: boolean,
+): string | undefined {
+  if (!facility || !card) return (facility ?? card)?.name;
   const isOtherClub =
-    card &&
-    facility &&
     !isOnlyCourse &&
     card.facility !== facility &&
     calculateNameSimilarity(card.name, facility.name) < 0.5;
-  const usesCardName = card && (!facility || isOtherClub || omitsClubName(facility, card));
-  const name = usesCardName ? card.clubName : (facility?.name ?? UNNAMED_COURSE);
-  const parsedName = parseCourseName(name);
-  const label =
-    routing?.label && (!isOnlyCourse || name === UNNAMED_COURSE)
-      ? convertLabelToDesignation(routing.label, name)
-      : null;
-  const designation = card?.designation ?? label;
+  return isOtherClub || omitsClubName(facility, card) ? card.clubName : facility.name;
+}
+
+function selectName(
+  course: CourseSources,
+  isOnlyCourse: boolean,
+  fallbackName: string,
+): ParsedName {
+  const { card, routing } = course;
+  const sourceName = selectSourceName(course, isOnlyCourse) ?? fallbackName;
+  const parsedName = parseCourseName(sourceName);
+  if (isOnlyCourse && parsedName.designation !== null) return parsedName;
+  // On a club's only course, the holes' course tag is usually a variant of the club's name.
+  const label = isOnlyCourse && sourceName !== fallbackName ? null : routing?.label;
+  const designation =
+    card?.designation ?? (label ? convertLabelToDesignation(label, parsedName.clubName) : null);
   const isRedundant =
     designation === null ||
-    calculateNameCoverage(designation, name) === 1 ||
-    (isOnlyCourse && parsedName.designation !== null);
-  return isRedundant
-    ? { clubName: name, designation: null }
-    : { clubName: parsedName.clubName, designation };
+    /^(18|eighteen)( holes?)?$/i.test(designation) ||
+    calculateNameCoverage(designation, parsedName.clubName) === 1;
+  return { clubName: parsedName.clubName, designation: isRedundant ? null : designation };
 }
 
-/** Describes a course that no source names. The club's only full-length course needs no description. */
-function describeCourse(course: CourseSources, clubCourses: CourseSources[]): string | null {
-  const getHoleCount = ({ routing, card }: CourseSources): number =>
-    (routing ?? card)?.holeCount ?? 0;
-  const isShort = ({ routing }: CourseSources): boolean =>
-    routing !== null && isShortCourse(routing);
-  const holeCount = getHoleCount(course);
-  const rivals = clubCourses.filter(
-    (other) =>
-      other !== course && getHoleCount(other) >= holeCount && (isShort(course) || !isShort(other)),
-  );
-  if (rivals.length === 0) return null;
-  if (isShort(course)) return 'Short Course';
-  if (holeCount === 18) return 'Course';
-  const offset = course.routing?.numberOffset;
-  const isNumberedThrough = clubCourses.some(({ routing }) => routing?.numberOffset === 18);
-  return isNumberedThrough && offset !== undefined ? `Holes ${offset + 1}–${offset + 9}` : 'Nine';
+function getHoleCount({ routing, card }: CourseSources): number {
+  return (routing ?? card)?.holeCount ?? 0;
 }
 
-/** Names the courses of one facility, in order, so that no two names are the same. */
-export function nameClubCourses(clubCourses: CourseSources[]): string[] {
-  const isOnlyCourse = clubCourses.length === 1;
-  const entries = clubCourses.map((course) => ({ course, ...selectName(course, isOnlyCourse) }));
-  const names = entries.map(({ course, clubName, designation }) => {
-    if (designation !== null || course.card?.isVerified) return { clubName, designation };
-    const namesakes = entries.filter(
-      (entry) => entry.clubName === clubName || entry.course.card?.isVerified,
+function isShort({ routing }: CourseSources): boolean {
+  return routing !== null && isShortCourse(routing);
+}
+
+function describeNine(course: CourseSources, siblings: CourseSources[]): string {
+  const nines = [course, ...siblings].filter((other) => getHoleCount(other) === 9);
+  const offsets = nines.map(({ routing }) => routing?.numberOffset);
+  const [offset] = offsets;
+  if (offset !== undefined && offsets.some(Boolean)) return `Holes ${offset + 1}–${offset + 9}`;
+  return nines.length > 1 ? 'Nine' : '9 Holes';
+}
+
+/** Describes a course that no source names. The club's main course needs no description. */
+function describeCourse(course: CourseSources, siblings: CourseSources[]): string | null {
+  const isMainCourse =
+    (course.card !== null && getHoleCount(course) === 18 && !isShort(course)) ||
+    siblings.every(
+      (other) => getHoleCount(other) < getHoleCount(course) || (isShort(other) && !isShort(course)),
     );
+  if (isMainCourse) return null;
+  if (isShort(course)) return 'Short Course';
+  return getHoleCount(course) === 18 ? 'Course' : describeNine(course, siblings);
+}
+
+/** Appends a letter to a name that occurs more than once in `names`. */
+function formatUniqueName(name: ParsedName, names: ParsedName[]): string {
+  const { clubName, designation } = name;
+  const duplicates = names.filter((other) => formatCourseName(other) === formatCourseName(name));
+  if (duplicates.length > 1) {
+    const letter = String.fromCharCode('A'.charCodeAt(0) + duplicates.indexOf(name));
+    return formatCourseName({ clubName, designation: `${designation ?? 'Course'} ${letter}` });
+  }
+  const isGeneric = designation === 'Course' || designation === 'Nine';
+  return formatCourseName(isGeneric ? { clubName, designation: `Other ${designation}` } : name);
+}
+
+/** Names the courses of one facility, in order. `fallbackName` stands in for an unknown club. */
+export function nameClubCourses(clubCourses: CourseSources[], fallbackName: string): string[] {
+  // "Bethpage State Park (Black)" sets the spelling for the club's other courses.
+  const verifiedClubName = clubCourses.find(({ card }) => card?.isVerified && card.designation)
+    ?.card?.clubName;
+  const names = clubCourses.map((course): ParsedName => {
+    if (course.card?.isVerified) return { clubName: course.card.name, designation: null };
+    const { clubName, designation } = selectName(course, clubCourses.length === 1, fallbackName);
+    const isVerifiedClub =
+      verifiedClubName && calculateNameSimilarity(verifiedClubName, clubName) === 1;
     return {
-      clubName,
-      designation: describeCourse(
-        course,
-        namesakes.map((entry) => entry.course),
-      ),
+      clubName: isVerifiedClub ? verifiedClubName : clubName,
+      designation:
+        designation ??
+        describeCourse(
+          course,
+          clubCourses.filter((other) => other !== course),
+        ),
     };
   });
-  return names.map((name) => {
-    const duplicates = names.filter((other) => formatName(other) === formatName(name));
-    const letter = String.fromCharCode('A'.charCodeAt(0) + duplicates.indexOf(name));
-    if (duplicates.length > 1)
-      return formatName({ ...name, designation: `${name.designation ?? 'Course'} ${letter}` });
-    const isGeneric = name.designation === 'Course' || name.designation === 'Nine';
-    return formatName(isGeneric ? { ...name, designation: `Other ${name.designation}` } : name);
-  });
+  return names.map((name) => formatUniqueName(name, names));
 }

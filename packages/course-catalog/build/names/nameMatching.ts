@@ -4,7 +4,7 @@ import { distance as calculateEditDistance } from 'fastest-levenshtein';
 import { splitSearchWords } from '../../format/searchText';
 
 const GENERIC_WORDS = new Set(
-  `golf course courses club clubs country links resort spa lodge complex center municipal public
+  `golf course courses club clubs country links resort spa lodge hotel complex center municipal public
   cc gc gcc the at and of on in no nine hole holes inc llc`.split(/\s+/),
 );
 

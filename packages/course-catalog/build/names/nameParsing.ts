@@ -9,7 +9,8 @@ const DESIGNATION_PATTERNS = [
   /^(.+?)\s*\((.+)\)$/,
   /^(.+?)\s*[-–—:] (.+)$/,
   /^(.+?) (?:Course )?(No\. \d+)$/,
-  /^(.+ (?:Golf Courses?|Club|Golf Links|Golf Complex|Golf Center|Resort)) (?!(?:at|of|on|in|and|&) )(.+)$/i,
+  /^(.+ (?:Golf Courses?|Club|Golf Links|Golf Complex|Golf Center|Resort|Lodge|Spa)) (?!(?:at|of|on|in|by|and|&) )(.+)$/i,
+  /^(.{5,}?) (?:The )?((?:North|South|East|West) Course)$/,
 ];
 
 export interface ParsedName {
@@ -40,7 +41,7 @@ export function repairCardName(name: string): string {
     .replace(/(?<=[a-z]{3})tm\b/g, '')
     .replace(/(?<=[a-z]) S\b(?!\.)/g, "'s")
     .replace(/\bGolf (Country|Tennis|Yacht|Racquet|Beach|Swim|Conference)\b/, 'Golf & $1')
-    .replace(/\b(Pitch|Chip|Resort) (Putt|Spa)\b/, '$1 & $2')
+    .replace(/\b(Pitch|Chip|Resort|Yacht|Tennis) (Putt|Spa|Country)\b/, '$1 & $2')
     .replace(/^(.+) The( \(.+\))?$/, 'The $1$2');
   // "Eagle Creek (The Golf Club Course)" stands for "The Golf Club at Eagle Creek".
   const inversion =
@@ -72,6 +73,13 @@ export function parseCourseName(name: string): ParsedName {
     return inner?.designation ? inner : { clubName, designation: trimDesignation(suffix) };
   }
   return { clubName: name, designation: null };
+}
+
+export function formatCourseName({ clubName, designation }: ParsedName): string {
+  if (designation === null) return clubName;
+  return /^No\. \d+$/.test(designation)
+    ? `${clubName} ${designation}`
+    : `${clubName} (${designation})`;
 }
 
 /** Returns what `name` adds to `clubName`: "Sunrise" for "Las Campanas Sunrise Course". */

@@ -4,23 +4,34 @@ import type { Tags } from '../types';
 export type VenueKind = 'course' | 'uncertain' | 'notCourse' | 'closed';
 
 const CLOSED_PATTERN = /\b((permanently )?closed|former|defunct|abandoned|disused)\b/i;
-const NOT_COURSE_PATTERN =
-  /\b((driving|golf|practice|super) range|range$|mini(ature)?[ -]?golf|putt?[ -]putt?|putting|dis[ck] (golf|course)|frisbee|foot ?golf|top ?golf|drive shack|indoor|simulators?|adventures?|fun (center|park)|practice (area|facility|bunker|green|holes|grounds)|pro shop|starter|maintenance|association$|club ?house$|hole \d+$)/i;
+const NOT_COURSE_PATTERNS = [
+  /\b(driving|golf|practice|super) range|\brange$|\btop ?golf\b(?! (course|club))|drive shack/i,
+  /\bmini(ature)?[ -]?golf|\bputt?[ -]putt?\b|\bputting|\badventures?\b|\bfun (center|park)/i,
+  /\bdis[ck] (golf|course)|frisbee|\bfoot ?golf(?! (club|&|and))/i,
+  /\bindoor|simulator|golf dome/i,
+  /practice (area|facility|bunker|green|holes|grounds)/i,
+  /pro shop|\bstarter|maintenance|club ?house$/i,
+  /\b(hole|tee|green) (No\. )?\d+$|^No\. \d+ .*\btee$|^\w+ hole$/i,
+];
 const COURSE_PATTERN = /\b(golf|course|club|links?|par[ -]?3|pitch)\b/i;
 const UNCERTAIN_PATTERN =
-  /\b(golf (academy|schools?|center)|academy$|learning|teaching|training|practice|performance|first tee)\b/i;
+  /\b(golf (academy|schools?|center)|academy$|association$|learning|teaching|training|practice|performance|first tee)\b/i;
 const NOT_COURSE_GOLF_TAGS = ['driving_range', 'disc_golf', 'simulator', 'miniature', 'practice'];
+
+function namesOtherVenue(name: string): boolean {
+  return NOT_COURSE_PATTERNS.some((pattern) => pattern.test(name));
+}
 
 export function classifyVenue(name: string, tags: Tags = {}): VenueKind {
   if (CLOSED_PATTERN.test(name) || tags.disused === 'yes' || tags.abandoned === 'yes') {
     return 'closed';
   }
-  if (NOT_COURSE_PATTERN.test(name)) {
+  if (namesOtherVenue(name)) {
     // "Irish Oaks Golf Course and Driving Range" is a course.
     const includesCourse = name
       .split(/ (?:and|&|\/) /i)
       .slice(0, -1)
-      .some((part) => COURSE_PATTERN.test(part) && !NOT_COURSE_PATTERN.test(part));
+      .some((part) => COURSE_PATTERN.test(part) && !namesOtherVenue(part));
     return includesCourse ? 'course' : 'notCourse';
   }
   if (NOT_COURSE_GOLF_TAGS.includes(tags.golf ?? '')) {

@@ -1,9 +1,8 @@
 import Database from 'better-sqlite3';
-import { drizzle, type BetterSQLite3Database } from 'drizzle-orm/better-sqlite3';
+import { getTableColumns, getTableName } from 'drizzle-orm';
 import { getTableConfig, type SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { round, uniqBy } from 'es-toolkit';
 
-import { encodeCourseGeometry } from '../../format/geometryCodec';
 import { courses, geometries, holes, tees } from '../../format/schema';
 import { buildSearchColumns, splitSearchWords } from '../../format/searchText';
 import type { CatalogCourse } from '../types';
@@ -33,57 +32,68 @@ function buildTableStatements(table: SQLiteTable): string[] {
   ];
 }
 
-function insertCourse(db: BetterSQLite3Database, course: CatalogCourse): void {
-  const { id: courseId, position, geometry } = course;
-  const holeRows = course.holes.map(({ greenCenter, ...hole }) => ({
+/** Uses one prepared statement, which is ten times faster than drizzle's query builder. */
+function writeTable<Table extends SQLiteTable>(
+  sqlite: Database.Database,
+  table: Table,
+  rows: Table['$inferSelect'][],
+): void {
+  sqlite.exec(buildTableStatements(table).join(';'));
+  const columns = Object.entries(getTableColumns(table));
+  const statement = sqlite.prepare(
+    `INSERT INTO ${getTableName(table)} VALUES (${columns.map(() => '?').join()})`,
+  );
+  sqlite.transaction(() => {
+    for (const row of rows)
+      statement.run(columns.map(([key, column]) => column.mapToDriverValue(row[key])));
+  })();
+}
+
+function createCourseRow(course: CatalogCourse): typeof courses.$inferSelect {
+  return {
+    ...course,
+    ...buildSearchColumns(course),
+    lat: round(course.position[1], COORDINATE_DECIMALS),
+    lng: round(course.position[0], COORDINATE_DECIMALS),
+    holeCount: course.holes.length || null,
+    mappedHoleCount: course.holes.filter(({ greenCenter }) => greenCenter).length,
+  };
+}
+
+function createHoleRows(course: CatalogCourse): (typeof holes.$inferSelect)[] {
+  return course.holes.map(({ greenCenter, ...hole }) => ({
     ...hole,
-    courseId,
+    courseId: course.id,
     greenLat: greenCenter && round(greenCenter.lat, COORDINATE_DECIMALS),
     greenLng: greenCenter && round(greenCenter.lng, COORDINATE_DECIMALS),
   }));
-  const teeRows = uniqBy(
-    course.tees.map((tee) => ({
-      ...tee,
-      courseId,
-      id: [tee.gender, ...splitSearchWords(tee.name)].join('-'),
-    })),
-    ({ id }) => id,
-  );
-  db.insert(courses)
-    .values({
-      ...course,
-      ...buildSearchColumns(course),
-      lat: round(position[1], COORDINATE_DECIMALS),
-      lng: round(position[0], COORDINATE_DECIMALS),
-      holeCount: holeRows.length || null,
-      mappedHoleCount: holeRows.filter(({ greenLat }) => greenLat !== null).length,
-    })
-    .run();
-  if (holeRows.length > 0) db.insert(holes).values(holeRows).run();
-  if (teeRows.length > 0) db.insert(tees).values(teeRows).run();
-  if (geometry)
-    db.insert(geometries)
-      .values({ courseId, encodedGeometry: encodeCourseGeometry(geometry) })
-      .run();
+}
+
+function createTeeRows(course: CatalogCourse): (typeof tees.$inferSelect)[] {
+  const rows = course.tees.map((tee) => ({
+    ...tee,
+    courseId: course.id,
+    id: [tee.gender, ...splitSearchWords(tee.name)].join('-'),
+  }));
+  return uniqBy(rows, ({ id }) => id);
+}
+
+function createGeometryRows({
+  id,
+  encodedGeometry,
+}: CatalogCourse): (typeof geometries.$inferSelect)[] {
+  return encodedGeometry === null ? [] : [{ courseId: id, encodedGeometry }];
 }
 
 /** Returns the contents of a SQLite file that holds `catalogCourses`. */
-export function serializeCatalog(catalogCourses: Iterable<CatalogCourse>): {
-  database: Buffer;
-  courseCount: number;
-} {
+export function serializeCatalog(catalogCourses: CatalogCourse[]): Buffer {
   const sqlite = new Database(':memory:');
-  try {
-    sqlite.pragma(`page_size = ${PAGE_SIZE_BYTES}`);
-    sqlite.exec([courses, tees, holes, geometries].flatMap(buildTableStatements).join(';'));
-    const db = drizzle(sqlite);
-    db.transaction(() => {
-      for (const course of catalogCourses) insertCourse(db, course);
-    });
-    sqlite.exec('VACUUM');
-    const courseCount = db.select({ id: courses.id }).from(courses).all().length;
-    return { database: sqlite.serialize(), courseCount };
-  } finally {
-    sqlite.close();
-  }
+  sqlite.pragma(`page_size = ${PAGE_SIZE_BYTES}`);
+  writeTable(sqlite, courses, catalogCourses.map(createCourseRow));
+  writeTable(sqlite, holes, catalogCourses.flatMap(createHoleRows));
+  writeTable(sqlite, tees, catalogCourses.flatMap(createTeeRows));
+  writeTable(sqlite, geometries, catalogCourses.flatMap(createGeometryRows));
+  const contents = sqlite.exec('VACUUM').serialize();
+  sqlite.close();
+  return contents;
 }

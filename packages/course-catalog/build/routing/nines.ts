@@ -1,12 +1,13 @@
 import { maxBy, partition } from 'es-toolkit';
 
-import { CONCLUSIVE_FIT, scoreCardFit } from '../cards/cardFit';
-import { convertToSingleNine, splitCard } from '../cards/combinationCards';
-import { CLUB_RADIUS_METERS, removeDuplicateCards } from '../cards/duplicateCards';
-import { indexByPosition } from '../geometry/spatialIndex';
-import type { Card, Routing } from '../types';
 import { haveSimilarLength } from './linkCost';
 import { createRouting, listSiblings, MIN_ROUTING_HOLE_COUNT, shiftHoleNumbers } from './routings';
+import { CONCLUSIVE_FIT, scoreCardFit } from '../cards/cardFit';
+import { splitCard } from '../cards/combinationCards';
+import { CLUB_RADIUS_METERS, removeDuplicateCards } from '../cards/duplicateCards';
+import { extractNine, repeatsFrontNinePars } from '../cards/nineCards';
+import { indexByPosition } from '../geometry/spatialIndex';
+import type { Card, Routing } from '../types';
 
 /** Enough when the card and the holes are known to belong to one facility. */
 const SUFFICIENT_FIT = 4.5;
@@ -64,9 +65,9 @@ function reconcileCard(card: Card, nearbyRoutings: Routing[], routings: Set<Rout
   );
   const matchedNine = front ?? back;
   if (!matchedNine) return [card];
-  const repeatsPars = card.pars.slice(0, 9).join() === card.pars.slice(9).join();
+  const isPlayedTwice = front && back ? front === back : repeatsFrontNinePars(card);
   if (!card.isVerified) {
-    if (front === back || (repeatsPars && !(front && back))) return [convertToSingleNine(card)];
+    if (isPlayedTwice) return [extractNine(card, 0)];
     if (listPeerNines(matchedNine, nines).length === 2) return splitCard(card);
   }
   if (front && back && front !== back) {

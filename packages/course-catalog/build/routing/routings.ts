@@ -1,4 +1,4 @@
-import { minBy, orderBy } from 'es-toolkit';
+import { meanBy, minBy, orderBy } from 'es-toolkit';
 
 import { findDominantValue } from '../collections';
 import { measureDistanceToFacility } from '../courses/facilities';
@@ -11,8 +11,14 @@ const MIN_LABEL_SHARE = 0.6;
 const MAX_VACANT_FACILITY_METERS = 500;
 const MAX_OCCUPIED_FACILITY_METERS = 150;
 const MAX_SIBLING_METERS = 1500;
+const MAX_SHORT_COURSE_HOLE_YARDS = 200;
+const MAX_MISNUMBERED_HOLE_COUNT = 2;
 /** Fewer holes are a practice loop or a remnant, unless the club has nothing else mapped. */
 export const MIN_ROUTING_HOLE_COUNT = 6;
+
+export function isShortCourse({ holes }: Routing): boolean {
+  return meanBy(holes, ({ yards }) => yards) <= MAX_SHORT_COURSE_HOLE_YARDS;
+}
 
 export function shiftHoleNumbers(holes: MappedHole[], shift: number): MappedHole[] {
   return holes.map((hole) => ({ ...hole, number: hole.number + shift }));
@@ -81,7 +87,8 @@ function isFragmentOf(routing: Routing, larger: Routing): boolean {
   if (routing.numberOffset >= 18 || (routing.holeCount === 9 && larger.holeCount === 9))
     return false;
   const numbers = new Set(larger.holes.map(({ number }) => number + larger.numberOffset));
-  return routing.holes.every(({ number }) => !numbers.has(number + routing.numberOffset));
+  const overlap = routing.holes.filter(({ number }) => numbers.has(number + routing.numberOffset));
+  return overlap.length <= MAX_MISNUMBERED_HOLE_COUNT;
 }
 
 /** Gives each chain of holes its facility, and discards the fragments. */
