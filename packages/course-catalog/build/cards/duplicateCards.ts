@@ -70,7 +70,8 @@ function repeatsCard(card: Card, other: Card): boolean {
   const hasSameName =
     card.holeCount === other.holeCount &&
     areNamesEquivalent(card.designation, other.designation) &&
-    areNamesEquivalent(card.clubName, other.clubName);
+    belongToSameClub(card, other) &&
+    (card.facility === other.facility || areNamesEquivalent(card.clubName, other.clubName));
   return hasSameName || haveSameHoles(card, other);
 }
 

@@ -1,24 +1,30 @@
 import { isPresent } from '@tap-in/golf-rules';
-import { groupBy, sortBy, zip } from 'es-toolkit';
+import { sortBy, zip } from 'es-toolkit';
 
-import { encodeCourseGeometry } from '../../format/geometryCodec';
-import type { CourseGeometry } from '../../format/types';
-import { nameClubCourses } from '../names/courseNames';
-import type { CatalogCourse, CourseSources, MappedHole } from '../types';
 import { selectFigures } from './courseFigures';
 import { assignClubIds, createCourseId } from './identity';
+import { encodeCourseGeometry } from '../../format/geometryCodec';
+import type { CourseGeometry } from '../../format/types';
+import { findConnectedGroups } from '../collections';
 import { createTownFinder } from './towns';
+import { measureDistance } from '../geometry/measurements';
+import { nameClubCourses } from '../names/courseNames';
+import { MAX_SIBLING_METERS } from '../routing/routings';
+import type { CatalogCourse, CourseSources, MappedHole } from '../types';
 
+/** Courses without a facility are grouped by their card's club name, or by having no card. */
 function groupByFacility(courses: CourseSources[]): CourseSources[][] {
-  // The order from west to east decides the letters of unnamed courses.
-  const orderedCourses = sortBy(courses, [({ position }) => position[0]]);
-  return Object.values(
-    groupBy(
-      orderedCourses,
+  const groups = findConnectedGroups(courses, (course) =>
+    courses.filter(
       ({ facility, card, position }) =>
-        facility?.id ?? (card ? `${card.clubName}/${card.city}` : position.join()),
+        facility === course.facility &&
+        (facility !== null ||
+          (card?.clubName === course.card?.clubName &&
+            measureDistance(position, course.position) <= MAX_SIBLING_METERS)),
     ),
   );
+  // The order from west to east decides the letters of unnamed courses.
+  return groups.map((group) => sortBy(group, [({ position }) => position[0]]));
 }
 
 /** Gives each distinct course of `state` its id, name, town, club, figures and geometry. */

@@ -67,7 +67,10 @@ function areSameFacility(feature: FacilityFeature, other: FacilityFeature): bool
     measureDistanceToFacility(feature.position, other),
     measureDistanceToFacility(other.position, feature),
   );
-  return haveSameClubType(name, otherName) || gapMeters <= MAX_CLUBHOUSE_METERS;
+  const isClubhouse =
+    [feature, other].some(({ boundary }) => boundary.length === 0) &&
+    gapMeters <= MAX_CLUBHOUSE_METERS;
+  return haveSameClubType(name, otherName) || isClubhouse || gapMeters === 0;
 }
 
 function mergeFeatures(

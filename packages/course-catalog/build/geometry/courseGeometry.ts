@@ -49,17 +49,18 @@ export function createGeometryBuilder(
   const searchWater = indexPolygons(features.water);
   const searchCoastlines = indexByBox(features.coastlines, calculateBox);
 
-  const findWater = (samples: Point[]): Polygon[] =>
-    searchWater(samples, MAX_WATER_DISTANCE_METERS)
+  const findWater = (samples: Point[]): Polygon[] => {
+    const clipBox = calculateBox(samples, WATER_CLIP_MARGIN_METERS);
+    return searchWater(samples, MAX_WATER_DISTANCE_METERS)
+      .flatMap((coordinates) =>
+        listPolygons(bboxClip({ type: 'Polygon', coordinates }, clipBox).geometry),
+      )
       .filter((water) =>
         samples.some(
           (point) => measureDistanceToPolygon(point, water) <= MAX_WATER_DISTANCE_METERS,
         ),
-      )
-      .flatMap((coordinates) => {
-        const clipBox = calculateBox(samples, WATER_CLIP_MARGIN_METERS);
-        return listPolygons(bboxClip({ type: 'Polygon', coordinates }, clipBox).geometry);
-      });
+      );
+  };
 
   return (holes) => {
     const lineEnds = holes.map(({ line }) => getEnd(line));

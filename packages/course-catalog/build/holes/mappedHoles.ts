@@ -1,5 +1,5 @@
 import { LIMITS, METERS_PER_YARD } from '@tap-in/golf-rules';
-import { orderBy, uniqWith } from 'es-toolkit';
+import { orderBy } from 'es-toolkit';
 
 import { isInRange, isLengthPlausible } from '../cards/holeFigures';
 import { findConnectedGroups } from '../collections';
@@ -9,6 +9,7 @@ import {
   getEnd,
   getStart,
   measureDistance,
+  measureDistanceToLine,
   measureLength,
 } from '../geometry/measurements';
 import { indexByBox, type BoxSearch } from '../geometry/spatialIndex';
@@ -16,7 +17,7 @@ import type { Facility, HoleLine, MappedHole, OrientedHole } from '../types';
 import { decodeConcatenatedRefs, MAX_HOLE_NUMBER, parseHoleRef } from './holeRefs';
 
 const MAX_SITE_GAP_METERS = 700;
-const MAX_DUPLICATE_DISTANCE_METERS = 15;
+const MAX_DUPLICATE_DISTANCE_METERS = 20;
 const PRACTICE_PATTERN = /practice|putting|\brange\b/i;
 
 function measureYards({ line }: HoleLine): number {
@@ -48,13 +49,25 @@ function createMappedHole(hole: OrientedHole, searchFacilities: BoxSearch<Facili
   ];
 }
 
+function repeatsHole(hole: MappedHole, preferred: MappedHole): boolean {
+  if (hole.number !== preferred.number) return false;
+  const end = getEnd(hole.line);
+  // A line without a green that ends on the preferred line is one shot of the same hole.
+  const distance = hole.green
+    ? measureDistance(end, getEnd(preferred.line))
+    : measureDistanceToLine(end, preferred.line);
+  return distance <= MAX_DUPLICATE_DISTANCE_METERS;
+}
+
 /** Keeps one of the lines that give a hole twice, from two sources or from two tees. */
 function removeDuplicateHoles(holes: MappedHole[]): MappedHole[] {
-  return uniqWith(
-    orderBy(holes, [(hole) => Object.keys(hole.tags).length, 'yards'], ['desc']),
-    (hole, other) =>
-      hole.number === other.number &&
-      measureDistance(getEnd(hole.line), getEnd(other.line)) <= MAX_DUPLICATE_DISTANCE_METERS,
+  const rankedHoles = orderBy(
+    holes,
+    [({ green }) => green !== null, ({ tags }) => Object.keys(tags).length, 'yards'],
+    ['desc'],
+  );
+  return rankedHoles.filter(
+    (hole, index) => rankedHoles.findIndex((other) => repeatsHole(hole, other)) === index,
   );
 }
 

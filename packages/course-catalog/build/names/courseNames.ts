@@ -51,6 +51,7 @@ function selectName(
     card?.designation ?? (label ? convertLabelToDesignation(label, parsedName.clubName) : null);
   const isRedundant =
     designation === null ||
+    parsedName.clubName.endsWith(`${designation} Course`) ||
     /^(18|eighteen)( holes?)?$/i.test(designation) ||
     calculateNameCoverage(designation, parsedName.clubName) === 1;
   return { clubName: parsedName.clubName, designation: isRedundant ? null : designation };

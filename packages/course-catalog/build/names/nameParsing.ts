@@ -55,9 +55,10 @@ export function repairCardName(name: string): string {
 }
 
 function trimDesignation(text: string): string {
-  return text
-    .replace(/^the |( golf)? (course|nine|club)$/gi, '')
-    .replace(/^(?:course )?(\d)(?! hole)\b/i, 'No. $1');
+  const designation = text
+    .replace(/^(?:the )?(.+?)(?: golf)? (?:course|nine|club)$/i, '$1')
+    .replace(/^(?:course )?(\d)(?![ -]hole)\b/i, 'No. $1');
+  return upperFirst(designation);
 }
 
 /** Splits "Bethpage State Park (Black Course)" into the club's name and "Black". */

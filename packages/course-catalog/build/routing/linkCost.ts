@@ -33,7 +33,7 @@ const COSTS = {
 };
 const TYPICAL_WALK_METERS = 100;
 /** The walk from the 9th green to the 10th tee passes the clubhouse. */
-const TYPICAL_TURN_WALK_METERS = 220;
+const TYPICAL_TURN_WALK_METERS = 160;
 const MISSING_HOLE_METERS = 400;
 const MIN_LENGTH_CLASS_HOLE_COUNT = 4;
 const MAX_LENGTH_CLASS_RATIO = 1.45;

@@ -10,7 +10,7 @@ const MIN_FACILITY_SHARE = 0.25;
 const MIN_LABEL_SHARE = 0.6;
 const MAX_VACANT_FACILITY_METERS = 500;
 const MAX_OCCUPIED_FACILITY_METERS = 150;
-const MAX_SIBLING_METERS = 1500;
+export const MAX_SIBLING_METERS = 1500;
 const MAX_SHORT_COURSE_HOLE_YARDS = 200;
 const MAX_MISNUMBERED_HOLE_COUNT = 2;
 /** Fewer holes are a practice loop or a remnant, unless the club has nothing else mapped. */
@@ -66,13 +66,18 @@ function findNearbyFacility(
   occupiedFacilities: Set<Facility | null>,
 ): Facility | null {
   const points = holes.map(({ line }) => getEnd(line));
-  const candidates = searchFacilities(points, MAX_VACANT_FACILITY_METERS).map((facility) => {
-    const limit = occupiedFacilities.has(facility)
-      ? MAX_OCCUPIED_FACILITY_METERS
-      : MAX_VACANT_FACILITY_METERS;
-    const distance = Math.min(...points.map((point) => measureDistanceToFacility(point, facility)));
-    return { facility, excess: distance - limit };
-  });
+  // A whole course outside the boundary of a club that has its own holes is a neighbor.
+  const candidates = searchFacilities(points, MAX_VACANT_FACILITY_METERS)
+    .filter((facility) => holes.length <= 9 || !occupiedFacilities.has(facility))
+    .map((facility) => {
+      const limit = occupiedFacilities.has(facility)
+        ? MAX_OCCUPIED_FACILITY_METERS
+        : MAX_VACANT_FACILITY_METERS;
+      const distance = Math.min(
+        ...points.map((point) => measureDistanceToFacility(point, facility)),
+      );
+      return { facility, excess: distance - limit };
+    });
   return (
     minBy(
       candidates.filter(({ excess }) => excess <= 0),

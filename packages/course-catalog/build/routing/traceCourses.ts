@@ -87,6 +87,20 @@ function listLinkSteps(numberStep: number, margin: number): LinkStep[] {
     .filter(({ fromNumber, toNumber }) => getBlock(fromNumber) === getBlock(toNumber));
 }
 
+/** True for an unlinked hole whose number a longer segment also has: an alternate or a misnumbered hole. */
+function isStrayHole({ holes, first }: Segment, segments: Segment[]): boolean {
+  return (
+    holes.length === 1 &&
+    segments.some(
+      (other) =>
+        other.holes.length > 1 &&
+        other.holes.some(
+          ({ number, facility }) => number === first.number && facility === first.facility,
+        ),
+    )
+  );
+}
+
 const LINK_STEPS = [
   ...ADJACENT_MARGINS.flatMap((margin) => listLinkSteps(1, margin)),
   ...[...range(2, MAX_NUMBER_STEP + 1), 1].flatMap((numberStep) =>
@@ -99,7 +113,11 @@ const LINK_STEPS = [
  * tee. A doubtful link is not made, so a course can come back as several fragments.
  */
 export function traceCourses(site: MappedHole[], searchCards: RadiusSearch<Card>): MappedHole[][] {
-  let segments = site.map((hole): Segment => ({ holes: [hole], first: hole, last: hole }));
-  for (const step of LINK_STEPS) segments = linkSegments(segments, step, searchCards);
-  return segments.map(({ holes }) => holes);
+  const linkAll = (segments: Segment[]): Segment[] =>
+    LINK_STEPS.reduce((current, step) => linkSegments(current, step, searchCards), segments);
+  const segments = linkAll(site.map((hole) => ({ holes: [hole], first: hole, last: hole })));
+  // A stray hole makes the links around it ambiguous, so they get a second pass without it.
+  return linkAll(segments.filter((segment) => !isStrayHole(segment, segments))).map(
+    ({ holes }) => holes,
+  );
 }
