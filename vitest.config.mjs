@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  test: { include: ['packages/**/*.test.ts'], testTimeout: 30_000 },
+  test: { include: ['{config,packages}/**/*.test.ts'], testTimeout: 30_000 },
 });

@@ -1,3 +1,0 @@
-const { expo } = require('../app.json');
-
-module.exports = { ...expo, platforms: [...expo.platforms, 'web'] };
