@@ -1,11 +1,14 @@
 import keyValueStore from 'expo-sqlite/kv-store';
+import { openAuthSessionAsync } from 'expo-web-browser';
 
 import {
   GoogleSatelliteMap,
   hasGoogleMapsApiKey,
 } from '@/components/map/satellite/GoogleSatelliteMap';
+import { deviceAppearanceService } from '@/services/appearanceService';
 import { createServerBilling } from '@/services/billingService';
 import { startCrashReporter } from '@/services/crashReporter';
+import { createIdentityProvider } from '@/services/identityProvider';
 import { deviceLocationService } from '@/services/locationService';
 import type { Services } from '@/services/services';
 import { deviceShareService } from '@/services/shareService';
@@ -16,9 +19,11 @@ import { secureTokenStore } from '@/services/tokenStore';
 export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
+    appearanceService: deviceAppearanceService,
     billingService: createServerBilling(apiUrl, secureTokenStore),
     crashReporter: startCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
     databaseService: createExpoDatabaseService(keyValueStore),
+    identityProvider: createIdentityProvider(openAuthSessionAsync),
     locationService: deviceLocationService,
     SatelliteMap: hasGoogleMapsApiKey() ? GoogleSatelliteMap : null,
     shareService: deviceShareService,

@@ -30,9 +30,11 @@ export function createTestServices() {
   const tokenStore = createMemoryTokenStore();
   return {
     apiUrl: API_URL,
+    appearanceService: { setColorScheme: jest.fn() },
     billingService: createServerBilling(API_URL, tokenStore),
     crashReporter: { setUserId: jest.fn(), reportError: jest.fn() },
     databaseService: createSqliteDatabaseService(),
+    identityProvider: { requestCredentials: jest.fn() },
     locationService: new SimulatedLocation(deniedLocationService),
     SatelliteMap: null as Services['SatelliteMap'],
     shareService: { shareText: jest.fn(), shareFile: jest.fn(), shareImage: jest.fn() },

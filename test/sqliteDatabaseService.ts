@@ -24,6 +24,7 @@ export function createSqliteDatabaseService(): DatabaseService {
       accountDatabases.set(accountId, database);
       return wrapDatabase(database);
     },
+    deleteAccountDatabase: async (accountId) => void accountDatabases.delete(accountId),
     openCatalogDatabase: async () =>
       wrapDatabase(new BetterSqlite('output/test-catalog/catalog.db', { readonly: true })),
   };

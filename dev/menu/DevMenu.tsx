@@ -7,6 +7,7 @@ import { ThemeProvider } from '@/shell/ThemeProvider';
 import { lightTheme, radii } from '@/theme';
 
 import { AccountSection } from './AccountSection';
+import { IdentitySection } from './IdentitySection';
 import type { DevServices } from '../services/createDevServices';
 
 interface DevMenuProps {
@@ -32,6 +33,7 @@ export function DevMenu({ services, onSignIn }: DevMenuProps): ReactElement {
       <ThemeProvider>
         <Sheet title="Dev menu" subtitle={services.apiUrl} onClose={() => setIsOpen(false)}>
           <AccountSection services={services} onSignIn={onSignIn} />
+          <IdentitySection provider={services.identityProvider} />
         </Sheet>
       </ThemeProvider>
     </View>

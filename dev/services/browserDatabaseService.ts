@@ -1,26 +1,22 @@
 import { Mutex } from 'async-mutex';
-import { deleteDatabaseAsync } from 'expo-sqlite';
 
 import type { DatabaseService } from '@/services/storage/database';
-import {
-  createExpoDatabaseService,
-  getAccountFileName,
-} from '@/services/storage/expoDatabaseService';
+import { createExpoDatabaseService } from '@/services/storage/expoDatabaseService';
 
 /** SQLite in a browser holds six files, which include the catalog and the journals. */
 const MAX_ACCOUNT_COUNT = 3;
 const RECENT_ACCOUNTS_KEY = 'recentAccountIds';
+
+const expoDatabaseService = createExpoDatabaseService(globalThis.localStorage);
 
 async function evictOldAccounts(currentAccountId: string): Promise<void> {
   const storedIds: string[] = JSON.parse(localStorage.getItem(RECENT_ACCOUNTS_KEY) ?? '[]');
   const accountIds = [...new Set([currentAccountId, ...storedIds])];
   localStorage.setItem(RECENT_ACCOUNTS_KEY, JSON.stringify(accountIds.slice(0, MAX_ACCOUNT_COUNT)));
   for (const accountId of accountIds.slice(MAX_ACCOUNT_COUNT)) {
-    await deleteDatabaseAsync(getAccountFileName(accountId));
+    await expoDatabaseService.deleteAccountDatabase(accountId);
   }
 }
-
-const expoDatabaseService = createExpoDatabaseService(globalThis.localStorage);
 
 /** The SQLite worker fails when two files open at once. */
 const openMutex = new Mutex();

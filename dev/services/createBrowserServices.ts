@@ -5,6 +5,7 @@ import type { TokenStore } from '@/services/tokenStore';
 import { browserDatabaseService } from './browserDatabaseService';
 import { browserLocationService } from './browserLocationService';
 import { browserShareService } from './browserShareService';
+import { LocalIdentityProvider } from './LocalIdentityProvider';
 
 const SESSION_KEY = 'session';
 
@@ -18,9 +19,16 @@ const browserTokenStore: TokenStore = {
 export function createBrowserServices(apiUrl: string): Services {
   return {
     apiUrl,
+    appearanceService: {
+      setColorScheme(colorScheme) {
+        document.documentElement.style.colorScheme =
+          colorScheme === 'system' ? 'light dark' : colorScheme;
+      },
+    },
     billingService: createServerBilling(apiUrl, browserTokenStore),
     crashReporter: { setUserId: () => undefined, reportError: (error) => console.error(error) },
     databaseService: browserDatabaseService,
+    identityProvider: new LocalIdentityProvider(apiUrl),
     locationService: browserLocationService,
     SatelliteMap: null,
     shareService: browserShareService,

@@ -5,10 +5,12 @@ import type { Services } from '@/services/services';
 
 import { API_URL } from '../environment';
 import { createBrowserServices } from './createBrowserServices';
+import { LocalIdentityProvider } from './LocalIdentityProvider';
 import { SimulatedLocation } from './SimulatedLocation';
 
 /** The services, with the stand-ins typed so that the dev menu and tests can control them. */
 export interface DevServices extends Services {
+  identityProvider: LocalIdentityProvider;
   locationService: SimulatedLocation;
 }
 
@@ -29,6 +31,7 @@ export async function createDevServices(): Promise<DevServices> {
   const platformServices = await createPlatformServices();
   const services: DevServices = {
     ...platformServices,
+    identityProvider: new LocalIdentityProvider(API_URL),
     locationService: new SimulatedLocation(platformServices.locationService),
   };
   globalThis.tapInDev = { services, navigationRef };

@@ -6,8 +6,10 @@ export interface SessionControls {
   /** The account whose session the server ended, which explains the sign-in screen. */
   expiredAccount: Account | null;
   signIn(session: Session): Promise<void>;
-  /** Forgets the session on this phone. The account's database stays, with any unsent work. */
+  /** Never waits for the network. The account's database stays, with any unsent work. */
   signOut(): Promise<void>;
+  /** Removes the session and the database of an account that the server has deleted. */
+  deleteLocalAccount(): Promise<void>;
 }
 
 export const SessionContext = createContext<SessionControls | null>(null);

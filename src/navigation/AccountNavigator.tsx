@@ -17,6 +17,14 @@ import { ArchiveScreen } from '@/screens/round/ArchiveScreen';
 import { HolePlayScreen } from '@/screens/round/HolePlayScreen';
 import { RoundSummaryScreen } from '@/screens/round/RoundSummaryScreen';
 import { ScorecardScreen } from '@/screens/round/ScorecardScreen';
+import { AboutScreen } from '@/screens/settings/AboutScreen';
+import { BlockedGolfersScreen } from '@/screens/settings/BlockedGolfersScreen';
+import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
+import { EditProfileScreen } from '@/screens/settings/EditProfileScreen';
+import { ExportScreen } from '@/screens/settings/ExportScreen';
+import { LegalScreen } from '@/screens/settings/LegalScreen';
+import { LicensesScreen } from '@/screens/settings/LicensesScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { RoundSetupScreen } from '@/screens/setup/RoundSetupScreen';
 
 import { Stack, useStackOptions } from './stack';
@@ -44,6 +52,14 @@ export function AccountNavigator(): ReactElement {
       <Stack.Screen name="AddPastScore" component={AddPastScoreScreen} />
       <Stack.Screen name="Practice" component={PracticeScreen} />
       <Stack.Screen name="EditPractice" component={EditPracticeScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen name="BlockedGolfers" component={BlockedGolfersScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="Licenses" component={LicensesScreen} />
+      <Stack.Screen name="Legal" component={LegalScreen} />
     </Stack.Navigator>
   );
 }

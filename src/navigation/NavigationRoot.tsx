@@ -4,7 +4,8 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import type { ReactElement, ReactNode } from 'react';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 
 import { useAppTheme } from '@/theme';
@@ -21,6 +22,9 @@ interface NavigationRootProps {
 
 export function NavigationRoot({ children, onReady }: NavigationRootProps): ReactElement {
   const { dark, colors } = useAppTheme();
+
+  // The root view shows behind the keyboard and during a screen transition.
+  useEffect(() => void setBackgroundColorAsync(colors.background), [colors.background]);
 
   return (
     <NavigationContainer

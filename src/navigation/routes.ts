@@ -20,6 +20,8 @@ export type TabRoutes = {
 
 type AuthRoutes = {
   Welcome: undefined;
+  CodeEntry: { email: string };
+  Onboarding: undefined;
 };
 
 type CourseRoutes = {
@@ -80,6 +82,13 @@ type LeagueRoutes = {
 
 type SettingsRoutes = {
   Settings: undefined;
+  EditProfile: undefined;
+  BlockedGolfers: undefined;
+  Export: undefined;
+  DeleteAccount: undefined;
+  About: undefined;
+  Licenses: undefined;
+  Legal: { document: 'privacy' | 'terms' };
 };
 
 export type StackRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AuthRoutes &

@@ -1,5 +1,7 @@
+import type { AppearanceService } from './appearanceService';
 import type { Billing } from './billingService';
 import type { CrashReporter } from './crashReporter';
+import type { IdentityProvider } from './identityProvider';
 import type { LocationService } from './locationService';
 import type { SatelliteMapComponent } from './satelliteMap';
 import type { ShareService } from './shareService';
@@ -9,9 +11,11 @@ import type { TokenStore } from './tokenStore';
 /** Everything that differs between a phone, the dev entry and a test. An entry point passes it to `<App>`. */
 export interface Services {
   apiUrl: string;
+  appearanceService: AppearanceService;
   billingService: Billing;
   crashReporter: CrashReporter;
   databaseService: DatabaseService;
+  identityProvider: IdentityProvider;
   locationService: LocationService;
   /** `null` in a build without a Google Maps API key, where mounting the map would crash. */
   SatelliteMap: SatelliteMapComponent | null;

@@ -1,9 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
 import { Provider } from 'react-redux';
 
+import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/hooks/useSession';
 import { AccountNavigator } from '@/navigation/AccountNavigator';
 import { navigationRef, NavigationRoot } from '@/navigation/NavigationRoot';
+import { OnboardingGate } from '@/navigation/OnboardingGate';
 import { selectPreferences } from '@/store/account/preferencesSlice';
 import type { AppStore } from '@/store/createStore';
 import { useAppSelector } from '@/store/hooks';
@@ -20,6 +22,12 @@ interface AccountAppProps {
 function ThemedAccountApp({ store }: AccountAppProps): ReactElement {
   const colorScheme = useAppSelector((state) => selectPreferences(state).colorScheme);
   const { expiredAccount } = useSession();
+  const { appearanceService } = useServices();
+
+  useEffect(() => {
+    appearanceService.setColorScheme(colorScheme);
+    return () => appearanceService.setColorScheme('system');
+  }, [appearanceService, colorScheme]);
 
   useEffect(() => watchConnectivity(store.dispatch), [store]);
 
@@ -31,7 +39,9 @@ function ThemedAccountApp({ store }: AccountAppProps): ReactElement {
   return (
     <ThemeProvider colorScheme={colorScheme}>
       <NavigationRoot onReady={returnToInterruptedRound}>
-        <AccountNavigator />
+        <OnboardingGate>
+          <AccountNavigator />
+        </OnboardingGate>
       </NavigationRoot>
       <SnackbarHost />
     </ThemeProvider>

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useServices } from '@/hooks/useServices';
 import { SessionContext, type SessionControls } from '@/hooks/useSession';
 import type { Session } from '@/services/api/api';
+import { sendRequest } from '@/services/api/httpClient';
 
 import { AccountApp } from './AccountApp';
 import { SignInApp } from './SignInApp';
@@ -14,7 +15,7 @@ export function SessionRouter({
 }: {
   areAssetsReady: boolean;
 }): ReactElement | null {
-  const { tokenStore } = useServices();
+  const { apiUrl, crashReporter, databaseService, tokenStore } = useServices();
   const [session, setSession] = useState<Session | null>();
   const [expiredSession, setExpiredSession] = useState<Session | null>(null);
 
@@ -32,10 +33,25 @@ export function SessionRouter({
   const runtime = useAccountRuntime(session, () => void endSession(true));
   const controls: SessionControls = {
     expiredAccount: expiredSession?.account ?? null,
-    signOut: () => endSession(false),
     async signIn(newSession) {
       await tokenStore.saveSession(newSession);
       setSession(newSession);
+    },
+    async signOut() {
+      if (!session) return;
+      await endSession(false);
+      void sendRequest(
+        { apiUrl, token: session.token },
+        { url: '/auth/session', method: 'DELETE' },
+      );
+    },
+    async deleteLocalAccount() {
+      if (!session || !runtime) return;
+      await endSession(false);
+      await runtime
+        .close()
+        .then(() => databaseService.deleteAccountDatabase(session.account.id))
+        .catch(crashReporter.reportError);
     },
   };
 

@@ -10,6 +10,7 @@ export const LIMITS = {
   practiceAttempts: { min: 1, max: 1000 },
   puttDistanceFt: { min: 1, max: 150 },
   groupPlayerCount: { max: 4 },
+  emailLength: { max: 254 },
   usernameLength: { min: 3, max: 20 },
   nameLength: { max: 50 },
   courseNameLength: { max: 200 },
@@ -20,6 +21,9 @@ export const LIMITS = {
 export const FREE_ARCHIVE_ROUND_COUNT = 50;
 export const FREE_PRIVATE_LEAGUE_COUNT = 1;
 export const TRIAL_DAY_COUNT = 7;
+
+export const EMAIL_CODE_LENGTH = 6;
+export const EMAIL_CODE_LIFETIME_MINUTES = 10;
 
 export const USERNAME_PATTERN = /^[a-z0-9_]+$/;
 

@@ -1,7 +1,57 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DetailLayout } from '@/components/common';
+import { Column, Notice, ScreenFrame } from '@/components/common';
+import { useSession } from '@/hooks/useSession';
+import { createThemedStyles, spacing } from '@/theme';
+
+import { EmailForm } from './EmailForm';
+import { LegalLinks } from './LegalLinks';
+import { ProviderButtons } from './ProviderButtons';
+import { WelcomeHero } from './WelcomeHero';
+
+/** Under this height, as with the keyboard open, the full hero would push the form out of view. */
+const MIN_FULL_LAYOUT_HEIGHT = 580;
+const NOTICE_HEIGHT = 100;
 
 export function WelcomeScreen(): ReactElement {
-  return <DetailLayout variant="tab" title="Welcome" />;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { expiredAccount } = useSession();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const availableHeight = viewportHeight - (expiredAccount ? NOTICE_HEIGHT : 0);
+
+  return (
+    <ScreenFrame hasDarkTop>
+      <View style={[styles.statusBarFill, { height: insets.top }]} />
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
+      >
+        <WelcomeHero isCompact={availableHeight < MIN_FULL_LAYOUT_HEIGHT} />
+        <Column gap="md" style={styles.form}>
+          {expiredAccount && (
+            <Notice
+              icon="lock-clock"
+              tone="warning"
+              title="Please sign in again"
+              message="Your scores are safe on this phone, and sync once you're back in."
+            />
+          )}
+          <EmailForm initialEmail={expiredAccount?.email ?? ''} />
+          <ProviderButtons />
+        </Column>
+        <LegalLinks />
+      </ScrollView>
+    </ScreenFrame>
+  );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  statusBarFill: { backgroundColor: colors.brand },
+  content: { flexGrow: 1 },
+  form: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+}));

@@ -13,6 +13,8 @@ export interface SqlConnection {
 export interface DatabaseService {
   /** Each account has a file of its own, so one never sees or uploads another's rows. */
   openAccountDatabase(accountId: string): Promise<SqlConnection>;
+  /** The account's connection must be closed. */
+  deleteAccountDatabase(accountId: string): Promise<void>;
   openCatalogDatabase(): Promise<SqlConnection>;
 }
 
@@ -25,7 +27,7 @@ export type Orm = Pick<
 export interface Database {
   execute<Result>(operation: (orm: Orm) => PromiseLike<Result>): Promise<Result>;
   transact<Result>(operation: (orm: Orm) => Promise<Result>): Promise<Result>;
-  /** Waits for the queued operations. */
+  /** Waits for the queued operations. Idempotent. */
   close(): Promise<void>;
 }
 
@@ -40,9 +42,10 @@ export function createOrm(execute: SqlConnection['execute']): SqliteRemoteDataba
 export function createDatabase(connection: SqlConnection): Database {
   const orm = createOrm(connection.execute);
   const mutex = new Mutex();
+  let closing: Promise<void> | undefined;
   return {
     execute: (operation) => mutex.runExclusive(async () => operation(orm)),
     transact: (operation) => mutex.runExclusive(() => orm.transaction(operation)),
-    close: () => mutex.runExclusive(connection.close),
+    close: () => (closing ??= mutex.runExclusive(connection.close)),
   };
 }

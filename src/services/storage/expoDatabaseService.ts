@@ -1,4 +1,4 @@
-import { importDatabaseFromAssetAsync, openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, importDatabaseFromAssetAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import type { DatabaseService, SqlConnection } from './database';
 import catalogAssetId from '../../../assets/catalog.db';
@@ -12,7 +12,7 @@ interface KeyValueStore {
   setItem(key: string, value: string): void | Promise<void>;
 }
 
-export function getAccountFileName(accountId: string): string {
+function getAccountFileName(accountId: string): string {
   return `account-${accountId}.db`;
 }
 
@@ -37,6 +37,7 @@ async function openConnection(fileName: string): Promise<SqlConnection> {
 export function createExpoDatabaseService(versionStore: KeyValueStore): DatabaseService {
   return {
     openAccountDatabase: (accountId) => openConnection(getAccountFileName(accountId)),
+    deleteAccountDatabase: (accountId) => deleteDatabaseAsync(getAccountFileName(accountId)),
 
     async openCatalogDatabase() {
       // The version is recorded after the copy, so an interrupted copy is repeated.

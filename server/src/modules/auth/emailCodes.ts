@@ -1,3 +1,4 @@
+import { EMAIL_CODE_LENGTH, EMAIL_CODE_LIFETIME_MINUTES } from '@tap-in/golf-rules';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { createHmac, randomInt } from 'node:crypto';
 
@@ -7,7 +8,6 @@ import { ApiError } from '../../errors';
 import type { Email } from '../../mailer';
 import { MINUTE_MS } from '../../time';
 
-const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
 
 /** Keyed, because a plain hash of six digits can be reversed by enumeration. */
@@ -20,12 +20,12 @@ export async function createEmailCode(
   { db, clock, authSecret }: AppDependencies,
   email: string,
 ): Promise<string> {
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
   const row = {
     email,
     codeHash: hashCode(authSecret, email, code),
     attemptCount: 0,
-    expiresAt: clock.now() + CODE_LIFETIME_MINUTES * MINUTE_MS,
+    expiresAt: clock.now() + EMAIL_CODE_LIFETIME_MINUTES * MINUTE_MS,
   };
   await db
     .insert(emailCodes)
@@ -40,7 +40,7 @@ export function composeCodeEmail(to: string, code: string): Email {
     subject: `${code} is your Tap-In code`,
     text: [
       `Enter ${code} in Tap-In to sign in.`,
-      `The code works once, for the next ${CODE_LIFETIME_MINUTES} minutes.`,
+      `The code works once, for the next ${EMAIL_CODE_LIFETIME_MINUTES} minutes.`,
       "If you didn't ask for it, you can ignore this email.",
     ].join('\n\n'),
   };

@@ -1,20 +1,19 @@
+import { EMAIL_CODE_LENGTH, LIMITS } from '@tap-in/golf-rules';
 import { z } from 'zod';
 
 import { accountSchema } from '../account/schemas';
-
-const MAX_EMAIL_LENGTH = 254;
 
 export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
-  .max(MAX_EMAIL_LENGTH, { abort: true })
+  .max(LIMITS.emailLength.max, { abort: true })
   .check(z.email());
 
 export const emailCodeSchema = z
   .string()
   .overwrite((code) => code.replace(/\s/g, ''))
-  .regex(/^\d{6}$/);
+  .regex(new RegExp(`^\\d{${EMAIL_CODE_LENGTH}}$`));
 
 export const sessionSchema = z
   .object({ token: z.string(), account: accountSchema })

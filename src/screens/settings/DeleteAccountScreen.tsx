@@ -1,0 +1,99 @@
+import { useState, type ReactElement } from 'react';
+
+import {
+  Button,
+  ConfirmSheet,
+  DetailLayout,
+  IconTile,
+  ListRow,
+  Notice,
+  RowGroup,
+  Text,
+} from '@/components/common';
+import { useSession } from '@/hooks/useSession';
+import type { ScreenProps } from '@/navigation/routes';
+import { describeError } from '@/services/api/apiError';
+import { useDeleteAccountMutation } from '@/store/account/accountQueries';
+import { selectAccount } from '@/store/account/accountSlice';
+import { useAppSelector } from '@/store/hooks';
+
+const DELETED_DATA = [
+  {
+    icon: 'golf',
+    title: 'Your golf',
+    subtitle: 'Every round, shot, note and practice session, and your handicap index',
+  },
+  {
+    icon: 'account-group-outline',
+    title: 'Your friends and leagues',
+    subtitle: 'Follows, kudos, comments and your place on leaderboards',
+  },
+  {
+    icon: 'account-outline',
+    title: 'Your profile',
+    subtitle: 'Your username, email address and any Premium time left',
+  },
+] as const;
+
+export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactElement {
+  const { username } = useAppSelector(selectAccount);
+  const { deleteLocalAccount } = useSession();
+  const [deleteRemoteAccount, { error, isLoading }] = useDeleteAccountMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  async function deleteAccount(): Promise<void> {
+    const result = await deleteRemoteAccount();
+    if (!result.error) await deleteLocalAccount();
+  }
+
+  return (
+    <DetailLayout
+      title="Delete account"
+      footer={
+        <>
+          {error && (
+            <Notice icon="alert-circle-outline" tone="error" message={describeError(error)} />
+          )}
+          <Button
+            label="Delete my account"
+            variant="danger"
+            isLoading={isLoading}
+            onPress={() => setIsConfirming(true)}
+          />
+        </>
+      }
+    >
+      <Text variant="bodyLarge" color="onSurfaceVariant">
+        This erases the following from Tap-In&apos;s server and from this phone, and signs you out
+        everywhere.
+      </Text>
+      <RowGroup>
+        {DELETED_DATA.map(({ icon, title, subtitle }) => (
+          <ListRow
+            key={title}
+            leading={<IconTile icon={icon} tone="error" />}
+            title={title}
+            subtitle={subtitle}
+          />
+        ))}
+      </RowGroup>
+      <Notice
+        icon="tray-arrow-up"
+        title="Keep a copy first"
+        message="Export your rounds and everything else."
+        onPress={() => navigation.navigate('Export')}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          title={`Delete @${username}?`}
+          message="This can't be undone. Nobody, including us, can bring your rounds back."
+          confirmLabel="Delete forever"
+          cancelLabel="Keep my account"
+          isDestructive
+          onConfirm={deleteAccount}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </DetailLayout>
+  );
+}
