@@ -10,6 +10,9 @@ const APPLICATION_ID = 'golf.tapin.app';
 const LOCATION_PURPOSE =
   'Tap-In uses your location while it is open to find nearby courses, show your distance to the green and mark your shots.';
 
+/** expo-location links Core Motion, so App Store Connect rejects a build without this string. */
+const MOTION_PURPOSE = 'Tap-In does not use your motion or fitness activity.';
+
 /** Expo's template and expo-file-system declare these. The app uses none of them. */
 const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
@@ -34,7 +37,7 @@ function createPlugins(environment: Environment, iconDirectory: string): ExpoCon
         locationWhenInUsePermission: LOCATION_PURPOSE,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: MOTION_PURPOSE,
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
