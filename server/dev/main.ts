@@ -52,6 +52,11 @@ app.register(cors, {
   exposedHeaders: ['ETag', 'Retry-After'],
   maxAge: 3600,
 });
+// Authentication and rate limits refuse a request before the CORS hook runs. Without this header a
+// browser reports their 401 or 429 as a network failure.
+app.addHook('onSend', async (_request, reply) => {
+  reply.header('Access-Control-Allow-Origin', '*');
+});
 app.register(devRoutes, { ...dependencies, smtpSink });
 app.register(localIdentityRoutes, localIdentity);
 
