@@ -1,11 +1,11 @@
-import { sql, type Column, type SQL } from 'drizzle-orm';
+import { sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 
 import { blocks, follows, rounds, users } from './db/schema';
 
 // Who may see what, as SQL conditions. Each brings its own subqueries, so it needs no join.
 
 /** Neither user has blocked the other. */
-export function isNotBlocked(viewerId: string, userId: Column): SQL {
+export function isNotBlocked(viewerId: string | Placeholder, userId: Column): SQL {
   return sql`${userId} not in (
     select ${blocks.blockedId} from ${blocks} where ${blocks.blockerId} = ${viewerId}
     union all

@@ -9,6 +9,8 @@ import { commentRoutes } from './modules/comments/routes';
 import { courseEditRoutes } from './modules/courseEdits/routes';
 import { exportRoutes } from './modules/export/routes';
 import { followRoutes } from './modules/follows/routes';
+import { groupMemberRoutes } from './modules/groups/memberRoutes';
+import { groupRoutes } from './modules/groups/routes';
 import { healthRoutes } from './modules/health/routes';
 import { identityRoutes } from './modules/identity/routes';
 import { kudosRoutes } from './modules/kudos/routes';
@@ -51,6 +53,8 @@ const SOCIAL_ROUTES = [
   postRoutes,
   kudosRoutes,
   commentRoutes,
+  groupRoutes,
+  groupMemberRoutes,
 ];
 
 /** Builds the app without listening, so that the caller can register more plugins first. */

@@ -18,6 +18,7 @@ export const RATE_LIMITS = {
   follows: { maxCount: 300, windowMs: HOUR_MS },
   kudos: { maxCount: 600, windowMs: HOUR_MS },
   comments: { maxCount: 200, windowMs: HOUR_MS },
+  groupInvitations: { maxCount: 200, windowMs: HOUR_MS },
   reports: { maxCount: 50, windowMs: HOUR_MS },
   exports: { maxCount: 20, windowMs: HOUR_MS },
 } as const;
@@ -28,6 +29,8 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** An additional limit: per user, or per IP on a public route. */
     rateLimit?: RateLimitName;
+    /** Leaves the default limit to the route's handler, which applies it to some requests only. */
+    isDefaultRateLimitDeferred?: boolean;
   }
 }
 
@@ -84,8 +87,8 @@ export function limitRequests(
   const enforceRateLimit = createRateLimiter(dependencies);
 
   scope.addHook('onRequest', async (request) => {
-    const routeLimit = request.routeOptions.config.rateLimit;
-    await enforceRateLimit(defaultLimit, getSubject(request));
+    const { rateLimit: routeLimit, isDefaultRateLimitDeferred } = request.routeOptions.config;
+    if (!isDefaultRateLimitDeferred) await enforceRateLimit(defaultLimit, getSubject(request));
     if (routeLimit) await enforceRateLimit(routeLimit, getSubject(request));
   });
 }

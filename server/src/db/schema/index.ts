@@ -1,4 +1,5 @@
 export * from './auth';
+export * from './groups';
 export * from './notifications';
 export * from './rateLimits';
 export * from './social';

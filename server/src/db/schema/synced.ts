@@ -15,7 +15,7 @@ import { defineTimestamp, defineUserReference } from './columns';
 /** The server's timestamp for each future-dated version that it has clamped. */
 export type ClampLog = Record<string, Timestamp>;
 
-const syncColumns = {
+export const syncColumns = {
   userId: defineUserReference(),
   /** The value of `users.syncRevision` at the last write. */
   revision: bigint({ mode: 'number' }).notNull(),

@@ -6,10 +6,11 @@ import { blocks } from '../../db/schema';
 import { NotFoundError } from '../../errors';
 import type { Page, PageQuery } from '../../pagination';
 import { deleteFollow } from '../follows/queries';
+import { withdrawInvitationsBetween } from '../groups/memberQueries';
 import { assertOtherUser, listRelatedUsers, lockUsers } from '../users/queries';
 import type { UserListing } from '../users/schemas';
 
-/** Removes follows and requests in both directions. Idempotent. */
+/** Removes follows, requests and group invitations in both directions. Idempotent. */
 export function blockUser(
   db: Database,
   blockerId: string,
@@ -25,6 +26,7 @@ export function blockUser(
     await tx.insert(blocks).values({ blockerId, blockedId, createdAt: now }).onConflictDoNothing();
     await deleteFollow(tx, { followerId: blockerId, followeeId: blockedId });
     await deleteFollow(tx, { followerId: blockedId, followeeId: blockerId });
+    await withdrawInvitationsBetween(tx, [blockerId, blockedId]);
   });
 }
 

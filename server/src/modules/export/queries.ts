@@ -3,11 +3,20 @@ import { eq } from 'drizzle-orm';
 
 import type { AccountExport } from './schemas';
 import type { Database } from '../../db/client';
-import { comments, follows, identities, kudos, reports, type User } from '../../db/schema';
+import {
+  comments,
+  follows,
+  groupMembers,
+  identities,
+  kudos,
+  reports,
+  type User,
+} from '../../db/schema';
 import type { PageQuery } from '../../pagination';
 import { convertToAccount } from '../account/queries';
 import { listBlockedUsers } from '../blocks/queries';
 import { courseEditCollection } from '../courseEdits/collection';
+import { groupCollection } from '../groups/collection';
 import { listNotifications } from '../notifications/queries';
 import { practiceCollection } from '../practice/collection';
 import { roundCollection } from '../rounds/collection';
@@ -38,6 +47,8 @@ export async function exportAccount(
     ),
     practiceSessions: (await listItems(practiceCollection)).filter((session) => !session.isDeleted),
     courseEdits: (await listItems(courseEditCollection)).filter((edit) => !edit.isDeleted),
+    groups: await listItems(groupCollection),
+    groupMemberships: await db.select().from(groupMembers).where(eq(groupMembers.userId, user.id)),
     following: (await listRelatedUsers(db, user.id, following, ALL_ROWS)).items,
     followers: (await listRelatedUsers(db, user.id, followers, ALL_ROWS)).items,
     blockedUsers: (await listBlockedUsers(db, user.id, ALL_ROWS)).items,

@@ -5,6 +5,7 @@ import { timestampSchema } from '../../schemas';
 import { accountSchema } from '../account/schemas';
 import { commentSchema } from '../comments/schemas';
 import { courseEditSchema } from '../courseEdits/schemas';
+import { groupMembershipSchema, groupSchema } from '../groups/schemas';
 import { notificationSchema } from '../notifications/schemas';
 import { practiceSessionSchema } from '../practice/schemas';
 import { roundSchema } from '../rounds/schemas';
@@ -18,6 +19,8 @@ export const accountExportSchema = z
     rounds: z.array(roundSchema),
     practiceSessions: z.array(practiceSessionSchema),
     courseEdits: z.array(courseEditSchema),
+    groups: z.array(groupSchema).describe('The groups that the user owns, with their guests'),
+    groupMemberships: z.array(groupMembershipSchema),
     following: z.array(userListingSchema).describe('Pending requests included'),
     followers: z.array(userListingSchema).describe('Pending requests included'),
     blockedUsers: z.array(userListingSchema),

@@ -68,7 +68,7 @@ export const holeEntrySchema = z
   })
   .meta({ id: 'HoleEntry' });
 
-const holeScoreSchema = holeEntrySchema
+export const holeScoreSchema = holeEntrySchema
   .safeExtend({
     firstPuttBand: z.enum(PUTT_BANDS).nullable(),
     note: noteSchema,
@@ -88,7 +88,10 @@ export function checkRating(
   }
 }
 
-function checkCardAndRating({ card, rating }: ScoringSetup, context: z.RefinementCtx): void {
+export function checkCardAndRating(
+  { card, rating }: Pick<ScoringSetup, 'card' | 'rating'>,
+  context: z.RefinementCtx,
+): void {
   const holeCount = card.length;
   if (holeCount !== 9 && holeCount !== 18) {
     context.addIssue(`card must have 9 or 18 holes, received ${holeCount}`);
@@ -112,7 +115,7 @@ export const scoringSetupSchema = z
   .superRefine(checkCardAndRating)
   .meta({ id: 'ScoringSetup' });
 
-const roundSetupSchema = scoringSetupSchema
+export const roundSetupSchema = scoringSetupSchema
   .safeExtend({
     courseId: textIdSchema,
     courseName: snapshotNameSchema,

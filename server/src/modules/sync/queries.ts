@@ -8,6 +8,7 @@ import {
   users,
   type ClampLog,
   type courseEdits,
+  type groups,
   type practiceSessions,
   type rounds,
 } from '../../db/schema';
@@ -24,7 +25,7 @@ export interface SyncedRow<Item> {
 
 /** A kind of item that a user's devices edit offline and exchange through the server. */
 export interface SyncedCollection<Item> {
-  table: typeof rounds | typeof practiceSessions | typeof courseEdits;
+  table: typeof rounds | typeof practiceSessions | typeof courseEdits | typeof groups;
   /** Clamps the timestamps of `incoming` and resolves its conflicts with `stored`. */
   mergeItem(incoming: Item, stored: Item | null, clamp: VersionClamp): Item;
   upsertRow(tx: Database, row: SyncedRow<Item>): Promise<unknown>;

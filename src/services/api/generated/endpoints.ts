@@ -371,6 +371,71 @@ const injectedRtkApi = api.injectEndpoints({
         method: "DELETE",
       }),
     }),
+    putGroupScores: build.mutation<
+      PutGroupScoresApiResponse,
+      PutGroupScoresApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.id))}/scores`,
+        method: "PUT",
+        body: queryArg.groupInput,
+      }),
+    }),
+    listGroupChanges: build.mutation<
+      ListGroupChangesApiResponse,
+      ListGroupChangesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/groups/changes`,
+        method: "GET",
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    getGroupCard: build.query<GetGroupCardApiResponse, GetGroupCardApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    listGroupInvitations: build.query<
+      ListGroupInvitationsApiResponse,
+      ListGroupInvitationsApiArg
+    >({
+      query: () => ({ url: `/group-invitations` }),
+    }),
+    inviteGroupMember: build.mutation<
+      InviteGroupMemberApiResponse,
+      InviteGroupMemberApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.id))}/members/${encodeURIComponent(String(queryArg.userId))}`,
+        method: "PUT",
+        body: queryArg.body,
+      }),
+    }),
+    removeGroupMember: build.mutation<
+      RemoveGroupMemberApiResponse,
+      RemoveGroupMemberApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.id))}/members/${encodeURIComponent(String(queryArg.userId))}`,
+        method: "DELETE",
+      }),
+    }),
+    joinGroup: build.mutation<JoinGroupApiResponse, JoinGroupApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.id))}/membership`,
+        method: "PUT",
+        body: queryArg.body,
+      }),
+    }),
+    leaveGroup: build.mutation<LeaveGroupApiResponse, LeaveGroupApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.id))}/membership`,
+        method: "DELETE",
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -627,6 +692,50 @@ export type PutCommentApiArg = {
 };
 export type DeleteCommentApiResponse = unknown;
 export type DeleteCommentApiArg = {
+  id: string;
+};
+export type PutGroupScoresApiResponse =
+  /** status 200 Default Response */ Group;
+export type PutGroupScoresApiArg = {
+  id: string;
+  groupInput: GroupInput;
+};
+export type ListGroupChangesApiResponse =
+  /** status 200 Default Response */ GroupChanges;
+export type ListGroupChangesApiArg = {
+  cursor?: number;
+};
+export type GetGroupCardApiResponse =
+  /** status 200 Default Response */ GroupCard;
+export type GetGroupCardApiArg = {
+  id: string;
+};
+export type ListGroupInvitationsApiResponse =
+  /** status 200 Default Response */ GroupInvitationList;
+export type ListGroupInvitationsApiArg = void;
+export type InviteGroupMemberApiResponse = unknown;
+export type InviteGroupMemberApiArg = {
+  id: string;
+  userId: string;
+  body: {
+    slot: number;
+    tee: TeeSnapshotInput;
+  };
+};
+export type RemoveGroupMemberApiResponse = unknown;
+export type RemoveGroupMemberApiArg = {
+  id: string;
+  userId: string;
+};
+export type JoinGroupApiResponse = unknown;
+export type JoinGroupApiArg = {
+  id: string;
+  body: {
+    roundId: string;
+  };
+};
+export type LeaveGroupApiResponse = unknown;
+export type LeaveGroupApiArg = {
   id: string;
 };
 export type ErrorBody = {
@@ -1033,6 +1142,30 @@ export type UnreadNotifications = {
   /** The newest 20 of them */
   items: Notification[];
 };
+export type TeeSnapshot = {
+  teeId: string;
+  teeName: string;
+  gender: "men" | "women";
+  card: CardHole[];
+  rating: number | null;
+  slope: number | null;
+};
+export type Guest = {
+  slot: number;
+  details: {
+    name: string;
+    courseHandicap: number | null;
+    tee: TeeSnapshot;
+    isRemoved: boolean;
+    updatedAt: number;
+  };
+  holes: HoleScore[];
+};
+export type Group = {
+  id: string;
+  ownerRoundId: string;
+  guests: Guest[];
+};
 export type FollowStatus = "none" | "pending" | "accepted";
 export type UserListing = {
   id: string;
@@ -1052,6 +1185,13 @@ export type AccountExport = {
   rounds: Round[];
   practiceSessions: PracticeSession[];
   courseEdits: CourseEdit[];
+  /** The groups that the user owns, with their guests */
+  groups: Group[];
+  groupMemberships: {
+    groupId: string;
+    status: "invited" | "declined" | "joined" | "left";
+    roundId: string | null;
+  }[];
   /** Pending requests included */
   following: UserListing[];
   /** Pending requests included */
@@ -1141,4 +1281,76 @@ export type Comment = {
 export type CommentPage = {
   items: Comment[];
   nextCursor: string | null;
+};
+export type TeeSnapshotInput = {
+  teeId: string;
+  teeName: string;
+  gender: "men" | "women";
+  card: CardHoleInput[];
+  rating: number | null;
+  slope: number | null;
+};
+export type GuestInput = {
+  slot: number;
+  details: {
+    name: string;
+    courseHandicap: number | null;
+    tee: TeeSnapshotInput;
+    isRemoved: boolean;
+    updatedAt: number;
+  };
+  holes: HoleScoreInput[];
+};
+export type GroupInput = {
+  id: string;
+  ownerRoundId: string;
+  guests: GuestInput[];
+};
+export type GroupChanges = {
+  items: Group[];
+  cursor: number;
+  hasMore: boolean;
+};
+export type GroupPlayer = {
+  slot: number;
+  /** null for a guest */
+  userId: string | null;
+  name: string;
+  status: "invited" | "declined" | "playing" | "finished" | "left";
+  setup: {
+    teeId: string;
+    teeName: string;
+    gender: "men" | "women";
+    card: CardHole[];
+    rating: number | null;
+    slope: number | null;
+    handicapIndex: number | null;
+    manualCourseHandicap: number | null;
+  };
+  holes: HoleEntry[];
+};
+export type GroupCard = {
+  /** The value of the ETag header, for If-None-Match */
+  etag: string;
+  players: GroupPlayer[];
+};
+export type GroupInvitation = {
+  courseId: string;
+  courseName: string;
+  holesPlayed: "18" | "front" | "back";
+  startingHole: number;
+  groupId: string;
+  owner: UserSummary;
+  tee: TeeSnapshot;
+  players: {
+    slot: number;
+    /** null for a guest */
+    userId: string | null;
+    name: string;
+    status: "invited" | "declined" | "playing" | "finished" | "left";
+  }[];
+  startedAt: number;
+};
+export type GroupInvitationList = {
+  items: GroupInvitation[];
 };

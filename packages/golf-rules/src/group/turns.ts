@@ -1,0 +1,24 @@
+import type { GroupPlayer } from './types';
+import { isHoleScored } from '../round/holeCompletion';
+import { findHoleToScore } from '../round/playOrder';
+import type { Round } from '../round/types';
+
+/** The first of `players` without a score on `holeNumber`, from `startIndex` and wrapping around. */
+export function findPlayerToScore<Player extends Pick<GroupPlayer, 'holes'>>(
+  players: readonly Player[],
+  holeNumber: number,
+  startIndex = 0,
+): Player | undefined {
+  return [...players.slice(startIndex), ...players.slice(0, startIndex)].find(
+    ({ holes }) => !holes.some((hole) => hole.holeNumber === holeNumber && isHoleScored(hole)),
+  );
+}
+
+/** As `findHoleToScore`, except that the current hole stays open until `guests` have scored it too. */
+export function findGroupHoleToScore(
+  round: Round,
+  guests: readonly Pick<GroupPlayer, 'holes'>[],
+): number | null {
+  const { currentHole } = round.progress;
+  return findPlayerToScore(guests, currentHole) ? currentHole : findHoleToScore(round);
+}
