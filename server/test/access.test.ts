@@ -4,6 +4,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 
 import { createAcceptedFollow, createComment, pushPostedRound } from './actions';
 import { buildCourseEdit, buildPracticeSession } from './builders';
+import { addMember, createGroup, sendInvitation } from './groupActions';
 import { startTestServer } from './testServer';
 
 const { app, anonymous, clock, createTestUser } = await startTestServer();
@@ -218,6 +219,55 @@ describe.each([
     );
 
     expect(statuses).toEqual({ ...buildStatuses(UNBLOCKED, 200, 404), owner: 400 });
+  });
+});
+
+describe('a group that `follower` has joined and `pending` is invited to', () => {
+  let callers;
+  let group;
+  let memberRound;
+
+  beforeAll(async () => {
+    callers = await createCallers(false);
+    ({ group } = await createGroup(callers.owner));
+    memberRound = await addMember(callers.owner, group, callers.follower, 1);
+    await sendInvitation(callers.owner, group, callers.pending, 2);
+    // Claiming the group's id in a round must grant nothing.
+    await pushPostedRound(callers.stranger, { groupId: group.id });
+  });
+
+  it.each([
+    ['getGroupCard', FOLLOWERS, 200, (caller) => caller.get(`/groups/${group.id}`)],
+    ['putGroupScores', OWNER, 200, (caller) => caller.put(`/groups/${group.id}/scores`, group)],
+    [
+      'inviteGroupMember',
+      OWNER,
+      204,
+      async (caller) => sendInvitation(caller, group, await createTestUser(), 3),
+    ],
+    [
+      'removeGroupMember',
+      OWNER,
+      204,
+      (caller) => caller.delete(`/groups/${group.id}/members/${randomUUID()}`),
+    ],
+    [
+      'putRound',
+      ['follower'],
+      200,
+      (caller) => caller.put(`/rounds/${memberRound.id}`, memberRound),
+    ],
+  ])('allows %s to %j only', async (_operationId, roles, allowedStatus, sendRequest) => {
+    expect(await collectStatuses(callers, sendRequest)).toEqual(
+      buildStatuses(roles, allowedStatus, 404),
+    );
+  });
+
+  it.each([
+    ['/groups/changes', OWNER],
+    ['/group-invitations', ['pending']],
+  ])('is in %s for %j only', async (url, roles) => {
+    expect(await findRolesReceiving(callers, url, group.id)).toEqual(roles);
   });
 });
 

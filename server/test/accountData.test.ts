@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createAcceptedFollow, createComment, pushPostedRound } from './actions';
 import { buildCourseEdit, buildPracticeSession } from './builders';
+import { addMember, createGroup } from './groupActions';
 import { startTestServer } from './testServer';
 import * as schema from '../src/db/schema';
 
@@ -26,6 +27,9 @@ async function createActiveUser() {
   await user.put(`/posts/${friendRound.id}/kudos`);
   await createComment(user, friendRound.id, 'Well played');
   await createComment(friend, round.id);
+  const { group } = await createGroup(user, [{ name: 'Dad', scores: [6] }]);
+  await addMember(user, group, friend, 2);
+  await addMember(friend, (await createGroup(friend)).group, user, 1, { status: 'deleted' });
   await user.put(`/blocks/${blockedUser.id}`);
   await user.put(`/reports/${randomUUID()}`, {
     subjectType: 'user',
@@ -43,7 +47,9 @@ describe('export', () => {
 
     expect(response.body).toMatchObject({
       account: { email: user.email },
-      rounds: [round],
+      rounds: [round, { progress: { status: 'active' } }],
+      groups: [{ guests: [{ details: { name: 'Dad' }, holes: [{ strokes: 6 }] }] }],
+      groupMemberships: [{ status: 'joined' }, { status: 'joined' }],
       practiceSessions: [session],
       courseEdits: [buildCourseEdit()],
       following: [{ username: friend.username }],

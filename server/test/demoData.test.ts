@@ -27,12 +27,15 @@ describe('demo data', () => {
     expect(sam.entitlement).toMatchObject({ isPremium: false, isTrialAvailable: true });
   });
 
-  it.each(['/feed', '/follow-requests', '/notifications/unread'])(
-    'fills %s for alex',
-    async (url) => {
-      expect(await listIds(alex, url)).not.toEqual([]);
-    },
-  );
+  it.each([
+    '/feed',
+    '/follow-requests',
+    '/groups/changes',
+    '/group-invitations',
+    '/notifications/unread',
+  ])('fills %s for alex', async (url) => {
+    expect(await listIds(alex, url)).not.toEqual([]);
+  });
 
   it('is not written again at the next start', async () => {
     const { cursor } = (await alex.get('/rounds/changes')).body;

@@ -3,8 +3,10 @@ import { randomUUID } from 'node:crypto';
 import {
   createRound,
   DAY_MS,
+  extractTeeSnapshot,
   updateHoleScore,
   type CardHole,
+  type Group,
   type HoleChanges,
   type NewRoundSetup,
   type Round,
@@ -120,4 +122,23 @@ export function buildRoundSeries(
       ...roundOptions,
     }),
   );
+}
+
+export interface GuestOptions extends RoundOptions {
+  name: string;
+  courseHandicap?: number;
+}
+
+/** The group of `ownerRound`, with `guests` from slot 1 on. Their tee and scores are `buildRound`'s. */
+export function buildGroup(ownerRound: Round, guests: GuestOptions[] = []): Group {
+  return {
+    id: ownerRound.setup.groupId ?? randomUUID(),
+    ownerRoundId: ownerRound.id,
+    guests: guests.map(({ name, courseHandicap = null, ...options }, index) => {
+      const { setup, holes, startedAt } = buildRound(options);
+      const tee = extractTeeSnapshot(setup);
+      const details = { name, courseHandicap, tee, isRemoved: false, updatedAt: startedAt };
+      return { slot: index + 1, details, holes };
+    }),
+  };
 }

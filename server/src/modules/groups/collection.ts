@@ -37,15 +37,13 @@ async function upsertRow(tx: Database, row: SyncedRow<Group>): Promise<void> {
   if (rowCount === 0 || (members.length > 0 && !isOwner)) throw new NotFoundError('group', groupId);
 
   if (members.length === 0) {
-    await tx
-      .insert(groupMembers)
-      .values({
-        groupId,
-        userId,
-        slot: OWNER_SLOT,
-        status: 'joined',
-        roundId: document.ownerRoundId,
-      });
+    await tx.insert(groupMembers).values({
+      groupId,
+      userId,
+      slot: OWNER_SLOT,
+      status: 'joined',
+      roundId: document.ownerRoundId,
+    });
   }
 
   // A guest replaces the invitation in their slot. That holds also if it was accepted while the owner
