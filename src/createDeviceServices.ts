@@ -10,6 +10,7 @@ import { createServerBilling } from '@/services/billingService';
 import { startCrashReporter } from '@/services/crashReporter';
 import { createIdentityProvider } from '@/services/identityProvider';
 import { deviceLocationService } from '@/services/locationService';
+import { createPollingPush } from '@/services/pushService';
 import type { Services } from '@/services/services';
 import { deviceShareService } from '@/services/shareService';
 import { createExpoDatabaseService } from '@/services/storage/expoDatabaseService';
@@ -26,6 +27,7 @@ export function createDeviceServices(apiUrl: string): Services {
     identityProvider: createIdentityProvider(openAuthSessionAsync),
     locationService: deviceLocationService,
     SatelliteMap: hasGoogleMapsApiKey() ? GoogleSatelliteMap : null,
+    pushService: createPollingPush(apiUrl, secureTokenStore),
     shareService: deviceShareService,
     tokenStore: secureTokenStore,
   };

@@ -6,6 +6,7 @@ import type { TokenStore } from '@/services/tokenStore';
 
 import { API_URL } from './server/routing';
 import { createSqliteDatabaseService } from './sqliteDatabaseService';
+import { FakePush } from '../dev/services/FakePush';
 import { SimulatedLocation } from '../dev/services/SimulatedLocation';
 
 const deniedLocationService: LocationService = {
@@ -37,6 +38,7 @@ export function createTestServices() {
     identityProvider: { requestCredentials: jest.fn() },
     locationService: new SimulatedLocation(deniedLocationService),
     SatelliteMap: null as Services['SatelliteMap'],
+    pushService: new FakePush(),
     shareService: { shareText: jest.fn(), shareFile: jest.fn(), shareImage: jest.fn() },
     tokenStore,
   } satisfies Services;

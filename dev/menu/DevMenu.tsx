@@ -8,6 +8,7 @@ import { lightTheme, radii } from '@/theme';
 
 import { AccountSection } from './AccountSection';
 import { IdentitySection } from './IdentitySection';
+import { PushSection } from './PushSection';
 import type { DevServices } from '../services/createDevServices';
 
 interface DevMenuProps {
@@ -34,6 +35,7 @@ export function DevMenu({ services, onSignIn }: DevMenuProps): ReactElement {
         <Sheet title="Dev menu" subtitle={services.apiUrl} onClose={() => setIsOpen(false)}>
           <AccountSection services={services} onSignIn={onSignIn} />
           <IdentitySection provider={services.identityProvider} />
+          <PushSection services={services} onEmitted={() => setIsOpen(false)} />
         </Sheet>
       </ThemeProvider>
     </View>

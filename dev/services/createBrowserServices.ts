@@ -1,4 +1,5 @@
 import { createServerBilling } from '@/services/billingService';
+import { createPollingPush } from '@/services/pushService';
 import type { Services } from '@/services/services';
 import type { TokenStore } from '@/services/tokenStore';
 
@@ -31,6 +32,7 @@ export function createBrowserServices(apiUrl: string): Services {
     identityProvider: new LocalIdentityProvider(apiUrl),
     locationService: browserLocationService,
     SatelliteMap: null,
+    pushService: createPollingPush(apiUrl, browserTokenStore),
     shareService: browserShareService,
     tokenStore: browserTokenStore,
   };

@@ -5,6 +5,7 @@ import type { Services } from '@/services/services';
 
 import { API_URL } from '../environment';
 import { createBrowserServices } from './createBrowserServices';
+import { FakePush } from './FakePush';
 import { LocalIdentityProvider } from './LocalIdentityProvider';
 import { SimulatedLocation } from './SimulatedLocation';
 
@@ -12,6 +13,7 @@ import { SimulatedLocation } from './SimulatedLocation';
 export interface DevServices extends Services {
   identityProvider: LocalIdentityProvider;
   locationService: SimulatedLocation;
+  pushService: FakePush;
 }
 
 declare global {
@@ -33,6 +35,7 @@ export async function createDevServices(): Promise<DevServices> {
     ...platformServices,
     identityProvider: new LocalIdentityProvider(API_URL),
     locationService: new SimulatedLocation(platformServices.locationService),
+    pushService: new FakePush(platformServices.pushService),
   };
   globalThis.tapInDev = { services, navigationRef };
   return services;

@@ -5,6 +5,7 @@ import { existsSync } from 'node:fs';
 import { DATABASE_URL, prepareDatabase } from './database';
 import { seedDemoData } from './demo';
 import { CATALOG_PATH, readDemoCourses } from './demo/courses';
+import { eventRoutes } from './eventRoutes';
 import { createLocalIdentityProvider, localIdentityRoutes } from './identityProvider';
 import { devRoutes } from './routes';
 import { startSmtpSink } from './smtpSink';
@@ -58,6 +59,7 @@ app.addHook('onSend', async (_request, reply) => {
   reply.header('Access-Control-Allow-Origin', '*');
 });
 app.register(devRoutes, { ...dependencies, smtpSink });
+app.register(eventRoutes, dependencies);
 app.register(localIdentityRoutes, localIdentity);
 
 closeWithGrace(async ({ err }) => {

@@ -64,6 +64,15 @@ describe('comments', () => {
     expect(await listIds(owner, '/notifications')).toHaveLength(1);
   });
 
+  it("lists only the caller's comments in ownCommentIds", async () => {
+    const comment = await createComment(friend, round.id);
+    await createComment(owner, round.id);
+
+    const response = await friend.get(postUrl);
+
+    expect(response.body).toMatchObject({ commentCount: 2, ownCommentIds: [comment.id] });
+  });
+
   it("refuses the id of another user's comment", async () => {
     const comment = await createComment(friend, round.id);
 

@@ -4,15 +4,22 @@ import { CourseCardEditorScreen } from '@/screens/courses/CourseCardEditorScreen
 import { CourseDetailScreen } from '@/screens/courses/CourseDetailScreen';
 import { CourseFormScreen } from '@/screens/courses/CourseFormScreen';
 import { CourseSearchScreen } from '@/screens/courses/CourseSearchScreen';
+import { KudosScreen } from '@/screens/feed/KudosScreen';
+import { PostScreen } from '@/screens/feed/PostScreen';
 import { AddPastScoreScreen } from '@/screens/handicap/AddPastScoreScreen';
 import { HandicapRoundScreen } from '@/screens/handicap/HandicapRoundScreen';
 import { HandicapScreen } from '@/screens/handicap/HandicapScreen';
+import { InboxScreen } from '@/screens/inbox/InboxScreen';
 import { GreenPositionScreen } from '@/screens/map/GreenPositionScreen';
 import { HoleMapScreen } from '@/screens/map/HoleMapScreen';
 import { HolePreviewScreen } from '@/screens/map/HolePreviewScreen';
 import { RoundReplayScreen } from '@/screens/map/RoundReplayScreen';
 import { EditPracticeScreen } from '@/screens/practice/EditPracticeScreen';
 import { PracticeScreen } from '@/screens/practice/PracticeScreen';
+import { FollowListScreen } from '@/screens/profile/FollowListScreen';
+import { FollowRequestsScreen } from '@/screens/profile/FollowRequestsScreen';
+import { GolferProfileScreen } from '@/screens/profile/GolferProfileScreen';
+import { GolferSearchScreen } from '@/screens/profile/GolferSearchScreen';
 import { ArchiveScreen } from '@/screens/round/ArchiveScreen';
 import { HolePlayScreen } from '@/screens/round/HolePlayScreen';
 import { RoundSummaryScreen } from '@/screens/round/RoundSummaryScreen';
@@ -60,6 +67,13 @@ export function AccountNavigator(): ReactElement {
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Licenses" component={LicensesScreen} />
       <Stack.Screen name="Legal" component={LegalScreen} />
+      <Stack.Screen name="Kudos" component={KudosScreen} />
+      <Stack.Screen name="Post" component={PostScreen} />
+      <Stack.Screen name="Inbox" component={InboxScreen} />
+      <Stack.Screen name="FollowList" component={FollowListScreen} />
+      <Stack.Screen name="FollowRequests" component={FollowRequestsScreen} />
+      <Stack.Screen name="GolferProfile" component={GolferProfileScreen} />
+      <Stack.Screen name="GolferSearch" component={GolferSearchScreen} />
     </Stack.Navigator>
   );
 }

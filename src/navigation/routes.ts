@@ -70,9 +70,12 @@ type PremiumRoutes = {
 };
 
 type FeedRoutes = {
-  Post: { roundId: string };
+  Post: { roundId: string; section?: 'comments' };
+  Kudos: { roundId: string };
   GolferSearch: undefined;
   GolferProfile: { userId: string };
+  FollowList: { userId: string; direction: 'followers' | 'following' };
+  FollowRequests: undefined;
   Inbox: undefined;
 };
 

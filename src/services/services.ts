@@ -3,6 +3,7 @@ import type { Billing } from './billingService';
 import type { CrashReporter } from './crashReporter';
 import type { IdentityProvider } from './identityProvider';
 import type { LocationService } from './locationService';
+import type { Push } from './pushService';
 import type { SatelliteMapComponent } from './satelliteMap';
 import type { ShareService } from './shareService';
 import type { DatabaseService } from './storage/database';
@@ -19,6 +20,7 @@ export interface Services {
   locationService: LocationService;
   /** `null` in a build without a Google Maps API key, where mounting the map would crash. */
   SatelliteMap: SatelliteMapComponent | null;
+  pushService: Push;
   shareService: ShareService;
   tokenStore: TokenStore;
 }

@@ -10,6 +10,7 @@ import { selectPreferences } from '@/store/account/preferencesSlice';
 import type { AppStore } from '@/store/createStore';
 import { useAppSelector } from '@/store/hooks';
 import { selectActiveRound } from '@/store/rounds/roundSelectors';
+import { watchPushMessages } from '@/store/social/pushMessages';
 import { watchConnectivity } from '@/store/sync/connectivity';
 
 import { SnackbarHost } from './SnackbarHost';
@@ -30,6 +31,7 @@ function ThemedAccountApp({ store }: AccountAppProps): ReactElement {
   }, [appearanceService, colorScheme]);
 
   useEffect(() => watchConnectivity(store.dispatch), [store]);
+  useEffect(() => store.dispatch(watchPushMessages()), [store]);
 
   function returnToInterruptedRound(): void {
     const round = selectActiveRound(store.getState());

@@ -17,6 +17,7 @@ import { gpsSlice } from './gpsSlice';
 import { localApi } from './localApi';
 import { roundsSlice } from './rounds/roundsSlice';
 import { snackbarSlice } from './snackbarSlice';
+import { reactionsSlice } from './social/reactionsSlice';
 import { syncSlice } from './sync/syncSlice';
 
 const rootReducer = combineSlices(
@@ -25,6 +26,7 @@ const rootReducer = combineSlices(
   accountSlice,
   gpsSlice,
   preferencesSlice,
+  reactionsSlice,
   roundsSlice,
   snackbarSlice,
   syncSlice,

@@ -16,6 +16,11 @@ const offlineCopyApi = localApi.injectEndpoints({
 
 export const { useGetOfflineCopyQuery } = offlineCopyApi;
 
+export function readOfflineCopy<Data>(key: string): AppThunk<Promise<Data | undefined>> {
+  return async (_dispatch, _getState, { database }) =>
+    (await database.execute((orm) => offlineCopyStorage.readValue(orm, key))) as Data | undefined;
+}
+
 /** Deletes the copy when `value` is `undefined`. */
 export function setOfflineCopy(key: string, value: unknown): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { database, services }) => {

@@ -34,6 +34,7 @@ export * from './practice/drills';
 export * from './practice/merge';
 export * from './practice/types';
 export * from './round/cardEdits';
+export * from './round/careerTotals';
 export * from './round/holeCompletion';
 export * from './round/holeEdits';
 export * from './round/merge';

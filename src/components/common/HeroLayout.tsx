@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   interpolate,
@@ -25,12 +25,14 @@ interface HeroLayoutProps extends LayoutProps {
   artwork?: ReactNode;
   /** The content under the header, which sets the hero's height. */
   hero: ReactNode;
+  scrollRef?: Ref<Animated.ScrollView>;
 }
 
 /** A `DetailLayout` with a deep green hero that scrolls away under the header. */
 export function HeroLayout({
   artwork,
   hero,
+  scrollRef,
   children,
   footer,
   query,
@@ -54,6 +56,7 @@ export function HeroLayout({
         <ScreenHeader background="brand" {...headerProps} />
       </View>
       <Animated.ScrollView
+        ref={scrollRef}
         onScroll={handleScroll}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

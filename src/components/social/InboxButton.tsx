@@ -2,11 +2,14 @@ import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/common';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn';
 import { useGetUnreadNotificationsQuery } from '@/store/social/notificationQueries';
 
 export function InboxButton(): ReactElement {
   const navigation = useAppNavigation();
-  const unreadCount = useGetUnreadNotificationsQuery().data?.unreadCount ?? 0;
+  const { data, refetch } = useGetUnreadNotificationsQuery();
+  useRefetchOnReturn(refetch);
+  const unreadCount = data?.unreadCount ?? 0;
 
   return (
     <IconButton

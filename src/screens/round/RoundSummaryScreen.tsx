@@ -6,6 +6,7 @@ import { RoundIndexNotice } from '@/components/handicap/RoundIndexNotice';
 import { CourseArtwork } from '@/components/map/CourseArtwork';
 import { RoundLoader } from '@/components/rounds/RoundLoader';
 import { ScorecardTable } from '@/components/scorecard/ScorecardTable';
+import { PostReactionsRow } from '@/components/social/PostReactionsRow';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { ScreenProps } from '@/navigation/routes';
 import { isRoundOpen } from '@/store/rounds/roundsSlice';
@@ -60,6 +61,7 @@ function FinishedRound({ round }: { round: Round }): ReactElement {
       ) : (
         <>
           <ScorecardTable scorecard={scorecard} onHolePress={setEditedHole} />
+          <PostReactionsRow roundId={round.id} />
           <SharingSection round={round} />
           <RoundLinks round={round} onHolePress={setEditedHole} />
         </>

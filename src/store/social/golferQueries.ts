@@ -1,10 +1,17 @@
 import { api } from '@/services/api/api';
 
-const golferApi = api.enhanceEndpoints({
+import { getGolferCopyKey } from './copyKeys';
+import { clearCopiesOnRefusal } from './lostAccess';
+
+export const golferApi = api.enhanceEndpoints({
   endpoints: {
     searchUsers: { providesTags: ['Profiles'] },
     getUser: { providesTags: ['Profiles'] },
-    getProfile: { providesTags: ['Profiles'] },
+    getProfile: {
+      providesTags: ['Profiles'],
+      onQueryStarted: ({ id }, lifecycle) =>
+        clearCopiesOnRefusal(lifecycle, [getGolferCopyKey(id)]),
+    },
   },
 });
 

@@ -58,6 +58,10 @@ async function listPosts(
     .limit(keyset.limit);
   const isRoundKudos = eq(kudos.roundId, rounds.id);
   const isRoundComment = eq(comments.roundId, rounds.id);
+  const ownCommentIds = db
+    .select({ id: comments.id })
+    .from(comments)
+    .where(and(isRoundComment, eq(comments.userId, viewerId)));
   const rows = await db
     .select({
       id: rounds.id,
@@ -71,6 +75,7 @@ async function listPosts(
         comments,
         and(isRoundComment, isNotBlocked(viewerId, comments.userId)),
       ),
+      ownCommentIds: sql<string[]>`array${ownCommentIds}`,
       cursor: keyset.cursor,
     })
     .from(rounds)

@@ -19,6 +19,9 @@ export const postSchema = z
     kudosCount: countSchema,
     hasGivenKudos: z.boolean(),
     commentCount: countSchema,
+    ownCommentIds: z
+      .array(z.uuid())
+      .describe("The caller's comments, which `commentCount` includes"),
   })
   .meta({ id: 'Post' });
 

@@ -1,0 +1,64 @@
+import { useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type Animated from 'react-native-reanimated';
+
+import { DetailLayout, HeroLayout } from '@/components/common';
+import { CourseArtwork } from '@/components/map/CourseArtwork';
+import { UnavailableScreen } from '@/components/social/UnavailableScreen';
+import { usePost } from '@/hooks/usePost';
+import type { ScreenProps } from '@/navigation/routes';
+import { hasErrorStatus } from '@/services/api/apiError';
+import { getFirstName } from '@/utils/formatText';
+
+import { CommentForm } from './CommentForm';
+import { PostDetails } from './PostDetails';
+import { PostHeadline } from './PostHeadline';
+import { ReactionsCard } from './ReactionsCard';
+import { useCommentThread } from './useCommentThread';
+
+export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
+  const { roundId, section } = route.params;
+  const query = usePost(roundId);
+  const thread = useCommentThread(roundId);
+  const scrollRef = useRef<Animated.ScrollView>(null);
+  const isScrollPendingRef = useRef(section === 'comments');
+  const post = query.data;
+
+  function requestScroll(): void {
+    isScrollPendingRef.current = true;
+  }
+
+  /** Runs after layout, because the end of the content moves when a comment is added. */
+  function scrollToNewestComment(): void {
+    if (!isScrollPendingRef.current) return;
+    scrollRef.current?.scrollToEnd();
+    isScrollPendingRef.current = !thread.isLoaded;
+  }
+
+  if (hasErrorStatus(query.error, 404)) {
+    return (
+      <UnavailableScreen
+        title="This round isn't available"
+        message="It was deleted, or it isn't shared with you anymore."
+      />
+    );
+  }
+  if (!post) return <DetailLayout title="Round" query={query} />;
+
+  return (
+    <HeroLayout
+      title={`${getFirstName(post.author.displayName)}'s round`}
+      artwork={<CourseArtwork courseId={post.summary.courseId} variant="backdrop" />}
+      hero={<PostHeadline summary={post.summary} isHero />}
+      query={query}
+      onRefresh={() => Promise.all([query.refetch(), thread.refetch()])}
+      scrollRef={scrollRef}
+      footer={<CommentForm post={post} onSubmit={requestScroll} />}
+    >
+      <PostDetails post={post} />
+      <View onLayout={scrollToNewestComment}>
+        <ReactionsCard post={post} thread={thread} />
+      </View>
+    </HeroLayout>
+  );
+}

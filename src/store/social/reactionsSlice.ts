@@ -1,0 +1,44 @@
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+
+import { api } from '@/services/api/api';
+import type { Mutation } from '@/services/sync/mutation';
+
+import { REACTION_OPERATIONS, type Reaction, type ReactionMutation } from './reactions';
+import type { RootState } from '../createStore';
+
+const initialState: { delivered: Reaction[] } = { delivered: [] };
+
+/** Records a reaction before its outbox entry is deleted, so that it never leaves the screen. */
+export const reactionsSlice = createSlice({
+  name: 'reactions',
+  initialState,
+  reducers: {},
+  extraReducers: (builder) => {
+    for (const operation of REACTION_OPERATIONS) {
+      builder.addMatcher(api.endpoints[operation].matchFulfilled, (state, { meta }) => {
+        const mutation = { operation, args: meta.arg.originalArgs } as ReactionMutation;
+        state.delivered.push({
+          ...mutation,
+          deliveredAt: meta.fulfilledTimeStamp,
+          rejection: null,
+        });
+      });
+    }
+  },
+});
+
+function isReactionMutation(mutation: Mutation): mutation is ReactionMutation {
+  return REACTION_OPERATIONS.some((operation) => operation === mutation.operation);
+}
+
+/** The reactions delivered since the app started, then those in the outbox. */
+export const selectReactions = createSelector(
+  (state: RootState) => state.reactions.delivered,
+  (state: RootState) => state.sync.outbox,
+  (delivered, outbox): Reaction[] => [
+    ...delivered,
+    ...outbox.flatMap(({ mutation, rejection }) =>
+      isReactionMutation(mutation) ? [{ ...mutation, deliveredAt: null, rejection }] : [],
+    ),
+  ],
+);
