@@ -56,12 +56,16 @@ export async function openScreen<Name extends keyof StackRoutes>(
   });
 }
 
-/** Airplane mode. A phone has the catalog in its bundle, so the browser first finishes downloading it. */
+/** A phone has the catalog in its bundle, whereas the browser downloads it. */
+export async function waitForCatalog(page: Page) {
+  await page.evaluate(
+    async () => void (await tapInDev.services.databaseService.openCatalogDatabase()),
+  );
+}
+
+/** Airplane mode. */
 export async function setOffline(page: Page, isOffline: boolean) {
-  if (isOffline)
-    await page.evaluate(
-      async () => void (await tapInDev.services.databaseService.openCatalogDatabase()),
-    );
+  if (isOffline) await waitForCatalog(page);
   await page.context().setOffline(isOffline);
 }
 

@@ -36,7 +36,7 @@ import { ScoreKeypad } from './ScoreKeypad';
 
 interface ScoreEntryProps {
   round: Round;
-  /** Holds the automatic advance, as while a sheet covers the keys. */
+  /** Cancels the automatic advance, as while a sheet covers the keys. */
   isPaused?: boolean;
 }
 

@@ -29,7 +29,7 @@ const LEADING_COLUMNS: GridColumn[] = [
     flex: 1,
     renderHole: ({ number }) => <Text variant="figureTiny">{number}</Text>,
     renderTotal: (_holes, { label }) => (
-      <Text variant="figureTiny" maxFontSizeMultiplier={1}>
+      <Text variant="captionStrong" maxFontSizeMultiplier={1}>
         {label}
       </Text>
     ),
@@ -101,7 +101,7 @@ export function ScorecardGrid({
   function renderHoleRow(hole: CardHole): ReactElement {
     const rowProps = {
       'aria-label': columns.flatMap((column) => column.describeHole(hole) ?? []).join(', '),
-      style: [styles.row, styles.holeRow, hole.number === highlightedHole && styles.highlightedRow],
+      style: [styles.row, hole.number === highlightedHole && styles.highlightedRow],
       children: <GridCells columns={columns} renderCell={(column) => column.renderHole(hole)} />,
     };
     return onHolePress ? (
@@ -144,14 +144,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
   headingRow: { flexDirection: 'row', minHeight: 38, backgroundColor: colors.brand },
   row: {
     flexGrow: 1,
+    // A shared basis keeps blank rows as tall as scored ones.
+    flexBasis: 24,
     flexDirection: 'row',
     borderTopWidth: sizes.hairline,
     borderColor: colors.outlineVariant,
   },
-  holeRow: { minHeight: 24 },
   highlightedRow: { backgroundColor: colors.primaryContainer },
-  totalRow: { minHeight: 24, backgroundColor: colors.surfaceVariant },
-  lastRow: { minHeight: 36 },
+  totalRow: { backgroundColor: colors.surfaceVariant },
+  lastRow: { flexBasis: 34 },
   cell: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
   divider: { borderLeftWidth: sizes.hairline, borderColor: colors.outlineVariant },
   headingDivider: { borderLeftWidth: sizes.hairline, borderColor: colors.brandTint },

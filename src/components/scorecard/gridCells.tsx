@@ -60,7 +60,7 @@ interface ScoreTotalCellProps {
 export function ScoreTotalCell({ totals, hasToPar }: ScoreTotalCellProps): ReactElement {
   if (!hasToPar) return <Text variant="figureTiny">{totals.gross}</Text>;
   return (
-    <Row gap="xxs" align="baseline">
+    <Row gap="xs" align="baseline">
       <Text variant="figureSmall" maxFontSizeMultiplier={1}>
         {totals.gross}
       </Text>

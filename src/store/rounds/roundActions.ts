@@ -114,7 +114,8 @@ export function finishRoundAsScored(roundId: string): RoundAction {
 export function finishRoundAsNine(shownRound: Round): RoundAction {
   return async (dispatch, _getState, context) => {
     const courseId = findCompleteNine(shownRound)?.holes[0]?.courseId;
-    const course = courseId === undefined ? null : await getCourse(context, courseId);
+    const hasTwoCourses = shownRound.setup.card.some((hole) => hole.courseId !== courseId);
+    const course = courseId && hasTwoCourses ? await getCourse(context, courseId) : null;
     return dispatch(
       editRound(shownRound.id, (round, now) =>
         finishRound(truncateToCompleteNine(round, course, now), now),

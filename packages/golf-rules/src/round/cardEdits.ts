@@ -45,20 +45,18 @@ export function findCompleteNine(round: Round): Nine<CardHole> | null {
 
 type NineFigures = Pick<RoundSetup, 'courseName' | 'rating' | 'slope'>;
 
-/** One of two different nines has its own figures. Any other takes half the rating and the same slope. */
+/** A nine without a `course` of its own takes half the rating and the same slope. */
 function calculateNineFigures(setup: RoundSetup, course: CourseCard | null): NineFigures {
   const { courseName, rating, slope } = setup;
-  const isOneCourse = setup.card.every(({ courseId }) => courseId === setup.courseId);
-  if (isOneCourse || !course)
-    return { courseName, rating: rating === null ? null : rating / 2, slope };
+  if (!course) return { courseName, rating: rating === null ? null : rating / 2, slope };
 
   const tee = resolveTee(course, { id: setup.teeId, name: setup.teeName, gender: setup.gender });
   return { courseName: course.name, ...combineRatings([tee]) };
 }
 
 /**
- * Makes `round` a nine-hole round of its complete nine, which is on `course`. Returns it unchanged
- * when `findCompleteNine` finds none.
+ * Makes `round` a nine-hole round of its complete nine, or returns it unchanged when it has none.
+ * `course` is that nine when the round joins two different nines, otherwise `null`.
  */
 export function truncateToCompleteNine(
   round: Round,

@@ -23,7 +23,7 @@ export function PreviousHoleLink({ hole, onPress }: PreviousHoleLinkProps): Reac
       onPress={() => onPress()}
       style={styles.link}
     >
-      <Badge icon="arrow-u-left-top" tone="neutral" label={`${result} on ${hole.number}`} />
+      <Badge icon="arrow-u-left-top" tone="neutral" label={`Hole ${hole.number}: ${result}`} />
     </Touchable>
   );
 }

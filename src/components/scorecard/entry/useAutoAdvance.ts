@@ -9,7 +9,7 @@ interface AutoAdvanceOptions {
   isScored: boolean;
   /** The entry is complete, and there is a next turn. */
   canAdvance: boolean;
-  /** Suspends the delay. It restarts when this becomes false. */
+  /** Cancels the countdown, so that play never moves on while or after the golfer looks elsewhere. */
   isPaused: boolean;
   onAdvance: () => void;
 }
@@ -33,8 +33,9 @@ export function useAutoAdvance({
   // A turn that is half entered on mount was interrupted, so completing it is no correction.
   const [turn, setTurn] = useState({ key: turnKey, isCorrection: canAdvance, entryCount: 0 });
   if (turn.key !== turnKey) setTurn({ key: turnKey, isCorrection: isScored, entryCount: 0 });
+  else if (isPaused && turn.entryCount > 0) setTurn({ ...turn, entryCount: 0 });
 
-  const isCountingDown = turn.entryCount > 0 && !turn.isCorrection && canAdvance && !isPaused;
+  const isCountingDown = turn.entryCount > 0 && !turn.isCorrection && canAdvance;
   const countdownId = isCountingDown ? turn.entryCount : null;
 
   function cancelCountdown(): void {

@@ -26,14 +26,14 @@ export function ScoringOptionsSheet({ round, onClose }: ScoringOptionsSheetProps
           onChange={(isOn) => void dispatch(setPuttAndFairwayTracking(round.id, isOn))}
         />
         <SwitchRow
-          title="Ask for first-putt distance"
+          title="Ask first-putt distance"
           subtitle="One more tap a hole."
           isOn={isTrackingPuttsAndFairways && preferences.isAskingFirstPuttDistance}
           isDisabled={!isTrackingPuttsAndFairways}
           onChange={(isOn) => dispatch(updatePreferences({ isAskingFirstPuttDistance: isOn }))}
         />
         <SwitchRow
-          title="Keep the screen awake"
+          title="Keep the screen on"
           subtitle="Uses more battery."
           isOn={preferences.isKeepingScreenAwake}
           onChange={(isOn) => dispatch(updatePreferences({ isKeepingScreenAwake: isOn }))}

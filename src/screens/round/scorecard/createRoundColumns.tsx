@@ -109,8 +109,17 @@ function addNoteMarkers(column: GridColumn, round: Round): GridColumn {
 /** The columns of one golfer's card. A column that can have no values is left out. */
 export function createRoundColumns(round: Round, nextHole: number | null): GridColumn[] {
   const scorecard = calculateScorecard(round);
+  const hasTrackingColumns =
+    round.setup.isTrackingPuttsAndFairways ||
+    scorecard.holes.some((hole) => hole.putts !== null || hole.fairway !== null);
   const columns: GridColumn[] = [];
 
+  // A phone is too narrow for the yardage beside the tracking columns.
+  if (!hasTrackingColumns && scorecard.holes.some((hole) => hole.yards !== null)) {
+    columns.push(
+      createDetailColumn(scorecard, { title: 'Yards', flex: 1, getValue: (hole) => hole.yards }),
+    );
+  }
   if (scorecard.holes.some((hole) => hole.strokeIndex !== null)) {
     columns.push(
       createDetailColumn(scorecard, {
@@ -131,12 +140,7 @@ export function createRoundColumns(round: Round, nextHole: number | null): GridC
       }),
     );
   }
-  if (
-    round.setup.isTrackingPuttsAndFairways ||
-    scorecard.holes.some((hole) => hole.putts !== null || hole.fairway !== null)
-  ) {
-    columns.push(...createTrackingColumns(scorecard));
-  }
+  if (hasTrackingColumns) columns.push(...createTrackingColumns(scorecard));
   return columns;
 }
 

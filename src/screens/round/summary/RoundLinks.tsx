@@ -30,13 +30,6 @@ export function RoundLinks({ round, onHolePress }: RoundLinksProps): ReactElemen
           title="Replay on the map"
           onPress={() => navigation.navigate('RoundReplay', { roundId })}
         />
-        {round.sharing.postedAt !== null && (
-          <ListRow
-            icon="comment-outline"
-            title="Kudos and comments"
-            onPress={() => navigation.navigate('Post', { roundId })}
-          />
-        )}
       </RowGroup>
       {holesWithNotes.length > 0 && (
         <>
