@@ -3,7 +3,7 @@ import which from 'which';
 
 import { API_PORT, API_URL, APP_PORT, APP_URL, getDatabaseUrl } from './e2e/support/environment';
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
   const path =
@@ -24,7 +24,10 @@ export default defineConfig({
     baseURL: APP_URL,
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-gpu', '--font-render-hinting=none'],
+    },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
