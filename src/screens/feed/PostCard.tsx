@@ -1,26 +1,24 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, Column, Row, Text, Touchable } from '@/components/common';
-import { CourseArtwork } from '@/components/map/CourseArtwork';
 import { useOpenPost } from '@/hooks/usePost';
 import type { Post } from '@/services/api/api';
 import type { ResponseMeta } from '@/services/api/baseApi';
 import { useAppSelector } from '@/store/hooks';
 import { applyReactionsToPost } from '@/store/social/reactions';
 import { selectReactions } from '@/store/social/reactionsSlice';
-import { createThemedStyles, spacing } from '@/theme';
+import { spacing } from '@/theme';
 import { formatCount, formatInteger } from '@/utils/formatNumbers';
 
 import { KudosButton } from './KudosButton';
 import { PostAuthorRow } from './PostAuthorRow';
-import { PostHeadline } from './PostHeadline';
+import { PostBanner } from './PostBanner';
 import { describePost, describeStatistics } from './postText';
 import { ReactionPill } from './ReactionPill';
 import { ScoreStrip } from './ScoreStrip';
 
 export function PostCard({ post, requestedAt }: { post: Post } & ResponseMeta): ReactElement {
-  const styles = useStyles();
   const openPost = useOpenPost();
   const snapshot = { ...post, requestedAt };
   const currentPost = applyReactionsToPost(snapshot, useAppSelector(selectReactions));
@@ -33,10 +31,7 @@ export function PostCard({ post, requestedAt }: { post: Post } & ResponseMeta): 
         <PostAuthorRow post={post} isFollowing />
       </View>
       <Touchable aria-label={describePost(post)} onPress={() => openPost(snapshot)}>
-        <View style={styles.banner}>
-          <CourseArtwork courseId={post.summary.courseId} variant="backdrop" />
-          <PostHeadline summary={post.summary} />
-        </View>
+        <PostBanner summary={post.summary} />
         <Column gap="sm" style={styles.details}>
           <ScoreStrip round={post} />
           {statistics !== '' && (
@@ -60,14 +55,8 @@ export function PostCard({ post, requestedAt }: { post: Post } & ResponseMeta): 
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   author: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
-  banner: {
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    overflow: 'hidden',
-    backgroundColor: colors.brand,
-  },
   details: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   reactions: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-}));
+});

@@ -8,13 +8,13 @@ import { UnavailableScreen } from '@/components/social/UnavailableScreen';
 import { usePost } from '@/hooks/usePost';
 import type { ScreenProps } from '@/navigation/routes';
 import { hasErrorStatus } from '@/services/api/apiError';
-import { getFirstName } from '@/utils/formatText';
 
 import { CommentForm } from './CommentForm';
 import { PostDetails } from './PostDetails';
-import { PostHeadline } from './PostHeadline';
 import { ReactionsCard } from './ReactionsCard';
 import { useCommentThread } from './useCommentThread';
+import { ScoreHeadline } from '../round/summary/ScoreHeadline';
+import { formatRoundDetails } from '../round/summary/summaryText';
 
 export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
   const { roundId, section } = route.params;
@@ -47,9 +47,10 @@ export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
 
   return (
     <HeroLayout
-      title={`${getFirstName(post.author.displayName)}'s round`}
+      title={post.summary.courseName}
+      subtitle={formatRoundDetails(post.summary)}
       artwork={<CourseArtwork courseId={post.summary.courseId} variant="backdrop" />}
-      hero={<PostHeadline summary={post.summary} isHero />}
+      hero={<ScoreHeadline summary={post.summary} />}
       query={query}
       onRefresh={() => Promise.all([query.refetch(), thread.refetch()])}
       scrollRef={scrollRef}

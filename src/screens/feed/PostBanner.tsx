@@ -1,41 +1,35 @@
 import type { RoundSummary } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Column, Row, Text } from '@/components/common';
+import { CourseArtwork } from '@/components/map/CourseArtwork';
 import { formatHolesPlayed } from '@/components/rounds/roundLabels';
-import { formatShortDate } from '@/utils/formatDates';
+import { createThemedStyles, spacing } from '@/theme';
 import { formatToPar } from '@/utils/formatGolf';
 import { formatInteger } from '@/utils/formatNumbers';
 import { joinDetails } from '@/utils/formatText';
 
-interface PostHeadlineProps {
-  summary: RoundSummary;
-  isHero?: boolean;
-}
-
 /** The course and the score, over the course's artwork. */
-export function PostHeadline({ summary, isHero }: PostHeadlineProps): ReactElement {
+export function PostBanner({ summary }: { summary: RoundSummary }): ReactElement {
+  const styles = useStyles();
+
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={styles.banner}>
+      <CourseArtwork courseId={summary.courseId} variant="backdrop" />
       <Column style={styles.course}>
-        <Text variant={isHero ? 'titleSmall' : 'bodyStrong'} color="onBrand" numberOfLines={2}>
+        <Text variant="bodyStrong" color="onBrand" numberOfLines={2}>
           {summary.courseName}
         </Text>
         <Text variant="caption" color="onBrandVariant">
-          {joinDetails(
-            isHero && formatShortDate(summary.localDate),
-            summary.teeName,
-            formatHolesPlayed(summary),
-          )}
+          {joinDetails(summary.teeName, formatHolesPlayed(summary))}
         </Text>
       </Column>
       <Row gap="xs" align="baseline">
-        <Text variant={isHero ? 'figureHero' : 'figureXLarge'} color="onBrand">
+        <Text variant="figureXLarge" color="onBrand">
           {formatInteger(summary.gross)}
         </Text>
         {summary.toPar !== null && (
-          <Text variant={isHero ? 'figure' : 'figureSmall'} color="onBrand">
+          <Text variant="figureSmall" color="onBrand">
             {formatToPar(summary.toPar)}
           </Text>
         )}
@@ -44,6 +38,7 @@ export function PostHeadline({ summary, isHero }: PostHeadlineProps): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
+  banner: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, backgroundColor: colors.brand },
   course: { maxWidth: '70%' },
-});
+}));
