@@ -1266,6 +1266,8 @@ export type Post = {
   kudosCount: number;
   hasGivenKudos: boolean;
   commentCount: number;
+  /** The caller's comments, which `commentCount` includes */
+  ownCommentIds: string[];
 };
 export type PostPage = {
   items: Post[];
