@@ -81,6 +81,8 @@ export function ScoreEntry({ round, isPaused = false }: ScoreEntryProps): ReactE
         )}
       </HoleStatus>
       <ScoreKeypad
+        // Remounting cancels a press that began on the previous hole.
+        key={currentHole}
         par={cardHole.par}
         hole={holeScore}
         entryLevel={entryLevel}
