@@ -66,7 +66,8 @@ export function BarChart<Item>({
               height={barHeight}
               rx={Math.min(radii.mark, barWidth / 3, barHeight / 2)}
               fill={getColor?.(item) ?? colors.primary}
-              opacity={touchedIndex === null || touchedIndex === index ? 1 : 0.45}
+              stroke={touchedIndex === index ? colors.onSurface : 'none'}
+              strokeWidth={2}
             />
           ))}
           {referenceValue !== null && (
@@ -106,6 +107,7 @@ export function BarChart<Item>({
       yScale={yScale}
       ticks={hasValueLabels ? [] : yScale.ticks(TICK_COUNT)}
       axisLabels={edgeLabels ?? items.map(getLabel)}
+      hasSlots
       renderPlot={renderPlot}
     />
   );

@@ -12,6 +12,9 @@ import { useChartTouch } from './useChartTouch';
 const VALUE_AXIS_WIDTH = 40;
 const TICK_HEIGHT = 20;
 
+/** Leaves room for the marker of a point at an edge of the plot. */
+export const PLOT_INSET = 7;
+
 type LinearScale = ScaleLinear<number, number>;
 
 /** What every chart takes. Text is read through functions, so only the visible items are formatted. */
@@ -43,7 +46,8 @@ interface ChartFrameProps<Item> extends ChartProps<Item> {
   ticks: readonly number[];
   /** One label for each item, or fewer that are spread from edge to edge. */
   axisLabels: readonly string[];
-  horizontalInset?: number;
+  /** Each item is centered in an equal slot. Otherwise the items run from edge to edge. */
+  hasSlots: boolean;
   isOnBrand?: boolean;
   renderPlot: (layout: PlotLayout) => ReactNode;
 }
@@ -60,7 +64,7 @@ export function ChartFrame<Item>({
   yScale,
   ticks,
   axisLabels,
-  horizontalInset = 0,
+  hasSlots,
   isOnBrand,
   renderPlot,
 }: ChartFrameProps<Item>): ReactElement {
@@ -69,15 +73,16 @@ export function ChartFrame<Item>({
   const { gesture, touchX } = useChartTouch();
 
   const axisWidth = ticks.length > 0 ? VALUE_AXIS_WIDTH : 0;
-  const xScale = scaleLinear(
-    [-0.5, items.length - 0.5],
-    [horizontalInset, width - axisWidth - horizontalInset],
-  );
+  const plotWidth = width - axisWidth;
+  const xScale = hasSlots
+    ? scaleLinear([-0.5, items.length - 0.5], [0, plotWidth])
+    : scaleLinear([0, items.length - 1], [PLOT_INSET, plotWidth - PLOT_INSET]);
   const touchedIndex =
     touchX === null
       ? null
       : Math.min(Math.max(Math.round(xScale.invert(touchX)), 0), items.length - 1);
   const touchedItem = touchedIndex === null ? undefined : items[touchedIndex];
+  const hasSlotLabels = hasSlots && axisLabels.length === items.length;
   const labelColor = isOnBrand ? 'onBrandVariant' : 'onSurfaceVariant';
 
   return (
@@ -114,7 +119,7 @@ export function ChartFrame<Item>({
             variant="micro"
             color={labelColor}
             align="center"
-            style={axisLabels.length === items.length ? styles.slotLabel : styles.spreadLabel}
+            style={hasSlotLabels ? styles.slotLabel : styles.spreadLabel}
           >
             {label}
           </Text>

@@ -5,11 +5,10 @@ import Svg, { Circle, Line, Path } from 'react-native-svg';
 
 import { useAppTheme } from '@/theme';
 
-import { ChartFrame, type ChartProps, type PlotLayout } from './ChartFrame';
+import { ChartFrame, PLOT_INSET, type ChartProps, type PlotLayout } from './ChartFrame';
 import { averagePoints, calculateDomain, type Domain, type Point } from './chartGeometry';
 import { LineSeries } from './LineSeries';
 
-const PLOT_INSET = 8;
 const TICK_COUNT = 3;
 const MAX_LABELED_ITEM_COUNT = 3;
 const MAX_MARKED_ITEM_COUNT = 12;
@@ -100,7 +99,7 @@ export function LineChart<Item>({
       yScale={yScale}
       ticks={yScale.ticks(TICK_COUNT)}
       axisLabels={selectLabeledItems(items).map(getLabel)}
-      horizontalInset={PLOT_INSET}
+      hasSlots={items.length === 1}
       isOnBrand={isOnBrand}
       renderPlot={renderPlot}
     />

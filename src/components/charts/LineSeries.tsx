@@ -1,4 +1,4 @@
-import { area, curveMonotoneX, line } from 'd3-shape';
+import { area, line } from 'd3-shape';
 import { useId, type ReactElement } from 'react';
 import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
@@ -21,12 +21,9 @@ export function LineSeries({ points, baselineY, color }: LineSeriesProps): React
           <Stop offset={1} stopColor={color} stopOpacity={0.02} />
         </LinearGradient>
       </Defs>
+      <Path d={area().y0(baselineY)(points) ?? ''} fill={`url(#${gradientId})`} />
       <Path
-        d={area().y0(baselineY).curve(curveMonotoneX)(points) ?? ''}
-        fill={`url(#${gradientId})`}
-      />
-      <Path
-        d={line().curve(curveMonotoneX)(points) ?? ''}
+        d={line()(points) ?? ''}
         fill="none"
         stroke={color}
         strokeWidth={2.5}

@@ -69,6 +69,7 @@ function describeDifferential({ rounds, differential }: HandicapEntry): string {
 
 function describeRank(change: IndexChange, { usedCount }: IndexRule): string {
   const { entry, countedEntries, isLatest } = change;
+  if (entry.indexBefore === null) return 'is in the books';
   if (!countedEntries.includes(entry)) {
     return usedCount === 1 ? "didn't beat your best" : `missed your best ${usedCount}`;
   }

@@ -1,4 +1,9 @@
-import { findIndexChange, summarizeRound, type Round } from '@tap-in/golf-rules';
+import {
+  calculateScorecard,
+  findIndexChange,
+  summarizeRound,
+  type Round,
+} from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 
 import { DetailLayout, Notice } from '@/components/common';
@@ -6,6 +11,7 @@ import { describeIndexEffect } from '@/components/handicap/handicapText';
 import { RoundIndexNotice } from '@/components/handicap/RoundIndexNotice';
 import { formatHolesPlayed } from '@/components/rounds/roundLabels';
 import { RoundLoader } from '@/components/rounds/RoundLoader';
+import { ScorecardTable } from '@/components/scorecard/ScorecardTable';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAppSelector } from '@/store/hooks';
 import { selectHandicapRecord } from '@/store/rounds/roundSelectors';
@@ -39,6 +45,7 @@ function RoundArithmetic({ round }: { round: Round }): ReactElement {
       )}
       {change && <PairSection entry={change.entry} nine={summary} />}
       {summary.isComplete && !summary.isPastScore && <AdjustedScoreSection round={round} />}
+      {!summary.isPastScore && <ScorecardTable scorecard={calculateScorecard(round)} />}
       <RoundOptions round={round} summary={summary} />
     </DetailLayout>
   );

@@ -26,7 +26,7 @@ function defineDrill(
 }
 
 export const SUGGESTED_DRILLS = [
-  defineDrill('range', 'Fairway finder', 'Pick two markers 30 yards apart and drive between them.'),
+  defineDrill('range', 'Fairway finder', 'Drive between two markers 30 yards apart.'),
   defineDrill('range', 'Hit the green', 'Change club and target with every ball.'),
   defineDrill('range', 'Wedge ladder', 'Carry it 50, 75 and 100 yards, each within 10.'),
   defineDrill('putting', 'Around the clock', 'Circle the hole with balls and hole each one.', 3),

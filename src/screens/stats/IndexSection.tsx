@@ -73,7 +73,13 @@ export function IndexSection({ history }: { history: IndexedEntry[] }): ReactEle
             <IndexTrendBadge history={history} />
           </Row>
         </Touchable>
-        {history.length > 0 && <IndexTrendChart history={history} />}
+        {history.length > 1 ? (
+          <IndexTrendChart history={history} />
+        ) : (
+          <Text variant="caption" color="onBrandVariant">
+            Your trend appears here as you add scores.
+          </Text>
+        )}
       </Column>
     </Card>
   );

@@ -18,8 +18,7 @@ export function StatisticsCards({ statistics }: { statistics: Statistics }): Rea
       <>
         <ScoreTrendCard roundAverages={roundAverages} />
         <Notice
-          icon="golf-tee"
-          title="More to come"
+          icon="lightbulb-outline"
           message="Score a round hole by hole to see your fairways, greens and putting."
         />
       </>
@@ -33,6 +32,12 @@ export function StatisticsCards({ statistics }: { statistics: Statistics }): Rea
         <FairwaysCard fairways={tallies.fairways} />
         <GreensCard greens={tallies.greens} scrambles={tallies.scrambles} />
       </Row>
+      {tallies.putts.holeCount === 0 && (
+        <Notice
+          icon="lightbulb-outline"
+          message="Enter putts as you play, and your greens and scrambling fill in by themselves."
+        />
+      )}
       <ScoreTrendCard roundAverages={roundAverages} />
       <ParAveragesCard strokesByPar={tallies.strokesByPar} />
       <PuttingCard tallies={tallies} roundAverages={roundAverages} />

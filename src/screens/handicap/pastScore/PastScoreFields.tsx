@@ -6,7 +6,6 @@ import {
   Button,
   EmptyState,
   FormTextField,
-  IconTile,
   ListRow,
   LoadingSkeleton,
   Row,
@@ -17,6 +16,7 @@ import {
 import { CoursePickerSheet } from '@/components/courses/CoursePickerSheet';
 import { listHoleChoices } from '@/components/courses/formatCourse';
 import { TeePicker } from '@/components/courses/TeePicker';
+import { CourseThumbnail } from '@/components/map/CourseThumbnail';
 import { formatDecimal } from '@/utils/formatNumbers';
 
 import { DateField } from './DateField';
@@ -57,7 +57,7 @@ export function PastScoreFields({ form }: { form: PastScoreForm }): ReactElement
     <>
       <RowGroup>
         <ListRow
-          leading={<IconTile icon="golf" />}
+          leading={<CourseThumbnail courseId={setup.courseId} size={44} />}
           title={setup.courseName}
           subtitle={layout?.course.town}
           value="Change"

@@ -17,6 +17,7 @@ import { formatDecimal } from '@/utils/formatNumbers';
 import { joinDetails } from '@/utils/formatText';
 
 import { describeIndexArithmetic } from './describeIndexArithmetic';
+import { DifferentialsLegend } from './DifferentialsLegend';
 
 /** Up to this many bars have room for a date under each. */
 const MAX_DATED_BAR_COUNT = 3;
@@ -63,6 +64,7 @@ export function DifferentialsCard({ record }: { record: HandicapRecord }): React
           referenceValue={handicapIndex}
           summary={`Your last ${entries.length} differentials. Counting: ${countedText}`}
         />
+        <DifferentialsLegend />
         {arithmetic !== null && (
           <>
             <Divider />

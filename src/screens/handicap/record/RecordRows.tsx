@@ -89,14 +89,17 @@ export function EntryRow({ entry, isNextToDropOut }: EntryRowProps): ReactElemen
   );
 }
 
-export function NineRow({ nine, remark }: { nine: RoundSummary; remark?: string }): ReactElement {
+interface NineRowProps extends Pick<RecordRowProps, 'badge' | 'remark' | 'differential'> {
+  nine: RoundSummary;
+}
+
+export function NineRow({ nine, ...rowProps }: NineRowProps): ReactElement {
   return (
     <RecordRow
+      {...rowProps}
       roundId={nine.id}
       title={nine.courseName}
       details={describeRatedRound(nine)}
-      remark={remark}
-      differential={nine.differential}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { HANDICAP_WINDOW_SIZE } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 
-import { RowGroup, SectionHeader } from '@/components/common';
+import { Badge, RowGroup, SectionHeader } from '@/components/common';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppSelector } from '@/store/hooks';
 import { selectHandicapRecord, selectRoundSummaries } from '@/store/rounds/roundSelectors';
@@ -28,7 +28,13 @@ export function ScoringRecord(): ReactElement {
             action={handicapIndex === null ? undefined : addAction}
           />
           <RowGroup>
-            {unpairedNine && <NineRow nine={unpairedNine} remark="Waiting for another nine" />}
+            {unpairedNine && (
+              <NineRow
+                nine={unpairedNine}
+                badge={<Badge tone="neutral" label="9 holes" />}
+                remark="Waiting for another nine"
+              />
+            )}
             {entries
               .slice(-HANDICAP_WINDOW_SIZE)
               .reverse()

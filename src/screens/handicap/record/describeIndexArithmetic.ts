@@ -20,6 +20,9 @@ export function describeIndexArithmetic(
   const indexText = formatHandicapIndex(handicapIndex);
 
   if (handicapIndex === MAX_HANDICAP_INDEX) return `${expression}, up to a maximum of ${indexText}`;
-  const equation = `${expression} = ${formatDecimal(handicapIndex)}`;
+  // No-break spaces keep the result from wrapping onto a line of its own.
+  const equation = `${expression} = ${formatDecimal(handicapIndex)}`.replace(/\).*/, (ending) =>
+    ending.replace(/ /g, '\u00A0'),
+  );
   return handicapIndex < 0 ? `${equation}, written ${indexText}` : equation;
 }

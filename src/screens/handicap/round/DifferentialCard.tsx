@@ -19,10 +19,10 @@ export function DifferentialCard({ summary, entry }: DifferentialCardProps): Rea
 
   const ratingText = formatRating(rating);
   const terms = [
-    { prefix: '(', value: adjustedGross, label: 'Adjusted score' },
-    { prefix: '−', value: ratingText, label: 'Course rating' },
-    { prefix: ') ×', value: STANDARD_SLOPE, label: 'Standard slope' },
-    { prefix: '÷', value: slope, label: 'Slope of this tee' },
+    { operator: '', value: `(${adjustedGross}`, label: 'Adjusted score' },
+    { operator: '−', value: `${ratingText})`, label: 'Course rating' },
+    { operator: '×', value: STANDARD_SLOPE, label: 'Standard slope' },
+    { operator: '÷', value: slope, label: 'Slope of this tee' },
   ];
 
   return (
@@ -43,10 +43,10 @@ export function DifferentialCard({ summary, entry }: DifferentialCardProps): Rea
         align="flex-start"
         style={styles.formula}
       >
-        {terms.map(({ prefix, value, label }) => (
+        {terms.map(({ operator, value, label }) => (
           <Fragment key={label}>
             <Text variant="figureSmall" color="brandAccent">
-              {prefix}
+              {operator}
             </Text>
             <Column flex={1} align="center">
               <Text variant="figureSmall" color="onBrand">

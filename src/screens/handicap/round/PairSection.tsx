@@ -22,7 +22,7 @@ export function PairSection({ entry, nine }: PairSectionProps): ReactElement | n
       <SectionHeader title="Two nines make one score" />
       <RowGroup>
         <CalculationRow title="This nine" figure={formatDecimal(nine.differential)} />
-        <NineRow nine={otherNine} />
+        <NineRow nine={otherNine} differential={otherNine.differential} />
         <CalculationRow
           isResult
           title="Combined differential"
