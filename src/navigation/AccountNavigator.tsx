@@ -6,6 +6,10 @@ import { CourseFormScreen } from '@/screens/courses/CourseFormScreen';
 import { CourseSearchScreen } from '@/screens/courses/CourseSearchScreen';
 import { KudosScreen } from '@/screens/feed/KudosScreen';
 import { PostScreen } from '@/screens/feed/PostScreen';
+import { GroupCardScreen } from '@/screens/group/GroupCardScreen';
+import { GroupInvitationScreen } from '@/screens/group/GroupInvitationScreen';
+import { GroupPlayersScreen } from '@/screens/group/GroupPlayersScreen';
+import { GroupSetupScreen } from '@/screens/group/GroupSetupScreen';
 import { AddPastScoreScreen } from '@/screens/handicap/AddPastScoreScreen';
 import { HandicapRoundScreen } from '@/screens/handicap/HandicapRoundScreen';
 import { HandicapScreen } from '@/screens/handicap/HandicapScreen';
@@ -49,6 +53,10 @@ export function AccountNavigator(): ReactElement {
       <Stack.Screen name="HolePlay" component={HolePlayScreen} />
       <Stack.Screen name="Scorecard" component={ScorecardScreen} />
       <Stack.Screen name="RoundSummary" component={RoundSummaryScreen} />
+      <Stack.Screen name="GroupSetup" component={GroupSetupScreen} />
+      <Stack.Screen name="GroupInvitation" component={GroupInvitationScreen} />
+      <Stack.Screen name="GroupCard" component={GroupCardScreen} />
+      <Stack.Screen name="GroupPlayers" component={GroupPlayersScreen} />
       <Stack.Screen name="Archive" component={ArchiveScreen} />
       <Stack.Screen name="HoleMap" component={HoleMapScreen} />
       <Stack.Screen name="HolePreview" component={HolePreviewScreen} />

@@ -47,9 +47,11 @@ type RoundRoutes = {
 };
 
 type GroupRoutes = {
-  GroupSetup: { courseId: string };
+  GroupSetup: { courseId: string; teeId?: string };
   GroupInvitation: { groupId: string };
-  GroupCard: { groupId: string };
+  /** `roundId` is the golfer's own round in the group. */
+  GroupCard: { roundId: string };
+  GroupPlayers: { roundId: string };
 };
 
 type StatsRoutes = {

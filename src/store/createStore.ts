@@ -14,6 +14,7 @@ import { accountSlice } from './account/accountSlice';
 import { preferencesSlice } from './account/preferencesSlice';
 import type { AccountContext } from './context';
 import { gpsSlice } from './gpsSlice';
+import { groupsSlice } from './groups/groupsSlice';
 import { localApi } from './localApi';
 import { roundsSlice } from './rounds/roundsSlice';
 import { snackbarSlice } from './snackbarSlice';
@@ -25,6 +26,7 @@ const rootReducer = combineSlices(
   localApi,
   accountSlice,
   gpsSlice,
+  groupsSlice,
   preferencesSlice,
   reactionsSlice,
   roundsSlice,

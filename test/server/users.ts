@@ -1,4 +1,5 @@
 import {
+  mergeGroups,
   mergePracticeSessions,
   mergeRounds,
   selectNewer,
@@ -40,6 +41,7 @@ function buildUser(account: Account) {
     token: String(randomUUID()),
     account,
     rounds: createCollection(mergeRounds),
+    groups: createCollection(mergeGroups),
     practice: createCollection(mergePracticeSessions),
     courseEdits: createCollection<CourseEdit>(selectNewer),
   };

@@ -3,12 +3,17 @@ import { useState, type ReactElement } from 'react';
 
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { startRoundToday, type RoundChoices } from '@/store/courses/startRoundToday';
+import type { AppThunk } from '@/store/createStore';
 import { useAppDispatch } from '@/store/hooks';
 
 import { useActiveRoundPrompt } from './useActiveRoundPrompt';
 
+/** Creates the action that starts the round `roundId`, which resolves to whether it started. */
+type StartActionCreator = (roundId: string) => AppThunk<Promise<boolean>>;
+
 interface RoundStart {
   requestStart: (choices: RoundChoices) => void;
+  requestStartWith: (createAction: StartActionCreator) => void;
   promptSheet: ReactElement | null;
 }
 
@@ -19,8 +24,8 @@ export function useRoundStart(): RoundStart {
   const [roundId] = useState(() => randomUUID());
   const { confirmStart, promptSheet } = useActiveRoundPrompt(roundId);
 
-  async function startAndOpenRound(choices: RoundChoices): Promise<boolean> {
-    const isStarted = await dispatch(startRoundToday(roundId, choices));
+  async function startAndOpenRound(createAction: StartActionCreator): Promise<boolean> {
+    const isStarted = await dispatch(createAction(roundId));
     if (isStarted) {
       // Leaving the round returns to Play, not to its setup.
       navigation.navigate('Tabs', { screen: 'Play' }, { pop: true });
@@ -29,5 +34,13 @@ export function useRoundStart(): RoundStart {
     return isStarted;
   }
 
-  return { requestStart: (choices) => confirmStart(() => startAndOpenRound(choices)), promptSheet };
+  function requestStartWith(createAction: StartActionCreator): void {
+    confirmStart(() => startAndOpenRound(createAction));
+  }
+
+  return {
+    requestStart: (choices) => requestStartWith((id) => startRoundToday(id, choices)),
+    requestStartWith,
+    promptSheet,
+  };
 }

@@ -15,6 +15,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, Row } from '@/components/common';
+import { TurnStrip } from '@/components/group/TurnStrip';
+import { useGroupTurn } from '@/components/group/useGroupTurn';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppDispatch } from '@/store/hooks';
 import {
@@ -54,6 +56,7 @@ export function ScoreEntry({ round, isPaused = false }: ScoreEntryProps): ReactE
   const holeScore = getHoleScore(round, currentHole);
   const previousHole = getCardHole(holes, findAdjacentHole(round.setup, currentHole, -1));
   const nextHole = findNextBlankHole(round);
+  const groupTurn = useGroupTurn(round, currentHole);
 
   function advancePlay(): void {
     if (nextHole !== null) void dispatch(setCurrentHole(round.id, nextHole));
@@ -63,23 +66,29 @@ export function ScoreEntry({ round, isPaused = false }: ScoreEntryProps): ReactE
 
   const { countdownId, registerEntry, cancelCountdown } = useAutoAdvance({
     turnKey: currentHole,
-    isScored: isHoleScored(holeScore),
+    isScored: isHoleScored(holeScore) && !groupTurn?.hasBlankScore,
     canAdvance:
-      isHoleComplete(holeScore, cardHole.par, entryLevel) && canAdvanceAutomatically(round),
+      isHoleComplete(holeScore, cardHole.par, entryLevel) &&
+      !groupTurn?.hasBlankScore &&
+      canAdvanceAutomatically(round),
     isPaused: isPaused || !isFocused,
     onAdvance: advancePlay,
   });
 
   return (
     <Column>
-      <HoleStatus hole={cardHole}>
-        {!isHoleScored(holeScore) && (
-          <PreviousHoleLink
-            hole={previousHole}
-            onPress={() => void dispatch(setCurrentHole(round.id, previousHole.number))}
-          />
-        )}
-      </HoleStatus>
+      {groupTurn && cardHole.par !== null ? (
+        <TurnStrip round={round} turn={groupTurn} />
+      ) : (
+        <HoleStatus hole={cardHole}>
+          {!isHoleScored(holeScore) && (
+            <PreviousHoleLink
+              hole={previousHole}
+              onPress={() => void dispatch(setCurrentHole(round.id, previousHole.number))}
+            />
+          )}
+        </HoleStatus>
+      )}
       <ScoreKeypad
         // Remounting cancels a press that began on the previous hole.
         key={currentHole}
@@ -90,13 +99,26 @@ export function ScoreEntry({ round, isPaused = false }: ScoreEntryProps): ReactE
           void dispatch(updateHole(round.id, currentHole, changes));
           registerEntry();
         }}
+        strokeKeys={
+          groupTurn && {
+            ...groupTurn.entry,
+            onChange: (changes) => {
+              groupTurn.enterScore(changes);
+              registerEntry();
+            },
+          }
+        }
+        labelPrefix={groupTurn?.hasGuests ? 'Your' : undefined}
         onParChange={(par) => void dispatch(setHolePar(round, currentHole, par))}
         onOpenPicker={cancelCountdown}
       />
       <Row gap="sm" style={styles.footer}>
         <RunningTotals
+          label={groupTurn ? 'Group card' : 'Scorecard'}
           totals={totals}
-          onPress={() => navigation.navigate('Scorecard', { roundId: round.id })}
+          onPress={() =>
+            navigation.navigate(groupTurn ? 'GroupCard' : 'Scorecard', { roundId: round.id })
+          }
         />
         <AdvanceButton
           label={nextHole === null ? 'Finish' : `Hole ${nextHole}`}

@@ -14,12 +14,15 @@ interface ScoreKeypadProps extends HoleKeysProps {
   entryLevel?: EntryLevel;
   /** With this handler, par keys replace the score keys while `par` is `null`. */
   onParChange?: (par: number) => void;
+  /** Gives the score keys to the player whose turn it is. The other rows keep `hole`. */
+  strokeKeys?: HoleKeysProps | null;
 }
 
 /** The keys of one player's hole. Pressing a selected key clears its value. */
 export function ScoreKeypad({
   entryLevel = 'strokes',
   onParChange,
+  strokeKeys,
   ...keysProps
 }: ScoreKeypadProps): ReactElement {
   return (
@@ -27,7 +30,7 @@ export function ScoreKeypad({
       {keysProps.par === null && onParChange ? (
         <ParKeys par={null} onChange={onParChange} />
       ) : (
-        <StrokeKeys {...keysProps} />
+        <StrokeKeys {...keysProps} {...strokeKeys} />
       )}
       {entryLevel !== 'strokes' && (
         <>

@@ -1,14 +1,16 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import {
+  findPlayerToScore,
   getCardHole,
   getHoleScore,
   isHoleComplete,
-  isHoleScored,
   type Round,
 } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { TURN_STRIP_HEIGHT } from '@/components/group/TurnStrip';
+import { useGuests } from '@/components/group/useGroupPlayers';
 import { useEntryLevel } from '@/components/scorecard/entry/useEntryLevel';
 import { useKeyHeight } from '@/components/scorecard/keypad/EntryKey';
 import { ScoreEntry } from '@/components/scorecard/ScoreEntry';
@@ -25,11 +27,15 @@ export function ScoreSheet({ round }: { round: Round }): ReactElement {
   const bottomInset = useBottomInset();
   const { fontScale } = useWindowDimensions();
   const keyHeight = Math.max(useKeyHeight('score'), KEY_TEXT_HEIGHT * Math.min(fontScale, 1.3));
-  const collapsedHeight = HANDLE_HEIGHT + sizes.touchTarget + keyHeight + bottomInset;
+  const statusHeight = round.setup.groupId ? TURN_STRIP_HEIGHT : sizes.touchTarget;
+  const collapsedHeight = HANDLE_HEIGHT + statusHeight + keyHeight + bottomInset;
   const entryLevel = useEntryLevel(round.setup.isTrackingPuttsAndFairways);
   const { number, par } = getCardHole(round.setup.card, round.progress.currentHole);
   const holeScore = getHoleScore(round, number);
-  const isAwaitingDetails = isHoleScored(holeScore) && !isHoleComplete(holeScore, par, entryLevel);
+  const guests = useGuests(round);
+  // Opening between two players' turns would move the score keys under the golfer's thumb.
+  const isAwaitingDetails =
+    !findPlayerToScore([round, ...guests], number) && !isHoleComplete(holeScore, par, entryLevel);
 
   return (
     <>

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { DetailLayout, Row } from '@/components/common';
+import { InvitationCards } from '@/components/group/InvitationCards';
 import { IndexCard } from '@/components/handicap/IndexCard';
 import { PracticeCard } from '@/components/practice/PracticeCard';
 import { InboxButton } from '@/components/social/InboxButton';
 import { SyncIndicator } from '@/components/sync/SyncIndicator';
+import { refreshInvitations } from '@/store/groups/invitationActions';
 import { useAppDispatch } from '@/store/hooks';
 import { synchronizeAccount } from '@/store/sync/outboxThunks';
 
@@ -26,8 +28,12 @@ export function PlayScreen(): ReactElement {
           <InboxButton />
         </>
       }
-      onRefresh={() => dispatch(synchronizeAccount())}
+      onRefresh={() => {
+        dispatch(refreshInvitations());
+        return dispatch(synchronizeAccount());
+      }}
     >
+      <InvitationCards />
       <NextRoundCard />
       <SavedRounds />
       <CourseSearchButton />

@@ -2,6 +2,7 @@ import { calculateScorecard, summarizeRound, type Round } from '@tap-in/golf-rul
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { FigureRow, HeroLayout, IconButton, Notice } from '@/components/common';
+import { GroupResultNotice } from '@/components/group/GroupResultNotice';
 import { RoundIndexNotice } from '@/components/handicap/RoundIndexNotice';
 import { CourseArtwork } from '@/components/map/CourseArtwork';
 import { RoundLoader } from '@/components/rounds/RoundLoader';
@@ -51,6 +52,7 @@ function FinishedRound({ round }: { round: Round }): ReactElement {
     >
       <FigureRow figures={listSummaryFigures(summary)} />
       <RoundIndexNotice roundId={round.id} />
+      {round.setup.groupId !== null && <GroupResultNotice round={round} />}
       {summary.isPastScore ? (
         <Notice
           icon="history"

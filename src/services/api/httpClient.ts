@@ -15,6 +15,8 @@ export interface ApiRequest {
   method?: string;
   params?: Record<string, string | number | boolean | null | undefined>;
   body?: unknown;
+  /** The ETag of a stored response. The result's `data` is `null` while that response is current. */
+  ifNoneMatch?: string;
 }
 
 export type ApiResult =
@@ -44,12 +46,14 @@ export async function sendRequest(
       headers: {
         ...(token !== null && { Authorization: `Bearer ${token}` }),
         ...(request.body !== undefined && { 'Content-Type': 'application/json' }),
+        ...(request.ifNoneMatch !== undefined && { 'If-None-Match': request.ifNoneMatch }),
       },
       body: JSON.stringify(request.body),
       signal: controller.signal,
     });
     const { ok, status } = response;
-    const body = status === 204 ? null : await response.json();
+    if (status === 204 || status === 304) return { data: null };
+    const body = await response.json();
     if (ok) return { data: body };
     return {
       error:

@@ -1,5 +1,6 @@
 import type {
   CourseEdit,
+  Group,
   PracticeSession,
   Round,
   RoundStatus,
@@ -44,6 +45,12 @@ export const courseEdits = sqliteTable('course_edits', {
   id: text('id').primaryKey(),
   courseId: text('course_id').notNull(),
   document: text('document', { mode: 'json' }).$type<CourseEdit>().notNull(),
+});
+
+/** The groups that the golfer owns, with their guests' scores. */
+export const groups = sqliteTable('groups', {
+  id: text('id').primaryKey(),
+  document: text('document', { mode: 'json' }).$type<Group>().notNull(),
 });
 
 export const outbox = sqliteTable('outbox', {

@@ -1,8 +1,10 @@
 import {
+  mergeGroups,
   mergePracticeSessions,
   mergeRounds,
   selectNewer,
   type CourseEdit,
+  type Group,
   type PracticeSession,
   type Round,
 } from '@tap-in/golf-rules';
@@ -10,6 +12,7 @@ import {
 import type { Mutation } from './mutation';
 import { readCourseEdits, writeCourseEdits } from '../storage/courseEditStorage';
 import type { Orm } from '../storage/database';
+import { readGroups, writeGroups } from '../storage/groupStorage';
 import { readPracticeSessions, writePracticeSessions } from '../storage/practiceStorage';
 import { readRounds, writeRounds } from '../storage/roundStorage';
 
@@ -55,4 +58,16 @@ export const courseEditCollection: SyncedCollection<CourseEdit> = {
   mergeItems: selectNewer,
   createMutation: (edit) => ({ operation: 'putCourseEdit', args: { courseEditInput: edit } }),
   describeItem: () => 'Your course correction',
+};
+
+export const groupCollection: SyncedCollection<Group> = {
+  name: 'groups',
+  readItems: readGroups,
+  writeItems: writeGroups,
+  mergeItems: mergeGroups,
+  createMutation: (group) => ({
+    operation: 'putGroupScores',
+    args: { id: group.id, groupInput: group },
+  }),
+  describeItem: () => 'Your group card',
 };

@@ -1,4 +1,4 @@
-import type { Round } from '@tap-in/golf-rules';
+import type { Group, Round } from '@tap-in/golf-rules';
 
 import { api } from '@/services/api/api';
 import { describeError, parseApiError } from '@/services/api/apiError';
@@ -6,6 +6,7 @@ import type { Database } from '@/services/storage/database';
 import { listOutboxEntries } from '@/services/storage/outboxStorage';
 import {
   courseEditCollection,
+  groupCollection,
   practiceCollection,
   roundCollection,
 } from '@/services/sync/collections';
@@ -18,6 +19,7 @@ import {
 } from '@/services/sync/syncPass';
 
 import type { AppDispatch, AppThunk } from '../createStore';
+import { receiveStoredGroups } from '../groups/groupsSlice';
 import { localApi } from '../localApi';
 import { publishStoredRounds } from '../rounds/roundThunks';
 import { showSnackbar } from '../snackbarSlice';
@@ -38,6 +40,12 @@ function createSources(dispatch: AppDispatch): SyncSource[] {
       fetchChanges: (cursor) =>
         dispatch(api.endpoints.listRoundChanges.initiate({ cursor }, UNTRACKED)).unwrap(),
       onStored: (rounds: Round[]) => dispatch(publishStoredRounds(rounds)),
+    },
+    {
+      collection: groupCollection,
+      fetchChanges: (cursor) =>
+        dispatch(api.endpoints.listGroupChanges.initiate({ cursor }, UNTRACKED)).unwrap(),
+      onStored: (groups: Group[]) => dispatch(receiveStoredGroups(groups)),
     },
     {
       collection: courseEditCollection,

@@ -1,6 +1,6 @@
 import { listActiveGuests } from './guestEdits';
 import { extractTeeSnapshot } from './teeSnapshot';
-import type { Group, GroupPlayer, PlayerStatus, TeeSnapshot } from './types';
+import type { Group, GroupPlayer, GuestPlayer, PlayerStatus, TeeSnapshot } from './types';
 import type { CardHole, Round } from '../round/types';
 
 /** Whether the player has a card, and so a row on the leaderboard. */
@@ -38,6 +38,11 @@ export function extractPlayerScores(round: Round): Pick<GroupPlayer, 'status' | 
   };
 }
 
+/** The card of an account holder whose round is not known. */
+export function createBlankScores(tee: TeeSnapshot): Pick<GroupPlayer, 'setup' | 'holes'> {
+  return { setup: { ...tee, handicapIndex: null, manualCourseHandicap: null }, holes: [] };
+}
+
 /** Applies the figures that the owner entered during play: all on the same tee, else missing pars. */
 function resolveGuestCard(tee: TeeSnapshot, ownerTee: TeeSnapshot): CardHole[] {
   return tee.card.map((hole) => {
@@ -47,7 +52,7 @@ function resolveGuestCard(tee: TeeSnapshot, ownerTee: TeeSnapshot): CardHole[] {
 }
 
 /** Guests finish with the owner. `ownerRound` is `null` until the server has received it. */
-export function listGuestPlayers(group: Group, ownerRound: Round | null): GroupPlayer[] {
+export function listGuestPlayers(group: Group, ownerRound: Round | null): GuestPlayer[] {
   return listActiveGuests(group).map(({ slot, details: { name, courseHandicap, tee }, holes }) => ({
     slot,
     userId: null,

@@ -22,3 +22,8 @@ export function findGroupHoleToScore(
   const { currentHole } = round.progress;
   return findPlayerToScore(guests, currentHole) ? currentHole : findHoleToScore(round);
 }
+
+/** False for the other nine of a player who finished as a nine. */
+export function hasHole({ setup }: Pick<GroupPlayer, 'setup'>, holeNumber: number): boolean {
+  return setup.card.some(({ number }) => number === holeNumber);
+}

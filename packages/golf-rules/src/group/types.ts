@@ -46,3 +46,7 @@ export interface GroupPlayer {
   setup: TeeSnapshot & ScoringSetup;
   holes: HoleEntry[];
 }
+
+export interface GuestPlayer extends GroupPlayer {
+  holes: HoleScore[];
+}

@@ -1,4 +1,5 @@
 import {
+  createBlankScores,
   extractPlayerScores,
   listGuestPlayers,
   sortBySlot,
@@ -83,8 +84,7 @@ function convertToPlayer({ member, name, round }: MemberRow): GroupPlayer | null
   // The round of a joined member was deleted or taken out of the group, or is not uploaded yet.
   const joinedStatus = round ? 'left' : 'playing';
   const status = member.status === 'joined' ? joinedStatus : member.status;
-  const setup = { ...tee, handicapIndex: null, manualCourseHandicap: null };
-  return { slot, userId, name, status, setup, holes: [] };
+  return { slot, userId, name, status, ...createBlankScores(tee) };
 }
 
 /** The members and guests whom no block hides from the viewer. The caller checks access. */

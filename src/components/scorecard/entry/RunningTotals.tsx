@@ -6,12 +6,14 @@ import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 import { formatToPar } from '@/utils/formatGolf';
 
 interface RunningTotalsProps {
+  /** Names the card that `onPress` opens. */
+  label: string;
   totals: ScoreTotals;
   onPress: () => void;
 }
 
 /** To par, gross and net so far. It opens the scorecard. */
-export function RunningTotals({ totals, onPress }: RunningTotalsProps): ReactElement {
+export function RunningTotals({ label, totals, onPress }: RunningTotalsProps): ReactElement {
   const styles = useStyles();
   const { gross, toPar, net, scoredHoleCount } = totals;
   const lines = [`${gross} thru ${scoredHoleCount}`, ...(net === null ? [] : [`net ${net}`])];
@@ -19,14 +21,14 @@ export function RunningTotals({ totals, onPress }: RunningTotalsProps): ReactEle
 
   return (
     <Touchable
-      aria-label={['Scorecard', ...spokenTotals].join(', ')}
+      aria-label={[label, ...spokenTotals].join(', ')}
       onPress={() => onPress()}
       style={styles.pill}
     >
       <Icon name="grid" size={20} color="primary" />
       {gross === null ? (
         <Text variant="button" color="primary" maxFontSizeMultiplier={1.3}>
-          Scorecard
+          {label}
         </Text>
       ) : (
         <>

@@ -20,9 +20,9 @@ const FAIRWAY_KEYS = [
 ] as const;
 
 /** A par 3 keeps the row, so that the other keys are in the same position on every hole. */
-export function FairwayKeys({ par, hole, onChange }: HoleKeysProps): ReactElement {
+export function FairwayKeys({ par, hole, onChange, labelPrefix }: HoleKeysProps): ReactElement {
   return (
-    <KeyRow label="Fairway" isLabelVisible>
+    <KeyRow label="Fairway" labelPrefix={labelPrefix} isLabelVisible>
       {hasFairway(par) ? (
         FAIRWAY_KEYS.map(({ fairway, label }) => (
           <EntryKey

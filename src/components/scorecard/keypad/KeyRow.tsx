@@ -1,21 +1,34 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Row, Text } from '@/components/common';
+import { Column, Row, Text } from '@/components/common';
 
 interface KeyRowProps {
   label: string;
+  labelPrefix?: string;
   isLabelVisible?: boolean;
   children: ReactNode;
 }
 
-export function KeyRow({ label, isLabelVisible, children }: KeyRowProps): ReactElement {
+export function KeyRow({
+  label,
+  labelPrefix,
+  isLabelVisible,
+  children,
+}: KeyRowProps): ReactElement {
   return (
     <Row role="group" aria-label={label} align="stretch" style={styles.row}>
       {isLabelVisible && (
-        <Text variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
-          {label}
-        </Text>
+        <Column style={styles.label}>
+          {labelPrefix ? (
+            <Text variant="micro" color="onSurfaceVariant">
+              {labelPrefix}
+            </Text>
+          ) : null}
+          <Text variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit>
+            {label}
+          </Text>
+        </Column>
       )}
       {children}
     </Row>

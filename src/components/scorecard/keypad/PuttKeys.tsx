@@ -11,7 +11,12 @@ import { listIntegers, NumberGrid } from './NumberGrid';
 
 const MIN_PICKER_PUTTS = 4;
 
-export function PuttKeys({ hole, onChange, onOpenPicker }: HoleKeysProps): ReactElement {
+export function PuttKeys({
+  hole,
+  onChange,
+  onOpenPicker,
+  labelPrefix,
+}: HoleKeysProps): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const maxPutts = hole.strokes ?? LIMITS.strokes.max;
   const isPickerValueSelected = hole.putts !== null && hole.putts >= MIN_PICKER_PUTTS;
@@ -36,7 +41,7 @@ export function PuttKeys({ hole, onChange, onOpenPicker }: HoleKeysProps): React
 
   return (
     <>
-      <KeyRow label="Putts" isLabelVisible>
+      <KeyRow label="Putts" labelPrefix={labelPrefix} isLabelVisible>
         {listIntegers({ min: 0, max: MIN_PICKER_PUTTS - 1 }).map(renderKey)}
         <EntryKey
           variant="number"

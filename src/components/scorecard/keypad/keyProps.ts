@@ -7,4 +7,6 @@ export interface HoleKeysProps {
   onChange: (changes: HoleChanges) => void;
   /** Called when "Other" or "4+" opens its sheet. */
   onOpenPicker?: () => void;
+  /** Says whose the labeled rows are, while the score keys pass between players. */
+  labelPrefix?: string;
 }

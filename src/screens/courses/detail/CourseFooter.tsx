@@ -15,7 +15,7 @@ export function CourseFooter({ course, teeId }: { course: Course; teeId: string 
           label="Start group round"
           variant="outlined"
           isCompact
-          onPress={() => navigation.navigate('GroupSetup', { courseId })}
+          onPress={() => navigation.navigate('GroupSetup', { courseId, teeId })}
           style={styles.secondaryButton}
         />
         <Button

@@ -27,6 +27,7 @@ function RoundActionSheet({
   onPageChange,
   onSaveForLater,
 }: Omit<RoundMenuProps, 'page'> & { onSaveForLater: () => void }): ReactElement {
+  const navigation = useAppNavigation();
   const { currentHole } = round.progress;
   return (
     <ActionSheet
@@ -39,6 +40,12 @@ function RoundActionSheet({
           description: getHoleScore(round, currentHole).note,
           icon: 'pencil-outline',
           onPress: () => onPageChange('note'),
+        },
+        {
+          label: 'My scorecard',
+          icon: 'grid',
+          isHidden: round.setup.groupId === null,
+          onPress: () => navigation.navigate('Scorecard', { roundId: round.id }),
         },
         { label: 'Change par', icon: 'flag-outline', onPress: () => onPageChange('par') },
         { label: 'Scoring options', icon: 'tune-variant', onPress: () => onPageChange('options') },

@@ -4,6 +4,11 @@ CREATE TABLE `course_edits` (
 	`document` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `groups` (
+	`id` text PRIMARY KEY NOT NULL,
+	`document` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `offline_copies` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL

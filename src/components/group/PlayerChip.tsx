@@ -1,0 +1,110 @@
+import {
+  calculateScorecard,
+  getCardHole,
+  type GroupPlayer,
+  type ScorecardHole,
+} from '@tap-in/golf-rules';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Row, Text, Touchable } from '@/components/common';
+import { describeHoleScore } from '@/components/scorecard/scoreLabels';
+import { ScoreMark } from '@/components/scorecard/ScoreMark';
+import { createThemedStyles, radii, sizes, spacing } from '@/theme';
+import { BLANK } from '@/utils/formatNumbers';
+
+const MARK_SIZE = 22;
+
+/** Four chips share the width and have a fixed height, so their text grows only this far. */
+const MAX_FONT_SCALE = 1.15;
+
+/** Before the score, the strokes received. After it, the golfer's own green in regulation. */
+function describeDetail(hole: ScorecardHole, isViewer: boolean): string | null {
+  const { gross, strokesReceived, isGreenInRegulation } = hole;
+  if (gross !== null) {
+    if (!isViewer || isGreenInRegulation === null) return null;
+    return `GIR: ${isGreenInRegulation ? 'yes' : 'no'}`;
+  }
+  if (strokesReceived === 0) return null;
+  const verb = strokesReceived > 0 ? 'get' : 'give';
+  return `${verb}${isViewer ? '' : 's'} ${Math.abs(strokesReceived)}`;
+}
+
+interface PlayerChipProps {
+  player: GroupPlayer;
+  name: string;
+  holeNumber: number;
+  isViewer: boolean;
+  isSelected: boolean;
+  /** Absent for a player whose score is entered on another phone. */
+  onPress?: () => void;
+}
+
+/** One player's score on a hole of their card. */
+export function PlayerChip({
+  player,
+  name,
+  holeNumber,
+  isViewer,
+  isSelected,
+  onPress,
+}: PlayerChipProps): ReactElement {
+  const styles = useStyles();
+  const hole = getCardHole(calculateScorecard(player).holes, holeNumber);
+  const { gross, par, isPickedUp } = hole;
+  const detail = player.status === 'invited' ? 'invited' : describeDetail(hole, isViewer);
+  const spokenLabel = [name, describeHoleScore(hole), detail].filter(Boolean).join(', ');
+
+  const content = (
+    <>
+      <Text
+        variant="captionStrong"
+        color={isSelected ? 'onPrimaryContainer' : 'onSurface'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {name}
+      </Text>
+      <Row gap="xxs" style={styles.score}>
+        {gross !== null && (
+          <ScoreMark strokes={gross} par={par} isPickedUp={isPickedUp} size={MARK_SIZE} />
+        )}
+        {(gross === null || detail !== null) && (
+          <Text variant="micro" color="onSurfaceVariant" maxFontSizeMultiplier={1}>
+            {detail ?? BLANK}
+          </Text>
+        )}
+      </Row>
+    </>
+  );
+
+  return onPress ? (
+    <Touchable
+      role="radio"
+      aria-label={spokenLabel}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      style={[styles.chip, styles.editableChip, isSelected && styles.selectedChip]}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible role="group" aria-label={spokenLabel} style={styles.chip}>
+      {content}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  chip: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xxs,
+    borderRadius: radii.key,
+  },
+  editableChip: { borderWidth: 1.5, borderColor: colors.outlineVariant },
+  selectedChip: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
+  score: { height: MARK_SIZE },
+}));

@@ -1,0 +1,53 @@
+import { hasHole, isInGroup, type GroupPlayer, type Round } from '@tap-in/golf-rules';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Row } from '@/components/common';
+import { sizes, spacing } from '@/theme';
+
+import { getShortName } from './groupText';
+import { PlayerChip } from './PlayerChip';
+import { useGroupPlayers } from './useGroupPlayers';
+import { useGroupPolling } from './useGroupPolling';
+import type { GroupTurn } from './useGroupTurn';
+
+export const TURN_STRIP_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
+
+interface TurnStripProps {
+  round: Round;
+  turn: GroupTurn;
+}
+
+/** Every player's live score on the hole of `turn`. The selected player is the one the score keys enter. */
+export function TurnStrip({ round, turn }: TurnStripProps): ReactElement {
+  const players = useGroupPlayers(round);
+  useGroupPolling(round.setup.groupId);
+  const { holeNumber } = turn.entry.hole;
+
+  function renderChip(player: GroupPlayer): ReactElement {
+    const isViewer = player === players[0];
+    const guestSlot = isViewer ? null : player.slot;
+    const isEditable = isViewer || (turn.hasGuests && player.userId === null);
+    return (
+      <PlayerChip
+        key={player.slot}
+        player={player}
+        name={getShortName(player, players)}
+        holeNumber={holeNumber}
+        isViewer={isViewer}
+        isSelected={guestSlot === turn.guestSlot}
+        onPress={isEditable ? () => turn.selectPlayer(guestSlot) : undefined}
+      />
+    );
+  }
+
+  return (
+    <Row role="group" aria-label="Players" style={styles.strip}>
+      {players.filter((player) => isInGroup(player) && hasHole(player, holeNumber)).map(renderChip)}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { minHeight: TURN_STRIP_HEIGHT, gap: spacing.xs },
+});

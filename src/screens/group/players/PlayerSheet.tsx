@@ -1,0 +1,95 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { LIMITS } from '@tap-in/golf-rules';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { Button, FormTextField, Sheet } from '@/components/common';
+import type { PlayerInput } from '@/store/groups/ownerActions';
+import { formatCourseHandicap } from '@/utils/formatGolf';
+import { courseHandicapField } from '@/utils/numberInput';
+
+import type { CourseLayout } from '../useCourseLayout';
+import { TeeField } from './TeeField';
+
+const playerSchema = z.object({
+  name: z.string().trim().min(1, 'Enter the name to show on the card.'),
+  courseHandicap: courseHandicapField,
+});
+
+interface PlayerSheetProps {
+  player: PlayerInput;
+  layout: CourseLayout | null;
+  onSave: (player: PlayerInput) => void;
+  /** Absent for a player who is being added. */
+  onRemove?: () => void;
+  /** Called on cancel, and before `onSave`. */
+  onClose: () => void;
+}
+
+function PlayerForm({ player, layout, onSave, onRemove, onClose }: PlayerSheetProps): ReactElement {
+  const [tee, setTee] = useState(player.tee);
+  const { control, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(playerSchema),
+    defaultValues: {
+      name: player.name,
+      courseHandicap:
+        player.courseHandicap === null ? '' : formatCourseHandicap(player.courseHandicap),
+    },
+  });
+  const submitForm = handleSubmit((values) => {
+    onClose();
+    onSave({ ...player, ...values, tee });
+  });
+
+  return (
+    <>
+      {player.userId === null && (
+        <>
+          <FormTextField
+            control={control}
+            name="name"
+            label="Name"
+            autoCapitalize="words"
+            autoComplete="off"
+            autoCorrect={false}
+            maxLength={LIMITS.nameLength.max}
+            autoFocus={player.name === ''}
+            returnKeyType="next"
+            onSubmitEditing={() => setFocus('courseHandicap')}
+          />
+          <FormTextField
+            control={control}
+            name="courseHandicap"
+            label={`Course handicap for ${tee.card.length} holes`}
+            hint="For net scores. Type +2 for a plus handicap, or leave it blank."
+            // The phone keypad is the only numeric one with a plus sign on both platforms.
+            inputMode="tel"
+            autoComplete="off"
+            maxLength={4}
+            onSubmitEditing={() => submitForm()}
+          />
+        </>
+      )}
+      <TeeField layout={layout} value={tee} onChange={setTee} />
+      <Button label={onRemove ? 'Save' : 'Add to group'} onPress={submitForm} />
+      {onRemove && <Button label="Remove from group" variant="dangerText" onPress={onRemove} />}
+    </>
+  );
+}
+
+/** A guest's name, course handicap and tee, or the tee of a golfer to invite. */
+export function PlayerSheet(props: PlayerSheetProps): ReactElement {
+  const { userId, name } = props.player;
+  return (
+    <Sheet
+      title={userId === null ? 'Guest' : name}
+      subtitle={
+        userId === null ? 'You keep their score.' : 'They can pick another tee when they accept.'
+      }
+      onClose={props.onClose}
+    >
+      <PlayerForm {...props} />
+    </Sheet>
+  );
+}
