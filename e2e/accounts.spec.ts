@@ -73,6 +73,19 @@ for (const providerName of ['Apple', 'Google']) {
   });
 }
 
+test('a golfer signs in again after their session expired', async ({ openPhone }) => {
+  const session = await createSession();
+  await callApi(session, 'DELETE', '/auth/session');
+  const page = await openPhone(session);
+  await expect(page.getByRole('textbox', { name: 'Email address' })).toHaveValue(
+    session.account.email,
+  );
+
+  await signInWithEmail(page, session.account.email);
+
+  await expect(page.getByRole('tab', { name: 'Play' })).toBeVisible();
+});
+
 test('a golfer edits their profile and unblocks another', async ({ openPhone }) => {
   const session = await createSession();
   const blockedSession = await createSession({ displayName: 'Pat Quinn' });

@@ -45,5 +45,5 @@ export async function renderApp({
 }
 
 export function getCurrentRouteName() {
-  return navigationRef.getCurrentRoute()?.name;
+  return navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined;
 }

@@ -97,6 +97,8 @@ test('blocked golfers', async ({ openPhone }) => {
   await openScreen(page, 'BlockedGolfers');
   await captureState(page, 'accounts-blocked');
   await page.getByRole('button', { name: /^Unblock/ }).click();
+  await expect(page.getByText('Nobody is blocked')).toBeVisible();
+  await expect(page.getByText('is unblocked')).toBeHidden();
   await captureState(page, 'accounts-blocked-empty');
 });
 

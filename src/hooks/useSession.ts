@@ -8,8 +8,8 @@ export interface SessionControls {
   signIn(session: Session): Promise<void>;
   /** Never waits for the network. The account's database stays, with any unsent work. */
   signOut(): Promise<void>;
-  /** Removes the session and the database of an account that the server has deleted. */
-  deleteLocalAccount(): Promise<void>;
+  /** Deletes the account on the server, then on this phone. Rejects with an `ApiError`. */
+  deleteAccount(): Promise<void>;
 }
 
 export const SessionContext = createContext<SessionControls | null>(null);

@@ -31,6 +31,7 @@ export function SessionRouter({
   }
 
   const runtime = useAccountRuntime(session, () => void endSession(true));
+  const connection = { apiUrl, token: session?.token ?? null };
   const controls: SessionControls = {
     expiredAccount: expiredSession?.account ?? null,
     async signIn(newSession) {
@@ -38,15 +39,14 @@ export function SessionRouter({
       setSession(newSession);
     },
     async signOut() {
-      if (!session) return;
       await endSession(false);
-      void sendRequest(
-        { apiUrl, token: session.token },
-        { url: '/auth/session', method: 'DELETE' },
-      );
+      void sendRequest(connection, { url: '/auth/session', method: 'DELETE' });
     },
-    async deleteLocalAccount() {
+    async deleteAccount() {
       if (!session || !runtime) return;
+      // Sent outside the store, which closes as soon as a concurrent request gets its 401.
+      const { error } = await sendRequest(connection, { url: '/users/me', method: 'DELETE' });
+      if (error) throw error;
       await endSession(false);
       await runtime
         .close()

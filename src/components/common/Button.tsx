@@ -17,6 +17,7 @@ interface ButtonColors {
 const VARIANT_COLORS = {
   filled: { content: 'onPrimary', fill: 'primary' },
   outlined: { content: 'primary', fill: 'surface', border: 'outline' },
+  neutral: { content: 'onSurface', fill: 'surface', border: 'outline' },
   tonal: { content: 'onPrimaryContainer', fill: 'primaryContainer' },
   text: { content: 'primary' },
   danger: { content: 'onError', fill: 'error' },

@@ -1,9 +1,10 @@
 import { EMAIL_CODE_LENGTH, EMAIL_CODE_LIFETIME_MINUTES } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 
-import { Button, Column, DetailLayout, Text } from '@/components/common';
+import { Button, Text } from '@/components/common';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { AuthLayout } from './AuthLayout';
 import { CodeField } from './CodeField';
 import { describeEmailSignInError } from './signInErrors';
 import { useCodeEntry } from './useCodeEntry';
@@ -14,16 +15,11 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactEleme
   const { code, error, resendDelaySeconds } = entry;
 
   return (
-    <DetailLayout>
-      <Column gap="xs">
-        <Text role="heading" variant="titleLarge">
-          Check your email
-        </Text>
-        <Text variant="bodyLarge" color="onSurfaceVariant" aria-live="polite">
-          We sent a {entry.isResent ? 'new' : `${EMAIL_CODE_LENGTH}-digit`} code to{' '}
-          <Text variant="bodyStrong">{email}</Text>
-        </Text>
-      </Column>
+    <AuthLayout title="Check your email" subtitle="Your code is on its way.">
+      <Text variant="bodyLarge" color="onSurfaceVariant" aria-live="polite">
+        We sent a {entry.isResent ? 'new' : `${EMAIL_CODE_LENGTH}-digit`} code to{' '}
+        <Text variant="bodyStrong">{email}</Text>
+      </Text>
       <CodeField code={code} isInvalid={Boolean(error) && code === ''} onChange={entry.enterCode} />
       {error ? (
         <Text role="alert" variant="label" color="error">
@@ -41,16 +37,19 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactEleme
           onPress={() => entry.enterCode(code)}
         />
       )}
-      <Button
-        label={
-          resendDelaySeconds > 0 ? `Send a new code in ${resendDelaySeconds} s` : 'Send a new code'
-        }
-        icon="email-sync-outline"
-        variant="tonal"
-        isDisabled={resendDelaySeconds > 0}
-        isLoading={entry.isResending}
-        onPress={entry.resendCode}
-      />
-    </DetailLayout>
+      {resendDelaySeconds > 0 ? (
+        <Text variant="caption" color="onSurfaceVariant">
+          You can send a new code in {resendDelaySeconds} s.
+        </Text>
+      ) : (
+        <Button
+          label="Send a new code"
+          icon="email-sync-outline"
+          variant="tonal"
+          isLoading={entry.isResending}
+          onPress={entry.resendCode}
+        />
+      )}
+    </AuthLayout>
   );
 }

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { HomeCourseRow } from '@/components/account/HomeCourseRow';
 import { PrivateAccountRow } from '@/components/account/PrivateAccountRow';
 import { ProfileFields } from '@/components/account/ProfileFields';
 import { useProfileForm } from '@/components/account/useProfileForm';
-import { Button, Column, HeroLayout, Notice, RowGroup, Text } from '@/components/common';
+import { Button, Notice, RowGroup } from '@/components/common';
 import { useSession } from '@/hooks/useSession';
-import { spacing } from '@/theme';
+
+import { AuthLayout } from './AuthLayout';
 
 export function OnboardingScreen(): ReactElement {
   const { signOut } = useSession();
@@ -16,18 +16,11 @@ export function OnboardingScreen(): ReactElement {
   const form = useProfileForm({ homeCourseId, isPrivate });
 
   return (
-    <HeroLayout
+    <AuthLayout
       onBack={signOut}
-      hero={
-        <Column gap="xs" style={styles.hero}>
-          <Text role="heading" variant="titleLarge" color="onBrand">
-            Who&apos;s on the tee?
-          </Text>
-          <Text variant="bodyLarge" color="onBrandVariant">
-            Pick a username. The rest can wait.
-          </Text>
-        </Column>
-      }
+      title="You're up"
+      subtitle="Pick a username to tee off."
+      courseId={homeCourseId}
       footer={
         <>
           {form.failure && (
@@ -42,10 +35,6 @@ export function OnboardingScreen(): ReactElement {
         <HomeCourseRow courseId={homeCourseId} onChange={setHomeCourseId} />
         <PrivateAccountRow isPrivate={isPrivate} onChange={setIsPrivate} />
       </RowGroup>
-    </HeroLayout>
+    </AuthLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  hero: { paddingBottom: spacing.xs },
-});

@@ -39,7 +39,7 @@ export function ProviderButtons(): ReactElement | null {
             label={PROVIDER_NAMES[provider.id]}
             spokenLabel={`Continue with ${PROVIDER_NAMES[provider.id]}`}
             icon={provider.id}
-            variant="outlined"
+            variant="neutral"
             isLoading={attempt?.status === 'pending' && attempt.providerId === provider.id}
             onPress={() => startSignIn(provider)}
             style={styles.button}

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { HillsIllustration, Text } from '@/components/common';
 import { createThemedStyles, spacing } from '@/theme';
 
+import { HillsBackdrop } from './HillsBackdrop';
+
 /** The empty sky at the top of the illustration, which the text may cover. */
 const SKY_OVERLAP = 28;
 
@@ -13,6 +15,7 @@ export function WelcomeHero({ isCompact }: { isCompact: boolean }): ReactElement
   if (isCompact) {
     return (
       <View style={[styles.sky, styles.compactSky]}>
+        <HillsBackdrop />
         <Text role="heading" variant="figureXLarge" color="onBrand">
           Tap-In
         </Text>

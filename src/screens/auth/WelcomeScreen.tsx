@@ -21,17 +21,23 @@ export function WelcomeScreen(): ReactElement {
   const { expiredAccount } = useSession();
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const availableHeight = viewportHeight - (expiredAccount ? NOTICE_HEIGHT : 0);
+  const isCompact = availableHeight < MIN_FULL_LAYOUT_HEIGHT;
 
   return (
     <ScreenFrame hasDarkTop>
-      <View style={[styles.statusBarFill, { height: insets.top }]} />
+      <View
+        style={[
+          isCompact ? styles.compactStatusBarFill : styles.statusBarFill,
+          { height: insets.top },
+        ]}
+      />
       <ScrollView
         bounces={false}
         keyboardShouldPersistTaps="handled"
         onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
       >
-        <WelcomeHero isCompact={availableHeight < MIN_FULL_LAYOUT_HEIGHT} />
+        <WelcomeHero isCompact={isCompact} />
         <Column gap="md" style={styles.form}>
           {expiredAccount && (
             <Notice
@@ -52,6 +58,7 @@ export function WelcomeScreen(): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   statusBarFill: { backgroundColor: colors.brand },
+  compactStatusBarFill: { backgroundColor: colors.brandShade },
   content: { flexGrow: 1 },
   form: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 }));

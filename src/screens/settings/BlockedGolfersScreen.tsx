@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Button, EmptyState, PagedListLayout } from '@/components/common';
+import { Button, EmptyState, PagedListLayout, Text } from '@/components/common';
 import { GolferRow } from '@/components/social/GolferRow';
 import { usePagedList } from '@/hooks/usePagedList';
 import type { UserSummary } from '@/services/api/api';
@@ -53,6 +53,12 @@ export function BlockedGolfersScreen(): ReactElement {
           message="You can block a golfer from the menu on their profile. You then won't see each other anywhere in Tap-In."
         />
       }
-    />
+    >
+      {Boolean(list.data?.length) && (
+        <Text color="onSurfaceVariant">
+          You and these golfers can&apos;t see each other. Unblocking doesn&apos;t restore follows.
+        </Text>
+      )}
+    </PagedListLayout>
   );
 }

@@ -13,9 +13,10 @@ import {
 import { useSession } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/routes';
 import { describeError } from '@/services/api/apiError';
-import { useDeleteAccountMutation } from '@/store/account/accountQueries';
 import { selectAccount } from '@/store/account/accountSlice';
 import { useAppSelector } from '@/store/hooks';
+
+import { useAsyncAction } from './useAsyncAction';
 
 const DELETED_DATA = [
   {
@@ -37,27 +38,22 @@ const DELETED_DATA = [
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactElement {
   const { username } = useAppSelector(selectAccount);
-  const { deleteLocalAccount } = useSession();
-  const [deleteRemoteAccount, { error, isLoading }] = useDeleteAccountMutation();
+  const { deleteAccount } = useSession();
+  const { isPending, error, runAction } = useAsyncAction();
   const [isConfirming, setIsConfirming] = useState(false);
-
-  async function deleteAccount(): Promise<void> {
-    const result = await deleteRemoteAccount();
-    if (!result.error) await deleteLocalAccount();
-  }
 
   return (
     <DetailLayout
       title="Delete account"
       footer={
         <>
-          {error && (
+          {error !== undefined && (
             <Notice icon="alert-circle-outline" tone="error" message={describeError(error)} />
           )}
           <Button
             label="Delete my account"
             variant="danger"
-            isLoading={isLoading}
+            isLoading={isPending}
             onPress={() => setIsConfirming(true)}
           />
         </>
@@ -90,7 +86,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
           confirmLabel="Delete forever"
           cancelLabel="Keep my account"
           isDestructive
-          onConfirm={deleteAccount}
+          onConfirm={() => runAction(deleteAccount)}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -3,16 +3,17 @@ import type { ReactElement } from 'react';
 import { Button, DetailLayout, Notice, Text } from '@/components/common';
 import { parseApiError } from '@/services/api/apiError';
 import { shareAccountJson, shareRoundsCsv } from '@/store/account/exportThunks';
-import { useAppSelector } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectOpenRounds, selectRoundSummaries } from '@/store/rounds/roundSelectors';
 import { selectHasPulled } from '@/store/sync/syncSlice';
 import { formatCount } from '@/utils/formatNumbers';
 
 import { ExportCard } from './ExportCard';
-import { useExport } from './useExport';
+import { useAsyncAction } from './useAsyncAction';
 
 function RoundsExport(): ReactElement {
-  const { isExporting, error, startExport } = useExport();
+  const dispatch = useAppDispatch();
+  const { isPending, error, runAction } = useAsyncAction();
   const roundCount = useAppSelector(
     (state) => selectRoundSummaries(state).length + selectOpenRounds(state).length,
   );
@@ -37,15 +38,16 @@ function RoundsExport(): ReactElement {
         label="Export rounds as CSV"
         variant="tonal"
         isDisabled={roundCount === 0}
-        isLoading={isExporting}
-        onPress={() => startExport(shareRoundsCsv())}
+        isLoading={isPending}
+        onPress={() => runAction(() => dispatch(shareRoundsCsv()))}
       />
     </ExportCard>
   );
 }
 
 function AccountExport(): ReactElement {
-  const { isExporting, error, startExport } = useExport();
+  const dispatch = useAppDispatch();
+  const { isPending, error, runAction } = useAsyncAction();
   return (
     <ExportCard
       icon="archive-outline"
@@ -57,14 +59,14 @@ function AccountExport(): ReactElement {
       <Button
         label="Export everything as JSON"
         variant="tonal"
-        isLoading={isExporting}
-        onPress={() => startExport(shareAccountJson('all'))}
+        isLoading={isPending}
+        onPress={() => runAction(() => dispatch(shareAccountJson('all')))}
       />
       {parseApiError(error) && (
         <Button
           label="Export only what's on this phone"
           variant="text"
-          onPress={() => startExport(shareAccountJson('phone'))}
+          onPress={() => runAction(() => dispatch(shareAccountJson('phone')))}
         />
       )}
     </ExportCard>

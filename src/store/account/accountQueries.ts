@@ -4,7 +4,6 @@ const PROVIDER_RETRY_INTERVAL_MS = 5_000;
 
 export const {
   useCheckUsernameQuery,
-  useDeleteAccountMutation,
   useRequestEmailCodeMutation,
   useSignInWithProviderMutation,
   useUpdateAccountMutation,
