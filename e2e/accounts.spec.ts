@@ -112,6 +112,9 @@ test('a golfer exports their data, deletes the account and starts again', async 
   const page = await openPhone(session);
 
   await openScreen(page, 'Export');
+  await expect(page.getByText('1 round', { exact: true })).toBeVisible();
+  // The buttons move when the first pull ends and this notice disappears.
+  await expect(page.getByText("hasn't finished downloading")).toBeHidden();
   expect(await downloadExport(page, 'Export rounds as CSV')).toMatch(/,70,-2,.*"'=best ever"/);
   const exportedData = JSON.parse(await downloadExport(page, 'Export everything as JSON'));
   expect(exportedData).toMatchObject({ account: session.account, rounds: [round] });
