@@ -1,10 +1,10 @@
-import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { beforeEach, expect, it } from 'vitest';
 
 import { buildCatalog } from './buildCatalog';
+import { openCatalogFile } from '../node/openCatalogFile';
 import { createTemporaryDirectory } from '../test/builders';
-import { openCatalog } from '../test/openCatalog';
 
 const SAMPLE_DIRECTORY = 'dev/sample-course';
 
@@ -19,7 +19,7 @@ beforeEach(() => {
 it('builds an incomplete catalog of the 36 verified cards without course data', async () => {
   const { manifest } = buildCatalog({ dataDirectories: [], outputDirectory });
 
-  const results = await openCatalog(readFileSync(databasePath)).searchCourses({
+  const results = await openCatalogFile(databasePath).searchCourses({
     query: 'bethpage',
     limit: 5,
   });
@@ -30,7 +30,7 @@ it('builds an incomplete catalog of the 36 verified cards without course data', 
 it('stores the card and the geometry of the sample course', async () => {
   buildCatalog({ dataDirectories: [], fallbackDataDirectory: SAMPLE_DIRECTORY, outputDirectory });
 
-  const reader = openCatalog(readFileSync(databasePath));
+  const reader = openCatalogFile(databasePath);
   const [{ id }] = await reader.searchCourses({ query: 'heron creek', limit: 1 });
   const course = await reader.getCourse(id);
   const geometry = await reader.getCourseGeometry(id);

@@ -2,8 +2,8 @@ import { describe, expect, it } from 'vitest';
 
 import { matchesCourseQuery } from './searchText';
 import { serializeCatalog } from '../build/output/catalogWriter';
+import { openCatalogFile } from '../node/openCatalogFile';
 import { listNames } from '../test/builders';
-import { openCatalog } from '../test/openCatalog';
 
 const COURSES = [
   { name: "The Saint Andrew's Golf Club", town: 'Yonkers, NY', position: [-73.85, 41] },
@@ -41,7 +41,7 @@ const DEFAULTS = {
   tees: [],
   encodedGeometry: null,
 };
-const reader = openCatalog(
+const reader = openCatalogFile(
   serializeCatalog(COURSES.map((course) => ({ ...DEFAULTS, ...course, id: course.name }))),
 );
 

@@ -4,8 +4,10 @@ import { drizzle } from 'drizzle-orm/sqlite-proxy';
 import { createCatalogReader, type CatalogReader } from '../format';
 
 /** Reads a built catalog in Node, through the same reader as the app. */
-export function openCatalogFile(databasePath: string): CatalogReader & { close(): void } {
-  const sqlite = new Sqlite(databasePath, { readonly: true });
+export function openCatalogFile(
+  pathOrContents: string | Buffer,
+): CatalogReader & { close(): void } {
+  const sqlite = new Sqlite(pathOrContents, { readonly: true });
   const db = drizzle(async (sql, parameters) => ({
     rows: sqlite.prepare(sql).raw().all(parameters),
   }));

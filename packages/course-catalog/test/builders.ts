@@ -44,7 +44,7 @@ export function buildArea(properties: Tags, ...coordinates: Point[][]): MapFeatu
   return { type: 'Feature', properties, geometry: { type: 'Polygon', coordinates } };
 }
 
-export function buildLine(properties: Tags, coordinates: Point[]): MapFeature {
+function buildLine(properties: Tags, coordinates: Point[]): MapFeature {
   return { type: 'Feature', properties, geometry: { type: 'LineString', coordinates } };
 }
 

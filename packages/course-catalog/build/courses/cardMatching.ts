@@ -15,6 +15,7 @@ const BONUSES = { verified: 100, sameFacility: 4, sameLabel: 8, designation: 3, 
 const MIN_FIT_PER_HOLE = -0.3;
 /** A card of another club needs this fit per hole. */
 const MIN_FOREIGN_FIT_PER_HOLE = 0.65;
+const MIN_DISTANT_FIT = 1.5 * CONCLUSIVE_FIT;
 const MIN_SCORE_MARGIN = 2;
 const MAX_UNNAMED_ROUTING_METERS = 1200;
 
@@ -63,7 +64,7 @@ function isWithinReach(card: Card, routing: Routing): boolean {
     measureDistance(card.position, routing.position) <= CLUB_RADIUS_METERS ||
     (!card.facility?.boundary.length &&
       !routing.facility &&
-      scoreCardFit(routing.holes, card) >= 1.5 * CONCLUSIVE_FIT)
+      scoreCardFit(routing.holes, card) >= MIN_DISTANT_FIT)
   );
 }
 

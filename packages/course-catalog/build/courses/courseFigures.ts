@@ -54,7 +54,7 @@ function listMappedTees(holes: (MappedHole | undefined)[], holeCount: HoleCount)
     .filter(({ holeYards }) => holeYards.filter(isPresent).length > holeCount / 2);
 }
 
-export interface CourseFigures extends Pick<CatalogCourse, 'holes' | 'tees'> {
+interface CourseFigures extends Pick<CatalogCourse, 'holes' | 'tees'> {
   mappedHoles: MappedHole[];
 }
 

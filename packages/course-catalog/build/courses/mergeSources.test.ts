@@ -66,6 +66,14 @@ describe('distinct courses', () => {
     ).toEqual([]);
   });
 
+  it('names holes without a facility after a card close by, even one with wrong figures', () => {
+    const courses = buildCourses(buildHoles(YARDAGES), [
+      buildCard('Maple Golf Club', [...ASH, ...FIR]),
+    ]);
+
+    expect(courses).toMatchObject([{ name: 'Maple Golf Club', tees: [] }]);
+  });
+
   it('names holes without a facility after the nearest town', () => {
     expect(listNames(buildCourses(buildHoles(OAK)))).toEqual(['Course near Farmingdale']);
   });

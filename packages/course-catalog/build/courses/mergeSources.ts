@@ -10,11 +10,7 @@ import { findBoundaryFacility, MIN_ROUTING_HOLE_COUNT } from '../routing/routing
 import type { Card, CourseSources, Facility, Routing } from '../types';
 import { matchCardsToRoutings, type CardMatch } from './cardMatching';
 import { isInsideBoundary } from './facilities';
-import {
-  createCardSources,
-  createRoutingSources,
-  resolveUnmatchedRecords,
-} from './unmatchedRecords';
+import { createCardSources, resolveUnmatchedRecords } from './unmatchedRecords';
 
 const MIN_REPEAT_FIT_PER_HOLE = 1;
 const MIN_UNNAMED_GREEN_COUNT = 8;
@@ -60,8 +56,9 @@ function listCardOnlyCourses(cards: Card[], knownCourses: CourseSources[]): Cour
   const isCopy = ({ name, position, distantCopyNames }: Card): boolean =>
     distantCopyNames.some((copyName) => areNamesEquivalent(copyName, name)) ||
     knownCourses.some((course) => repeatsCourse({ name, position, boundary: [] }, course));
+  const usedIds = new Set(knownCourses.map(({ card }) => card?.id));
   return cards
-    .filter((card) => !card.facility && (card.isVerified || !isCopy(card)))
+    .filter((card) => !card.facility && !usedIds.has(card.id) && (card.isVerified || !isCopy(card)))
     .map(createCardSources);
 }
 
@@ -81,22 +78,21 @@ function listFacilityOnlyCourses(
   return uniqWith(courses, (course, other) => repeatsCourse(other.facility, course));
 }
 
-/** Lists the courses that only their holes show. A card close by is probably the same course. */
-function listRoutingOnlyCourses(
-  routings: Routing[],
-  cardCourses: CourseSources[],
-): CourseSources[] {
+/** Lists the courses that have holes but no facility. An unmatched card close by is the same course. */
+function listCoursesWithoutFacility(routings: Routing[], cards: Card[]): CourseSources[] {
+  const availableCards = new Set(cards.filter(({ facility }) => !facility));
   return routings
     .filter(
       ({ facility, holes }) =>
         !facility && holes.filter(({ green }) => green).length >= MIN_UNNAMED_GREEN_COUNT,
     )
-    .filter(({ position }) =>
-      cardCourses.every(
-        (course) => measureDistance(position, course.position) > SAME_COURSE_METERS,
-      ),
-    )
-    .map(createRoutingSources);
+    .flatMap((routing) => {
+      const nearbyCards = [...availableCards].filter(
+        ({ position }) => measureDistance(position, routing.position) <= SAME_COURSE_METERS,
+      );
+      for (const card of nearbyCards) availableCards.delete(card);
+      return resolveUnmatchedRecords(nearbyCards, [routing], []);
+    });
 }
 
 /** Merges the facilities, cards and routings of a state into distinct courses. */
@@ -132,11 +128,7 @@ export function mergeSources(
       ),
     );
   }
-  const cardCourses = listCardOnlyCourses(unmatchedCards, courses);
-  courses.push(...cardCourses);
-  return [
-    ...courses,
-    ...listFacilityOnlyCourses(facilities, courses),
-    ...listRoutingOnlyCourses(unmatchedRoutings, cardCourses),
-  ];
+  courses.push(...listCoursesWithoutFacility(unmatchedRoutings, unmatchedCards));
+  courses.push(...listCardOnlyCourses(unmatchedCards, courses));
+  return [...courses, ...listFacilityOnlyCourses(facilities, courses)];
 }

@@ -8,9 +8,10 @@ import type { CourseSources } from '../types';
 
 const MIN_METRO_POPULATION = 200_000;
 const METRO_RADIUS_METERS = 25_000;
+const TOWN_RADIUS_METERS = 3500;
 /** A listed town this far from the course belongs to a namesake of the course. */
 const MAX_TOWN_METERS = 60_000;
-const NOT_TOWN_PATTERN = /\b(township|county|parish|unincorporated)\b|\d|^.{0,2}$/i;
+const NOT_TOWN_PATTERN = /\b(township|county|parish|unincorporated)\b|[\d"]|^.{0,2}$/i;
 
 interface NearbyCity {
   name: string;
@@ -49,15 +50,15 @@ export function createTownFinder(state: string): (courses: CourseSources[]) => s
       population,
       distance: measureDistance(center, loc.coordinates),
     }));
-    const metros = nearbyCities.filter(
+    const neighbors = nearbyCities.filter(
       ({ population, distance }) =>
-        population >= MIN_METRO_POPULATION && distance <= METRO_RADIUS_METERS,
+        distance <= (population >= MIN_METRO_POPULATION ? METRO_RADIUS_METERS : TOWN_RADIUS_METERS),
     );
     return uniq([
       courses.find(({ card }) => card?.isVerified)?.card?.city,
       ...listSourceTowns(courses, nearbyCities),
       minBy(nearbyCities, ({ distance }) => distance)?.name,
-      ...metros.map(({ name }) => name),
+      ...neighbors.map(({ name }) => name),
     ]).filter(isPresent);
   };
 }

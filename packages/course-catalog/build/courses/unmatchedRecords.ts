@@ -10,7 +10,7 @@ export function createCardSources(card: Card): CourseSources {
   return { facility: card.facility, card: checkedCard, routing: null, position: card.position };
 }
 
-export function createRoutingSources(routing: Routing): CourseSources {
+function createRoutingSources(routing: Routing): CourseSources {
   return { facility: routing.facility, card: null, routing, position: routing.position };
 }
 

@@ -101,6 +101,8 @@ describe('buildSea', () => {
   it.each([
     ['beside the coast', -130, 100, true],
     ['1.4 km offshore and past the end of the coastline', -1400, 1400, true],
+    ['beside the extension of the coastline', -110, 1400, true],
+    ['inland of that extension', -70, 1400, false],
     ['inland', -105, 100, false],
   ])('closes a coastline with a gap: a point %s', (_description, east, north, isSea) => {
     const [sea] = buildSea(southwardCoast, [createPoint(0, 0)]);

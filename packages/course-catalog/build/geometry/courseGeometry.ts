@@ -19,7 +19,7 @@ import { buildSea } from './sea';
 import { indexByBox, indexPolygons } from './spatialIndex';
 
 /** With the codec's grid, a green's outline stays within 0.4 m of the source. */
-const TOLERANCE_METERS = { green: 0.3, bunker: 0.5, tee: 0.7, fairway: 1, water: 1.5 };
+const TOLERANCE_METERS = { green: 0.3, bunker: 0.5, tee: 0.7, fairway: 1.2, water: 1.8 };
 const MAX_WATER_DISTANCE_METERS = 120;
 const WATER_CLIP_MARGIN_METERS = 1500;
 const COASTLINE_MARGIN_METERS = 3000;

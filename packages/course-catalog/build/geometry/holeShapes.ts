@@ -22,7 +22,7 @@ const SAMPLE_SPACING_METERS = 20;
 /** A second hole shares a fairway when this many of its samples are inside it. */
 const MIN_SHARED_SAMPLE_COUNT = 4;
 
-export type HoleShapes = Pick<MapFeatures, 'fairways' | 'tees' | 'bunkers'>;
+type HoleShapes = Pick<MapFeatures, 'fairways' | 'tees' | 'bunkers'>;
 
 interface Corridor {
   line: Point[];

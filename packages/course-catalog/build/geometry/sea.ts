@@ -72,7 +72,8 @@ function createSignedDistance(coastlines: Point[][], grid: Grid): (x: number, y:
       }));
     // Two segments tie at their shared vertex. The one with the larger offset has the correct sign.
     const nearest = minBy(candidates, (item) => item.distance - Math.abs(item.rightOffset) * 1e-6);
-    return nearest ? nearest.distance * Math.sign(nearest.rightOffset) : 0;
+    // The offset from the segment's line extends a coastline straight on past its end.
+    return nearest?.rightOffset ?? 0;
   };
 }
 

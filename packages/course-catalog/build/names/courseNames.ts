@@ -1,6 +1,7 @@
 import { isShortCourse } from '../routing/routings';
 import type { Card, CourseSources, Facility } from '../types';
 import {
+  areNamesEquivalent,
   calculateNameCoverage,
   calculateNameSimilarity,
   listDistinctiveWords,
@@ -11,6 +12,8 @@ import {
   parseCourseName,
   type ParsedName,
 } from './nameParsing';
+
+const WHOLE_COURSE_PATTERN = /^((18|eighteen)( holes?)?|front .*back.*)$/i;
 
 /** True for a facility such as "Blue Course", whose club is named only on the card. */
 function omitsClubName(facility: Facility, card: Card): boolean {
@@ -33,7 +36,15 @@ function selectSourceName(
     !isOnlyCourse &&
     card.facility !== facility &&
     calculateNameSimilarity(card.name, facility.name) < 0.5;
-  return isOtherClub || omitsClubName(facility, card) ? card.clubName : facility.name;
+  // The facility "Kings North at Beach National" does not name that club's West course.
+  const namesOtherCourse =
+    card.designation !== null &&
+    calculateNameCoverage(card.designation, facility.name) === 0 &&
+    areNamesEquivalent(facility.name.split(' at ')[1] ?? null, card.clubName) &&
+    !areNamesEquivalent(facility.name, card.clubName);
+  return isOtherClub || namesOtherCourse || omitsClubName(facility, card)
+    ? card.clubName
+    : facility.name;
 }
 
 function selectName(
@@ -47,12 +58,15 @@ function selectName(
   if (isOnlyCourse && parsedName.designation !== null) return parsedName;
   // On a club's only course, the holes' course tag is usually a variant of the club's name.
   const label = isOnlyCourse && sourceName !== fallbackName ? null : routing?.label;
+  // The tail of "Casablanca Golf Club Casino" is not a course's name.
+  const cardDesignation =
+    !isOnlyCourse || /(course|nine|\d|\))$/i.test(card?.name ?? '') ? card?.designation : null;
   const designation =
-    card?.designation ?? (label ? convertLabelToDesignation(label, parsedName.clubName) : null);
+    cardDesignation ?? (label ? convertLabelToDesignation(label, parsedName.clubName) : null);
   const isRedundant =
     designation === null ||
     parsedName.clubName.endsWith(`${designation} Course`) ||
-    /^(18|eighteen)( holes?)?$/i.test(designation) ||
+    WHOLE_COURSE_PATTERN.test(designation) ||
     calculateNameCoverage(designation, parsedName.clubName) === 1;
   return { clubName: parsedName.clubName, designation: isRedundant ? null : designation };
 }

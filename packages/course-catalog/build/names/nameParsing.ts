@@ -56,8 +56,9 @@ export function repairCardName(name: string): string {
 
 function trimDesignation(text: string): string {
   const designation = text
+    .replace(/ \(.*\)/, '')
     .replace(/^(?:the )?(.+?)(?: golf)? (?:course|nine|club)$/i, '$1')
-    .replace(/^(?:course )?(\d)(?![ -]hole)\b/i, 'No. $1');
+    .replace(/^(?:course )?(\d)(?![ -](?:hole|par))\b/i, 'No. $1');
   return upperFirst(designation);
 }
 

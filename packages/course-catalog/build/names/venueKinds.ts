@@ -1,15 +1,15 @@
 import type { Tags } from '../types';
 
 /** An `uncertain` venue, such as an academy, is a course only if it has a card or mapped holes. */
-export type VenueKind = 'course' | 'uncertain' | 'notCourse' | 'closed';
+type VenueKind = 'course' | 'uncertain' | 'notCourse' | 'closed';
 
 const CLOSED_PATTERN = /\b((permanently )?closed|former|defunct|abandoned|disused)\b/i;
 const NOT_COURSE_PATTERNS = [
   /\b(driving|golf|practice|super) range|\brange$|\btop ?golf\b(?! (course|club))|drive shack/i,
   /\bmini(ature)?[ -]?golf|\bputt?[ -]putt?\b|\bputting|\badventures?\b|\bfun (center|park)/i,
   /\bdis[ck] (golf|course)|frisbee|\bfoot ?golf(?! (club|&|and))/i,
-  /\bindoor|simulator|golf dome/i,
-  /practice (area|facility|bunker|green|holes|grounds)/i,
+  /\bindoor|simulator|\b(dome|lounge|lab|studio)\b|instruction|golftec/i,
+  /practice (area|facility|bunker|green|holes|grounds)|chipping green/i,
   /pro shop|\bstarter|maintenance|club ?house$/i,
   /\b(hole|tee|green) (No\. )?\d+$|^No\. \d+ .*\btee$|^\w+ hole$/i,
 ];
