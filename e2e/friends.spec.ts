@@ -19,6 +19,36 @@ async function createFollowedPost() {
   return { author, follower, round };
 }
 
+test("acceptance check 7: a round played in airplane mode reaches a follower's feed", async ({ openPhone }) => {
+  const player = await createSession({ displayName: 'Priya Raman' });
+  const follower = await createSession();
+  await callApi(follower, 'PUT', `/follows/${player.account.id}`);
+  const playerPhone = await openPhone(player);
+  await setOffline(playerPhone, true);
+
+  await playerPhone.getByRole('button', { name: 'Search courses or towns' }).click();
+  await playerPhone.getByRole('textbox', { name: 'Search courses or towns' }).fill('pebble beach links');
+  await playerPhone.getByRole('button', { name: 'Pebble Beach Golf Links' }).first().click();
+  await playerPhone.getByRole('button', { name: 'Start round' }).click();
+  await playerPhone.getByRole('switch', { name: /putts/i }).click();
+  await playerPhone.getByRole('button', { name: 'Tee off' }).click();
+  for (let holeNumber = 1; holeNumber <= 18; holeNumber += 1) {
+    await playerPhone.getByRole('heading', { name: `Hole ${holeNumber}`, exact: true }).waitFor();
+    await playerPhone.getByRole('radio', { name: 'Bogey' }).click();
+  }
+  await playerPhone.getByRole('button', { name: 'Post round' }).click();
+
+  await expect(playerPhone.getByText('Open once your round has been sent')).toBeVisible();
+  expect((await callApi(follower, 'GET', '/feed')).items).toEqual([]);
+
+  await setOffline(playerPhone, false);
+  await expect(playerPhone.getByRole('button', { name: 'Kudos and comments None yet' })).toBeVisible();
+  const followerPhone = await openPhone(follower);
+  await followerPhone.getByRole('tab', { name: 'Feed' }).click();
+
+  await expect(followerPhone.getByRole('button', { name: 'Priya Raman shot 90 at Pebble Beach Golf Links' })).toBeVisible();
+});
+
 test("acceptance check 9: a private golfer's rounds are hidden until they approve the request", async ({
   openPhone,
 }) => {

@@ -1,12 +1,10 @@
 import { callApi, createSession } from '../support/api';
 import { captureState } from '../support/captureState';
-import { expect, openScreen, setOffline, test } from '../support/fixtures';
+import { expect, openScreen, setOffline, test, waitForCatalog } from '../support/fixtures';
 
 test('feed and post', async ({ openPhone }) => {
   const page = await openPhone(await createSession({ username: 'alex' }));
-  await page.evaluate(
-    async () => void (await tapInDev.services.databaseService.openCatalogDatabase()),
-  );
+  await waitForCatalog(page);
   await page.getByRole('tab', { name: 'Feed' }).click();
   const card = page.getByRole('button', { name: /Priya Raman shot/ }).first();
   await expect(card).toBeVisible();
@@ -39,9 +37,7 @@ test('feed and post', async ({ openPhone }) => {
 
 test('profiles and inbox', async ({ openPhone }) => {
   const page = await openPhone(await createSession({ username: 'alex' }));
-  await page.evaluate(
-    async () => void (await tapInDev.services.databaseService.openCatalogDatabase()),
-  );
+  await waitForCatalog(page);
   await page.getByRole('tab', { name: 'Profile' }).click();
   await expect(page.getByRole('button', { name: 'See all' })).toBeVisible();
   await captureState(page, 'profile-own');
@@ -68,6 +64,7 @@ test('profiles and inbox', async ({ openPhone }) => {
 test('a new golfer finds friends', async ({ openPhone }) => {
   const session = await createSession({ isPrivate: true });
   const page = await openPhone(session);
+  await waitForCatalog(page);
   await page.getByRole('tab', { name: 'Feed' }).click();
   await expect(page.getByRole('button', { name: 'Search usernames' })).toBeVisible();
   await captureState(page, 'feed-empty');
@@ -92,6 +89,7 @@ test('follow requests and failures', async ({ openPhone }) => {
     await callApi(await createSession({ displayName }), 'PUT', `/follows/${session.account.id}`);
   }
   const page = await openPhone(session);
+  await waitForCatalog(page);
   await page.route('**/feed', () => undefined);
   await page.getByRole('tab', { name: 'Feed' }).click();
   await captureState(page, 'feed-loading');

@@ -12,6 +12,7 @@ import { addComment } from '@/store/social/reactionActions';
 import { formatCount } from '@/utils/formatNumbers';
 
 const MAX_LENGTH = LIMITS.commentLength.max;
+const MAX_LINE_COUNT = 3;
 const COUNTER_THRESHOLD = MAX_LENGTH - 100;
 
 const draftSchema = z.object({
@@ -61,6 +62,7 @@ export function CommentForm({ post, onSubmit }: CommentFormProps): ReactElement 
         isLabelInline
         isPill
         multiline
+        numberOfLines={textLength === 0 ? 1 : MAX_LINE_COUNT}
         hint={
           textLength >= COUNTER_THRESHOLD ? `${textLength} of ${MAX_LENGTH} characters` : undefined
         }

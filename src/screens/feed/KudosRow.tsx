@@ -57,7 +57,7 @@ export function KudosRow({ post }: { post: Post }): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   golfers: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
   avatar: {
-    marginLeft: -spacing.sm,
+    marginLeft: -spacing.xs,
     padding: spacing.xxs,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,

@@ -66,8 +66,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   kindIcon: {
     position: 'absolute',
-    right: -6,
-    bottom: -4,
+    right: -8,
+    bottom: -9,
     width: 24,
     height: 24,
     alignItems: 'center',

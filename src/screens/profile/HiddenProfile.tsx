@@ -15,7 +15,7 @@ export function HiddenProfile({ golfer }: { golfer: UserListing }): ReactElement
       message={
         golfer.followStatus === 'pending'
           ? `Your request is pending. You'll see ${firstName}'s rounds once it's approved.`
-          : `${firstName} shares rounds with approved followers only.`
+          : `This account is private. Ask to follow ${firstName} to see their profile and rounds.`
       }
     >
       <FollowButton golfer={golfer} />

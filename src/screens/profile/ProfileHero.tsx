@@ -7,6 +7,9 @@ import type { Account } from '@/services/api/api';
 import { createThemedStyles, radii, spacing } from '@/theme';
 import { formatHandicapIndex } from '@/utils/formatGolf';
 
+/** A longer name is set smaller, to keep it clear of the artwork. */
+const LONG_NAME_LENGTH = 16;
+
 /** Without `courseId` it draws the hills, as for any unmapped course. */
 export function ProfileArtwork({ courseId = '' }: { courseId?: string }): ReactElement {
   return <CourseArtwork courseId={courseId} variant="backdrop" />;
@@ -22,13 +25,13 @@ export function ProfileHero({ golfer, handicapIndex }: ProfileHeroProps): ReactE
   const styles = useStyles();
 
   return (
-    <Column gap="lg" style={styles.hero}>
+    <Column gap="xxl" style={styles.hero}>
       <Row gap="md">
         <View style={styles.avatarRing}>
           <Avatar name={golfer.displayName} size={60} />
         </View>
         <Column flex={1}>
-          <Text role="heading" variant="title" color="onBrand" numberOfLines={3}>
+          <Text role="heading" variant={golfer.displayName.length > LONG_NAME_LENGTH ? 'titleSmall' : 'title'} color="onBrand" numberOfLines={2}>
             {golfer.displayName}
           </Text>
           <Row gap="xs">
