@@ -22,8 +22,9 @@ async function findSeriousViolations(page: Page) {
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa'])
-    // A phone scrolls by touch, so its scroll views need no keyboard focus.
-    .disableRules(['scrollable-region-focusable'])
+    // Both rules concern keyboard focus in a browser. A phone scrolls by touch, and detaches the
+    // inactive tabs that the browser build only marks as hidden.
+    .disableRules(['scrollable-region-focusable', 'aria-hidden-focus'])
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

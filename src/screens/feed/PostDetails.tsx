@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card, FigureRow, Text } from '@/components/common';
+import { listSummaryFigures } from '@/components/rounds/summaryText';
 import { ScorecardTable } from '@/components/scorecard/ScorecardTable';
 import type { Post } from '@/services/api/api';
 import { spacing } from '@/theme';
 
 import { PostAuthorRow } from './PostAuthorRow';
-import { listSummaryFigures } from '../round/summary/summaryText';
 
 export function PostDetails({ post }: { post: Post }): ReactElement {
   return (

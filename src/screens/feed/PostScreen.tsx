@@ -4,6 +4,8 @@ import type Animated from 'react-native-reanimated';
 
 import { DetailLayout, HeroLayout } from '@/components/common';
 import { CourseArtwork } from '@/components/map/CourseArtwork';
+import { ScoreHeadline } from '@/components/rounds/ScoreHeadline';
+import { formatRoundDetails } from '@/components/rounds/summaryText';
 import { UnavailableScreen } from '@/components/social/UnavailableScreen';
 import { usePost } from '@/hooks/usePost';
 import type { ScreenProps } from '@/navigation/routes';
@@ -13,8 +15,6 @@ import { CommentForm } from './CommentForm';
 import { PostDetails } from './PostDetails';
 import { ReactionsCard } from './ReactionsCard';
 import { useCommentThread } from './useCommentThread';
-import { ScoreHeadline } from '../round/summary/ScoreHeadline';
-import { formatRoundDetails } from '../round/summary/summaryText';
 
 export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
   const { roundId, section } = route.params;

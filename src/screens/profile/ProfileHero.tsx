@@ -31,7 +31,12 @@ export function ProfileHero({ golfer, handicapIndex }: ProfileHeroProps): ReactE
           <Avatar name={golfer.displayName} size={60} />
         </View>
         <Column flex={1}>
-          <Text role="heading" variant={golfer.displayName.length > LONG_NAME_LENGTH ? 'titleSmall' : 'title'} color="onBrand" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant={golfer.displayName.length > LONG_NAME_LENGTH ? 'titleSmall' : 'title'}
+            color="onBrand"
+            numberOfLines={2}
+          >
             {golfer.displayName}
           </Text>
           <Row gap="xs">

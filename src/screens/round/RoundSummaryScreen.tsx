@@ -6,6 +6,8 @@ import { GroupResultNotice } from '@/components/group/GroupResultNotice';
 import { RoundIndexNotice } from '@/components/handicap/RoundIndexNotice';
 import { CourseArtwork } from '@/components/map/CourseArtwork';
 import { RoundLoader } from '@/components/rounds/RoundLoader';
+import { ScoreHeadline } from '@/components/rounds/ScoreHeadline';
+import { formatRoundDetails, listSummaryFigures } from '@/components/rounds/summaryText';
 import { ScorecardTable } from '@/components/scorecard/ScorecardTable';
 import { PostReactionsRow } from '@/components/social/PostReactionsRow';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -14,11 +16,9 @@ import { isRoundOpen } from '@/store/rounds/roundsSlice';
 
 import { HoleEditSheet } from './HoleEditSheet';
 import { RoundLinks } from './summary/RoundLinks';
-import { ScoreHeadline } from './summary/ScoreHeadline';
 import { ShareRoundSheet } from './summary/ShareRoundSheet';
 import { SharingSection } from './summary/SharingSection';
 import { SummaryActions } from './summary/SummaryActions';
-import { formatRoundDetails, listSummaryFigures } from './summary/summaryText';
 
 function FinishedRound({ round }: { round: Round }): ReactElement {
   const navigation = useAppNavigation();

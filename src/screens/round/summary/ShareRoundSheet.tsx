@@ -4,14 +4,13 @@ import { View } from 'react-native';
 
 import { Button, Card, Column, FigureRow, Icon, Row, Sheet, Text } from '@/components/common';
 import { CourseArtwork } from '@/components/map/CourseArtwork';
+import { ScoreHeadline } from '@/components/rounds/ScoreHeadline';
+import { formatRoundDetails, listSummaryFigures } from '@/components/rounds/summaryText';
 import { ScorecardTable } from '@/components/scorecard/ScorecardTable';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/store/hooks';
 import { showSnackbar } from '@/store/snackbarSlice';
 import { createThemedStyles, spacing } from '@/theme';
-
-import { ScoreHeadline } from './ScoreHeadline';
-import { formatRoundDetails, listSummaryFigures } from './summaryText';
 
 interface ShareRoundSheetProps {
   summary: RoundSummary;
