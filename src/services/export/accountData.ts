@@ -3,11 +3,13 @@ import type { Round } from '@tap-in/golf-rules';
 import type { AccountExport } from '../api/api';
 import { listCourseEdits } from '../storage/courseEditStorage';
 import type { Orm } from '../storage/database';
+import { listGroups } from '../storage/groupStorage';
 import { listOutboxEntries } from '../storage/outboxStorage';
 import { listPracticeSessions } from '../storage/practiceStorage';
 import { listFinishedRounds, listOpenRounds } from '../storage/roundStorage';
 import {
   courseEditCollection,
+  groupCollection,
   practiceCollection,
   roundCollection,
   type SyncedCollection,
@@ -15,7 +17,7 @@ import {
 } from '../sync/collections';
 import type { Mutation } from '../sync/mutation';
 
-type SyncedData = Pick<AccountExport, 'rounds' | 'practiceSessions' | 'courseEdits'>;
+type SyncedData = Pick<AccountExport, 'rounds' | 'groups' | 'practiceSessions' | 'courseEdits'>;
 
 interface AccountData extends SyncedData {
   unsentChanges: Mutation[];
@@ -51,9 +53,10 @@ export async function readAccountData(
   orm: Orm,
   remoteData: Partial<SyncedData>,
 ): Promise<AccountData> {
-  const { rounds, practiceSessions, courseEdits } = remoteData;
+  const { rounds, groups, practiceSessions, courseEdits } = remoteData;
   return {
     rounds: await mergeCollection(orm, roundCollection, listAllRounds, rounds),
+    groups: await mergeCollection(orm, groupCollection, listGroups, groups),
     practiceSessions: await mergeCollection(
       orm,
       practiceCollection,

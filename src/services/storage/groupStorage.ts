@@ -9,6 +9,10 @@ export async function readGroups(orm: Orm, ids: string[]): Promise<Group[]> {
   return rows.map(({ document }) => document);
 }
 
+export async function listGroups(orm: Orm): Promise<Group[]> {
+  return (await orm.select().from(groups)).map(({ document }) => document);
+}
+
 export async function writeGroups(orm: Orm, documents: Group[]): Promise<void> {
   await orm
     .insert(groups)
