@@ -39,6 +39,7 @@ test('a group with a guest is played offline and reaches a new phone', async ({ 
   await setOffline(page, true);
   await openGroupSetup(page);
   await page.getByRole('radio', { name: 'Front 9' }).click();
+  await page.getByRole('switch', { name: 'Track putts and fairways' }).click();
   await addGuest(page, 'Dad', '10');
   await page.getByRole('button', { name: 'Tee off' }).click();
 
