@@ -7,6 +7,7 @@ import { ThemeProvider } from '@/shell/ThemeProvider';
 import { lightTheme, radii } from '@/theme';
 
 import { AccountSection } from './AccountSection';
+import { GolferSection } from './GolferSection';
 import { IdentitySection } from './IdentitySection';
 import { PushSection } from './PushSection';
 import type { DevServices } from '../services/createDevServices';
@@ -14,10 +15,11 @@ import type { DevServices } from '../services/createDevServices';
 interface DevMenuProps {
   services: DevServices;
   onSignIn: (session: Session) => void;
+  onRestart: () => void;
 }
 
 /** A handle on the right edge of the screen that opens the test logins and the stand-ins' controls. */
-export function DevMenu({ services, onSignIn }: DevMenuProps): ReactElement {
+export function DevMenu({ services, onSignIn, onRestart }: DevMenuProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
 
   if (!isOpen)
@@ -34,6 +36,11 @@ export function DevMenu({ services, onSignIn }: DevMenuProps): ReactElement {
       <ThemeProvider>
         <Sheet title="Dev menu" subtitle={services.apiUrl} onClose={() => setIsOpen(false)}>
           <AccountSection services={services} onSignIn={onSignIn} />
+          <GolferSection
+            services={services}
+            onRestart={onRestart}
+            onClose={() => setIsOpen(false)}
+          />
           <IdentitySection provider={services.identityProvider} />
           <PushSection services={services} onEmitted={() => setIsOpen(false)} />
         </Sheet>

@@ -1,4 +1,4 @@
-import type { GeoPoint } from '@tap-in/golf-rules';
+import { findPointAlongPath, type GeoPoint, type Timestamp } from '@tap-in/golf-rules';
 
 import type {
   LocationPermission,
@@ -7,11 +7,14 @@ import type {
 } from '@/services/locationService';
 
 const READING_INTERVAL_MS = 1_000;
+const WALK_METERS_PER_MS = 0.006;
 
 export interface LocationSimulation {
   permission: LocationPermission;
   position: GeoPoint;
   accuracyMeters: number;
+  /** Replaces `position` with a point that moves along `path` and stops at its end. */
+  walk?: { path: GeoPoint[]; startedAt: Timestamp };
 }
 
 /** Reports `simulation` while one is set, and the real location otherwise. */
@@ -44,8 +47,11 @@ export class SimulatedLocation implements LocationService {
 
   async getCurrentReading(): Promise<LocationReading> {
     if (!this.simulation) return this.realLocation.getCurrentReading();
-    const { position, accuracyMeters } = this.simulation;
-    return { position, accuracyMeters, timestamp: Date.now() };
+    const { position, accuracyMeters, walk } = this.simulation;
+    const timestamp = Date.now();
+    const walkPosition =
+      walk && findPointAlongPath(walk.path, (timestamp - walk.startedAt) * WALK_METERS_PER_MS);
+    return { position: walkPosition ?? position, accuracyMeters, timestamp };
   }
 
   /** Follows `setSimulation` while it runs, so that the dev menu takes effect on an open screen. */

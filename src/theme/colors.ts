@@ -106,6 +106,7 @@ export const darkScoreColors: typeof lightScoreColors = {
 };
 
 export const lightMapColors = {
+  farHill: '#135E35',
   land: '#24593A',
   rough: '#337247',
   fairway: '#72B966',
@@ -124,6 +125,7 @@ export const lightMapColors = {
 };
 
 export const darkMapColors: typeof lightMapColors = {
+  farHill: '#0F4226',
   land: '#10291B',
   rough: '#1B432A',
   fairway: '#46874A',

@@ -86,7 +86,7 @@ export function LiveHoleMap({
           view={view}
           coveredBoxes={[cardBox]}
           isEmbedded
-          onTap={(point) => setTappedPoint(point)}
+          onTap={setTappedPoint}
         />
       )}
       {size && layout && !layout.terrain && <UnmappedHole size={size} />}
@@ -103,6 +103,14 @@ export function LiveHoleMap({
         <View style={styles.credit}>{layout?.terrain && <MapCredit />}</View>
       </Column>
       <Column gap="sm" style={[styles.controls, styles.bottomRight]}>
+        {tappedPoint && hasLabeledButton && (
+          <IconButton
+            icon="close"
+            label="Clear the tapped point"
+            isOverlay
+            onPress={() => setTappedPoint(null)}
+          />
+        )}
         {!hasLabeledButton && <MarkShotButton round={round} isIconOnly />}
         <IconButton
           icon="arrow-expand"

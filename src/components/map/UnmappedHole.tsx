@@ -9,9 +9,10 @@ export function UnmappedHole({ size }: { size: Size }): ReactElement {
   return (
     <MapCanvas size={size}>
       <HillsScene
+        hasSun
         size={size}
-        cup={{ x: size.width * 0.66, y: size.height * 0.68 }}
-        scale={Math.min(1.3, size.height / 400)}
+        cup={{ x: size.width * 0.62, y: size.height * 0.68 }}
+        scale={Math.min(1.2, size.height / 520)}
       />
     </MapCanvas>
   );

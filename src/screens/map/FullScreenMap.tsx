@@ -17,7 +17,7 @@ import { radii, sizes, spacing } from '@/theme';
 
 import { useMapFraming } from './useMapFraming';
 
-const BUTTONS_SIZE = { width: sizes.touchTarget + spacing.md, height: 152 };
+const BUTTONS_WIDTH = sizes.touchTarget + spacing.md;
 
 export interface MapContent {
   /** The distances, at the top left. */
@@ -53,9 +53,11 @@ export function FullScreenMap({
     isSceneLive(scene),
   );
   const cardBox = { x: spacing.md, y: insets.top + spacing.sm, ...DISTANCE_CARD_SIZES.regular };
+  const buttonsHeight =
+    insets.bottom + spacing.xl + (buttons ? 2 : 1) * (sizes.touchTarget + spacing.sm);
   const padding = {
-    top: insets.top + spacing.xxl,
-    right: BUTTONS_SIZE.width + (card ? 0 : spacing.xxl),
+    top: insets.top + spacing.xxl + spacing.sm,
+    right: BUTTONS_WIDTH + (card ? 0 : spacing.xxl),
     bottom: insets.bottom + spacing.xxl + spacing.sm,
     left: spacing.xxl + (card ? cardBox.width : 0),
   };
@@ -65,7 +67,12 @@ export function FullScreenMap({
     scene,
     coveredBoxes: [
       { x: 0, y: 0, width: size.width, height: insets.top },
-      { x: size.width - BUTTONS_SIZE.width, y: size.height - BUTTONS_SIZE.height, ...BUTTONS_SIZE },
+      {
+        x: size.width - BUTTONS_WIDTH,
+        y: size.height - buttonsHeight,
+        width: BUTTONS_WIDTH,
+        height: buttonsHeight,
+      },
       ...(card ? [cardBox] : []),
     ],
     onTap: (position: GeoPoint) => onTap?.(position),
@@ -95,7 +102,7 @@ export function FullScreenMap({
             onPress={() => onTap?.(null)}
           />
         )}
-        {view && <IconButton {...button} isOverlay />}
+        {hasMap && <IconButton {...button} isOverlay />}
         {buttons}
         {layout.terrain && <MapCredit />}
       </Column>

@@ -44,7 +44,10 @@ export function GreenPositionScreen({
   const dispatch = useAppDispatch();
   const layout = useHoleLayout(courseId, holeNumber);
   const [tappedPoint, setTappedPoint] = useState<GeoPoint | null>(null);
-  const hasMap = useSatelliteView().SatelliteMap !== null || Boolean(layout?.terrain);
+  const { SatelliteMap } = useSatelliteView();
+  const hasMap = Boolean(
+    layout?.terrain ?? (SatelliteMap && (layout?.green ?? layout?.coursePosition)),
+  );
   const isThisGreen = (change: CourseChange): boolean =>
     change.kind === 'green' && change.holeNumber === holeNumber;
   const isSetByGolfer = useListCourseChangesQuery(courseId).data?.some(isThisGreen);

@@ -60,7 +60,7 @@ export function MapScreenLayout({
         onPrevious={onHoleChange && (() => onHoleChange(-1))}
         onNext={onHoleChange && (() => onHoleChange(1))}
       />
-      <View onLayout={handleLayout} style={styles.map}>
+      <View testID="map-frame" onLayout={handleLayout} style={styles.map}>
         {scene && size && (
           <FullScreenMap
             {...mapContent}

@@ -46,7 +46,11 @@ export function useMapFraming(layout: HoleLayout, holeKey: string, isLive: boole
     cameraKey: `${holeKey}/${pressCount}`,
     button: isZoomed
       ? { icon: 'fit-to-screen-outline', label: 'Show the whole hole', onPress: toggleFraming }
-      : { icon: 'crosshairs-gps', label: 'Zoom to the green', onPress: toggleFraming },
+      : {
+          icon: 'crosshairs-gps',
+          label: layout.green ? 'Zoom to the green' : 'Zoom in',
+          onPress: toggleFraming,
+        },
     registerGesture: () => setIsZoomed(true),
   };
 }

@@ -14,6 +14,7 @@ const CORRIDOR_METERS = 40;
 const SAMPLE_SPACING_METERS = 5;
 const MIN_REACH_YARDS = 15;
 const MAX_REACH_YARDS = 330;
+const MAX_CARRY_YARDS = 360;
 /** Water that starts farther than this beyond the target is out of play. */
 const MAX_OVERSHOOT_YARDS = 30;
 
@@ -33,15 +34,28 @@ export interface HazardDistance {
   reachYards: number;
   /** `null` for a hazard that ends too far away to carry. */
   carryYards: number | null;
-  /** The middle of the measured stretch, or its start when it can't be carried. */
+  /** Where a label belongs: on the shot over crossed water, and otherwise at the outer edge. */
   position: GeoPoint;
 }
 
-function sampleRing(ring: GeoPoint[]): GeoPoint[] {
-  return listSegments(closeRing(ring)).flatMap(([start, end]) => {
-    const length = Math.ceil(calculateDistanceMeters(start, end) / SAMPLE_SPACING_METERS);
-    return Array.from({ length }, (_, index) => interpolatePoint(start, end, index / length));
-  });
+function sampleEdge([start, end]: [GeoPoint, GeoPoint]): GeoPoint[] {
+  const length = Math.ceil(calculateDistanceMeters(start, end) / SAMPLE_SPACING_METERS);
+  return Array.from({ length }, (_, index) => interpolatePoint(start, end, index / length));
+}
+
+function sampleEdgesInCorridor(rings: GeoPoint[][], line: readonly GeoPoint[]): GeoPoint[] {
+  const center = interpolatePoint(...getPathEnds(line), 0.5);
+  const radiusMeters =
+    CORRIDOR_METERS + Math.max(...line.map((point) => calculateDistanceMeters(center, point)));
+  // The hole's bounding circle rejects most of a coastline before it is sampled.
+  const canEnterCircle = ([start, end]: [GeoPoint, GeoPoint]): boolean =>
+    calculateDistanceMeters(center, start) - calculateDistanceMeters(start, end) <= radiusMeters;
+
+  return rings
+    .flatMap((ring) => listSegments(closeRing(ring)))
+    .filter(canEnterCircle)
+    .flatMap(sampleEdge)
+    .filter((point) => calculateMetersToPath(point, line) <= CORRIDOR_METERS);
 }
 
 /** The `polygons` that come within 40 m of the line of play. */
@@ -50,30 +64,20 @@ export function findHazardsInPlay(
   polygons: readonly GeoPoint[][][],
   line: readonly GeoPoint[],
 ): Hazard[] {
-  const isInCorridor = createCorridorTest(line);
   return polygons
-    .map((rings) => ({ kind, rings, edgePoints: rings.flatMap(sampleRing).filter(isInCorridor) }))
+    .map((rings) => ({ kind, rings, edgePoints: sampleEdgesInCorridor(rings, line) }))
     .filter(({ edgePoints }) => edgePoints.length > 0);
-}
-
-function createCorridorTest(line: readonly GeoPoint[]): (point: GeoPoint) => boolean {
-  const center = interpolatePoint(...getPathEnds(line), 0.5);
-  const radiusMeters = Math.max(...line.map((point) => calculateDistanceMeters(center, point)));
-  // The bounding circle rejects most of a coastline before the slower exact test.
-  return (point) =>
-    calculateDistanceMeters(center, point) <= radiusMeters + CORRIDOR_METERS &&
-    calculateMetersToPath(point, line) <= CORRIDOR_METERS;
 }
 
 function measureStretch(
   origin: GeoPoint,
   [near, far]: [GeoPoint, GeoPoint],
-): Omit<HazardDistance, 'kind' | 'side'> {
-  const reachYards = calculateDistanceYards(origin, near);
+): Pick<HazardDistance, 'reachYards' | 'carryYards'> {
   const carryYards = calculateDistanceYards(origin, far);
-  return carryYards > MAX_REACH_YARDS + MAX_OVERSHOOT_YARDS
-    ? { reachYards, carryYards: null, position: near }
-    : { reachYards, carryYards, position: interpolatePoint(near, far, 0.5) };
+  return {
+    reachYards: calculateDistanceYards(origin, near),
+    carryYards: carryYards > MAX_CARRY_YARDS ? null : carryYards,
+  };
 }
 
 /** The banks of the first stretch of `water` on the line from `origin` to `target`. */
@@ -94,18 +98,26 @@ function findCrossedBanks(
 function measureHazard(origin: GeoPoint, target: GeoPoint, hazard: Hazard): HazardDistance | null {
   const { kind, edgePoints } = hazard;
   const banks = kind === 'water' && findCrossedBanks(origin, target, hazard);
-  if (banks) return { kind, side: 'ahead', ...measureStretch(origin, banks) };
+  if (banks) {
+    return {
+      kind,
+      side: 'ahead',
+      position: interpolatePoint(...banks, 0.5),
+      ...measureStretch(origin, banks),
+    };
+  }
 
-  const planePoints = edgePoints.map(createProjectionToward(origin, target).projectPoint);
-  if (planePoints.some(({ y }) => y <= 0)) return null;
+  const { projectPoint } = createProjectionToward(origin, target);
+  const samples = edgePoints.map((point) => ({ point, ...projectPoint(point) }));
+  if (samples.some(({ y }) => y <= 0)) return null;
 
-  const pointsByDistance = edgePoints
-    .map((point) => ({ point, meters: calculateDistanceMeters(origin, point) }))
-    .sort((a, b) => a.meters - b.meters)
-    .map(({ point }) => point);
-  const stretch = measureStretch(origin, getPathEnds(pointsByDistance));
-  if (planePoints.every(({ x }) => x < 0)) return { kind, side: 'left', ...stretch };
-  return { kind, side: planePoints.every(({ x }) => x > 0) ? 'right' : 'ahead', ...stretch };
+  const [nearest, farthest] = getPathEnds(
+    samples.sort((a, b) => Math.hypot(a.x, a.y) - Math.hypot(b.x, b.y)),
+  );
+  const [leftmost, rightmost] = getPathEnds(samples.sort((a, b) => a.x - b.x));
+  const stretch = measureStretch(origin, [nearest.point, farthest.point]);
+  if (leftmost.x > 0) return { kind, side: 'right', position: rightmost.point, ...stretch };
+  return { kind, side: rightmost.x < 0 ? 'left' : 'ahead', position: leftmost.point, ...stretch };
 }
 
 /**

@@ -63,10 +63,11 @@ interface BackdropArtworkProps {
 }
 
 export function BackdropArtwork({ course, hole, size }: BackdropArtworkProps): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors, mapColors } = useAppTheme();
   const gradientId = useId();
   return (
     <MapCanvas size={size}>
+      <Rect {...size} fill={mapColors.land} />
       {course && hole && <GreenScene course={course} hole={hole} size={size} />}
       {course && !hole && <RoutingScene course={course} size={size} />}
       {!course && (
@@ -74,8 +75,8 @@ export function BackdropArtwork({ course, hole, size }: BackdropArtworkProps): R
       )}
       <Defs>
         <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
-          <Stop offset={0.34} stopColor={colors.brandShade} />
-          <Stop offset={0.55} stopColor={colors.brandShade} stopOpacity={0.45} />
+          <Stop offset={0.36} stopColor={colors.brandShade} />
+          <Stop offset={0.56} stopColor={colors.brandShade} stopOpacity={0.55} />
           <Stop offset={0.76} stopColor={colors.brandShade} stopOpacity={0} />
         </LinearGradient>
       </Defs>

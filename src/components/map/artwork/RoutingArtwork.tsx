@@ -7,13 +7,13 @@ import { Text } from '@/components/common';
 import { radii, sizes, spacing, useAppTheme } from '@/theme';
 import { formatCount } from '@/utils/formatNumbers';
 
-import { fitRouting, positionHoleMarkers } from './routingLayout';
+import { fitRouting, positionHoleMarkers, type RoutingView } from './routingLayout';
 import type { Size } from '../drawing/camera';
 import { CameraGroup, MapCanvas } from '../drawing/MapCanvas';
 import { CourseTerrain } from '../drawing/Terrain';
 import { MapCredit } from '../MapCredit';
 
-const MARKER_SIZE = 17;
+const MARKER_SIZE = 15;
 
 export interface RoutingOptions {
   /** The colors of a hole's number, by hole number. The other holes get white markers. */
@@ -35,15 +35,19 @@ export function RoutingArtwork({
 }: RoutingArtworkProps): ReactElement {
   const { colors } = useAppTheme();
   const safeArea = useSafeAreaInsets();
-  const { top, bottom } = insets ?? { top: safeArea.top + spacing.sm, bottom: radii.sheet };
-  // In a hero the course rises between the header's buttons, so it has to clear them at the sides.
-  const sidePadding = insets ? spacing.xl : sizes.touchTarget + spacing.lg;
-  const view = fitRouting(course.holes, size, {
-    top: top + spacing.lg,
-    right: sidePadding,
-    bottom: bottom + spacing.xxl,
-    left: sidePadding,
-  });
+  const { top, bottom } = insets ?? { top: safeArea.top, bottom: radii.sheet };
+  const fitInside = (topPadding: number, sidePadding: number): RoutingView =>
+    fitRouting(course.holes, size, {
+      top: top + topPadding,
+      right: sidePadding,
+      bottom: bottom + spacing.xl + spacing.xs,
+      left: sidePadding,
+    });
+  // In a hero the course fits either below the header's buttons or between them.
+  const buttonClearance = insets ? 0 : sizes.touchTarget;
+  const wideView = fitInside(buttonClearance + spacing.lg, spacing.xl);
+  const tallView = fitInside(spacing.md, buttonClearance + spacing.xl);
+  const view = wideView.camera.scale > tallView.camera.scale ? wideView : tallView;
 
   return (
     <View
@@ -89,6 +93,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
-  number: { fontSize: 11, lineHeight: 13 },
+  number: { fontSize: 10, lineHeight: 12 },
   credit: { position: 'absolute', left: spacing.md },
 });

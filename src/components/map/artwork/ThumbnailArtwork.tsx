@@ -15,7 +15,8 @@ import { Band, PlainTurf } from '../drawing/terrainLayers';
 import { buildTurfPaths, listHoleFramePoints } from '../drawing/terrainPaths';
 
 const SIZE = { width: 56, height: 56 };
-const PADDING = createUniformPadding(7);
+const ROUTING_PADDING = createUniformPadding(7);
+const HOLE_PADDING = createUniformPadding(10);
 /** A hole is longest along the diagonal of a square. */
 const HOLE_TILT_DEGREES = 45;
 
@@ -32,16 +33,16 @@ function FlatWater({ course, projection }: TerrainProps): ReactElement {
 /** Draws each hole as a stroke, because outlines would be slow to build and too small to see. */
 function RoutingScene({ course }: { course: CourseGeometry }): ReactElement {
   const { mapColors } = useAppTheme();
-  const { camera, projection } = fitRouting(course.holes, SIZE, PADDING);
+  const { camera, projection } = fitRouting(course.holes, SIZE, ROUTING_PADDING);
   const path = buildLinePath(
     course.holes.map((hole) => hole.line),
     projection,
   );
   return (
     <CameraGroup camera={camera}>
-      <Band path={path} color={mapColors.rough} width={6 / camera.scale} />
+      <Band path={path} color={mapColors.rough} width={7 / camera.scale} />
       <FlatWater course={course} projection={projection} />
-      <Band path={path} color={mapColors.fairwayStripe} width={1.5 / camera.scale} />
+      <Band path={path} color={mapColors.fairwayStripe} width={2 / camera.scale} />
     </CameraGroup>
   );
 }
@@ -50,13 +51,19 @@ function HoleScene({ course, hole }: { course: CourseGeometry; hole: HoleGeometr
   const { mapColors } = useAppTheme();
   const [tee, cup] = getPathEnds(hole.line);
   const projection = createProjection(tee, calculateBearing(tee, cup) - HOLE_TILT_DEGREES);
-  const camera = fitCamera(listHoleFramePoints(hole).map(projection.projectPoint), SIZE, PADDING);
+  const camera = fitCamera(
+    listHoleFramePoints(hole).map(projection.projectPoint),
+    SIZE,
+    HOLE_PADDING,
+  );
   const paths = buildTurfPaths([hole], projection);
   return (
     <CameraGroup camera={camera}>
-      <Band path={paths.lines} color={mapColors.rough} width={18 / camera.scale} />
+      <Band path={paths.lines} color={mapColors.rough} width={20 / camera.scale} />
+      <Band path={paths.lines} color={mapColors.fairwayEdge} width={8 / camera.scale} />
       <FlatWater course={course} projection={projection} />
       <PlainTurf paths={paths} />
+      <Band path={paths.greens} color={mapColors.green} width={3 / camera.scale} />
     </CameraGroup>
   );
 }

@@ -17,10 +17,10 @@ import {
 } from '../drawing/camera';
 
 /** Ordered by preference, so that north stays up unless a rotation makes the course clearly larger. */
-const BEARINGS_DEGREES = [0, 20, -20, 40, -40, 60, -60, 90];
-const MIN_ROTATION_GAIN = 1.12;
-/** Positions along a hole for its number, ordered by preference. */
-const MARKER_FRACTIONS = [0.55, 0.4, 0.7, 0.25, 0.85, 0.1, 1, 0];
+const BEARINGS_DEGREES = [0, 15, -15, 30, -30, 45, -45, 60, -60, 75, -75, 90];
+const MIN_ROTATION_GAIN = 1.06;
+/** Positions along a hole for its number, ordered by preference: near the tee it hides the least. */
+const MARKER_FRACTIONS = [0.15, 0.3, 0, 0.45, 0.6, 0.75, 0.9, 1];
 
 export interface RoutingView {
   projection: Projection;

@@ -10,9 +10,14 @@ export function FlagGlyph({ x, y, scale = 1 }: ScreenPoint & { scale?: number })
   const { colors } = useAppTheme();
   return (
     <G transform={`translate(${x} ${y}) scale(${scale})`}>
-      <Ellipse rx={2.8} ry={2} fill={colors.brandShade} />
+      <Ellipse rx={2.8} ry={2 / Math.sqrt(scale)} fill={colors.brandShade} />
       <Path d="M0.5 -23L14 -18L0.5 -13Z" fill={colors.gold} />
-      <Path d="M0 -23V-0.5" stroke={colors.ball} strokeWidth={1.8} strokeLinecap="round" />
+      <Path
+        d="M0 -23V-0.5"
+        stroke={colors.ball}
+        strokeWidth={1.8 / Math.sqrt(scale)}
+        strokeLinecap="round"
+      />
     </G>
   );
 }

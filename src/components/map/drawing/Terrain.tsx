@@ -9,7 +9,7 @@ import { Band, PlainTurf, StripedFairways, Water } from './terrainLayers';
 import { buildTurfPaths, listNeighboringHoles } from './terrainPaths';
 
 const ROUGH_WIDTH_METERS = 90;
-const NEIGHBOR_OPACITY = 0.2;
+const NEIGHBOR_OPACITY = 0.24;
 
 export interface TerrainProps {
   course: CourseGeometry;
@@ -29,6 +29,7 @@ export function CourseTerrain({ course, projection }: TerrainProps): ReactElemen
         opacity={0.3}
       />
       <Band path={paths.lines} color={mapColors.rough} width={ROUGH_WIDTH_METERS} />
+      <Band path={paths.lines} color={mapColors.fairwayEdge} width={44} />
       <Water course={course} projection={projection} shoreWidth={5} />
       <PlainTurf paths={paths} />
     </>
@@ -53,22 +54,21 @@ export function HoleTerrain({ course, hole }: HoleTerrainProps): ReactElement {
   return (
     <>
       <Band
-        path={paths.lines}
+        path={neighborPaths.lines}
         color={mapColors.rough}
-        width={ROUGH_WIDTH_METERS + 26}
+        width={ROUGH_WIDTH_METERS}
         opacity={0.3}
       />
       <Band path={paths.lines} color={mapColors.rough} width={ROUGH_WIDTH_METERS} />
       <PlainTurf paths={neighborPaths} opacity={NEIGHBOR_OPACITY} />
-      {paths.fairways ? (
-        <StripedFairways path={paths.fairways} />
-      ) : (
-        <>
-          <Band path={paths.lines} color={mapColors.fairwayEdge} width={46} opacity={0.4} />
-          <Band path={paths.lines} color={mapColors.fairwayEdge} width={30} opacity={0.6} />
-        </>
-      )}
-      <Water course={course} projection={projection} shoreWidth={2} />
+      <Band
+        path={paths.lines}
+        color={mapColors.fairwayEdge}
+        width={38}
+        opacity={paths.fairways ? 0.22 : 0.7}
+      />
+      {paths.fairways ? <StripedFairways path={paths.fairways} /> : null}
+      <Water course={course} projection={projection} shoreWidth={1.6} />
       <Band path={paths.tees} color={mapColors.fairwayEdge} width={2.5} />
       <Path d={paths.tees} fill={mapColors.fairwayStripe} />
       <Band path={paths.greens} color={mapColors.fairway} width={5} />

@@ -85,9 +85,9 @@ export function PlainTurf({
     <G fillOpacity={opacity}>
       <Band
         path={paths.unsurveyedLines}
-        color={mapColors.fairwayEdge}
-        width={26}
-        opacity={opacity}
+        color={mapColors.fairway}
+        width={24}
+        opacity={opacity * 0.55}
       />
       <Path d={paths.fairways + paths.tees} fill={mapColors.fairway} />
       <Path d={paths.bunkers} fill={mapColors.sand} />

@@ -2,8 +2,10 @@ import type { GeoPoint } from '@tap-in/golf-rules';
 
 import type { MapMarker } from '@/services/satelliteMap';
 
-import { LABEL_GAP, MapLabel, type MapLabelProps } from './markerViews';
+import { LABEL_METRICS, MapLabel, type MapLabelProps } from './markerViews';
 import type { ScreenPoint, Size } from '../drawing/camera';
+
+const LABEL_PADDING = 30;
 
 export type ScreenBox = ScreenPoint & Size;
 
@@ -27,12 +29,12 @@ export function calculateMarkerBox(
 }
 
 function createLabelMarker({ id, position, ...labelProps }: Label): MapMarker {
-  const isLarge = labelProps.kind === 'toTarget' || labelProps.kind === 'toGreen';
+  const { gap, height, characterWidth } = LABEL_METRICS[labelProps.kind];
   return {
     id: `${id}-${labelProps.side}-${labelProps.text}`,
     position,
-    width: LABEL_GAP + 28 + labelProps.text.length * (isLarge ? 12 : 7.5),
-    height: isLarge ? 30 : 22,
+    width: gap + LABEL_PADDING + labelProps.text.length * characterWidth,
+    height,
     anchor: { x: labelProps.side === 'left' ? 1 : 0, y: 0.5 },
     content: <MapLabel {...labelProps} />,
   };
@@ -58,25 +60,26 @@ export function layOutLabels(
 ): MapMarker[] {
   const calculateBox = (marker: MapMarker): ScreenBox =>
     calculateMarkerBox(marker, area.locatePoint(marker.position));
-  const calculatePillBox = (marker: MapMarker): ScreenBox => {
-    const box = calculateBox(marker);
-    return { ...box, x: box.x + LABEL_GAP * (1 - marker.anchor.x), width: box.width - LABEL_GAP };
+  const calculatePillBox = (label: Label): ScreenBox => {
+    const box = calculateBox(createLabelMarker(label));
+    const { gap } = LABEL_METRICS[label.kind];
+    return { ...box, x: box.x + (label.side === 'right' ? gap : 0), width: box.width - gap };
   };
   const takenBoxes = [...area.coveredBoxes, ...markers.map(calculateBox)];
-  const hasRoom = (marker: MapMarker): boolean => {
-    const box = calculatePillBox(marker);
+  const hasRoom = (label: Label): boolean => {
+    const box = calculatePillBox(label);
     const isOnScreen = box.x >= 0 && box.x + box.width <= area.width;
     return isOnScreen && !takenBoxes.some((takenBox) => areOverlapping(box, takenBox));
   };
 
   return labels.flatMap((label) => {
-    const preferred = createLabelMarker(label);
-    const flipped = createLabelMarker({ ...label, side: label.side === 'left' ? 'right' : 'left' });
+    const flippedLabel: Label = { ...label, side: label.side === 'left' ? 'right' : 'left' };
     const isHazard = label.kind === 'bunker' || label.kind === 'water';
-    const marker = isHazard ? [preferred].find(hasRoom) : [preferred, flipped].find(hasRoom);
     const isRequired = label.kind === 'toTarget' || label.kind === 'toGreen';
-    if (!marker) return isRequired ? [preferred] : [];
-    takenBoxes.push(calculatePillBox(marker));
-    return [marker];
+    const shownLabel =
+      (isHazard ? [label] : [label, flippedLabel]).find(hasRoom) ?? (isRequired ? label : null);
+    if (!shownLabel) return [];
+    takenBoxes.push(calculatePillBox(shownLabel));
+    return [createLabelMarker(shownLabel)];
   });
 }

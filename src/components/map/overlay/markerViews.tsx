@@ -9,8 +9,6 @@ import { createThemedStyles, radii, spacing } from '@/theme';
 import { FlagGlyph } from '../drawing/FlagGlyph';
 
 export const FLAG_BOX = { width: 30, height: 28, cupY: 25 };
-/** The space between a label and the point that it describes. */
-export const LABEL_GAP = 18;
 
 export function Flag(): ReactElement {
   return (
@@ -58,6 +56,15 @@ export interface MapLabelProps {
   kind: 'toTarget' | 'toGreen' | 'shot' | HazardKind;
 }
 
+/** `gap` is the space between a label and its point, and `characterWidth` is an upper bound. */
+export const LABEL_METRICS = {
+  toTarget: { gap: 22, height: 30, characterWidth: 12 },
+  toGreen: { gap: 22, height: 30, characterWidth: 12 },
+  shot: { gap: 20, height: 22, characterWidth: 6.5 },
+  bunker: { gap: 4, height: 22, characterWidth: 7.5 },
+  water: { gap: 6, height: 22, characterWidth: 7.5 },
+};
+
 export function MapLabel({ text, side, kind }: MapLabelProps): ReactElement {
   const styles = useStyles();
   const isLarge = kind === 'toTarget' || kind === 'toGreen';
@@ -66,6 +73,7 @@ export function MapLabel({ text, side, kind }: MapLabelProps): ReactElement {
       style={[
         styles.label,
         styles[side],
+        { [side === 'left' ? 'marginRight' : 'marginLeft']: LABEL_METRICS[kind].gap },
         isLarge && styles.largeLabel,
         kind === 'toGreen' && styles.lightLabel,
       ]}
@@ -109,8 +117,8 @@ const useStyles = createThemedStyles(({ colors, mapColors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.overlay,
   },
-  left: { alignSelf: 'flex-end', marginRight: LABEL_GAP },
-  right: { alignSelf: 'flex-start', marginLeft: LABEL_GAP },
+  left: { alignSelf: 'flex-end' },
+  right: { alignSelf: 'flex-start' },
   largeLabel: { paddingHorizontal: spacing.md },
   lightLabel: { backgroundColor: colors.ball },
   swatch: { width: 7, height: 7, borderRadius: radii.pill },

@@ -41,6 +41,10 @@ export function createPlayerMarker(position: GeoPoint): MapMarker {
   return createDisc('player', position, 34, <PlayerDot />);
 }
 
+export function createTeeMarker(position: GeoPoint): MapMarker {
+  return createDisc('tee', position, 11, <ShotDot />);
+}
+
 export function createTargetMarker(position: GeoPoint): MapMarker {
   return createDisc('target', position, 32, <TargetRing />);
 }

@@ -22,6 +22,7 @@ import {
   createShotLabels,
   createShotMarkers,
   createTargetMarker,
+  createTeeMarker,
 } from './overlayParts';
 import { planShot, type HoleLayout } from '../holeLayout';
 
@@ -52,7 +53,8 @@ function buildHoleOverlay(
 ): MapOverlay {
   const { layout, mode, shots, ghostShots = [], tappedPoint, hazards } = scene;
   const cup = (mode === 'locate' && tappedPoint) || layout.green?.center;
-  const plan = mode === 'play' || mode === 'preview' ? planShot(layout, position) : null;
+  const hasAimLine = mode === 'replay' ? shots.length === 0 : mode !== 'locate';
+  const plan = hasAimLine ? planShot(layout, position) : null;
   const aimPoint = plan && (tappedPoint ?? plan.landingPoint);
   const target = hazards || tappedPoint ? aimPoint : null;
   const lineEnd = cup ?? layout.terrain?.hole.line.at(-1);
@@ -62,6 +64,7 @@ function buildHoleOverlay(
   const markers = [
     ...createGhostMarkers(ghostShots),
     cup && createFlagMarker(cup),
+    plan?.isFromTee ? createTeeMarker(plan.origin) : null,
     position && createPlayerMarker(position),
     ...createShotMarkers(shots),
     target && createTargetMarker(target),

@@ -7,13 +7,15 @@ import { formatInteger } from '@/utils/formatNumbers';
 
 /** The approximate area that the card covers, which a map keeps its hole and its labels out of. */
 export const DISTANCE_CARD_SIZES = {
-  regular: { width: 112, height: 196 },
-  compact: { width: 164, height: 76 },
+  regular: { width: 116, height: 216 },
+  compact: { width: 164, height: 92 },
 };
 
 export interface DistanceStatus {
   icon: IconName;
   text: string;
+  /** Draws the status as a button, when pressing the card acts on it. */
+  isAction?: boolean;
 }
 
 interface DistanceCardProps {
@@ -52,6 +54,24 @@ function EdgeFigure({ label, yards, isCompact }: EdgeFigureProps): ReactElement 
   );
 }
 
+function StatusLine({
+  icon,
+  text,
+  isAction,
+  isCompact,
+}: DistanceStatus & { isCompact?: boolean }): ReactElement {
+  const styles = useStyles();
+  const color = isAction ? 'onGold' : 'gold';
+  return (
+    <Row gap="xs" style={isAction && styles.action}>
+      <Icon name={icon} size={14} color={color} />
+      <Text variant="micro" color={color} style={!isCompact && styles.status}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
 export function DistanceCard({
   distances,
   status,
@@ -59,8 +79,13 @@ export function DistanceCard({
   onPress,
 }: DistanceCardProps): ReactElement {
   const styles = useStyles();
-  const back = <EdgeFigure label="Back" yards={distances?.back ?? null} isCompact={isCompact} />;
-  const front = <EdgeFigure label="Front" yards={distances?.front ?? null} isCompact={isCompact} />;
+  const hasEdges = distances?.front !== null;
+  const back = hasEdges && (
+    <EdgeFigure label="Back" yards={distances?.back ?? null} isCompact={isCompact} />
+  );
+  const front = hasEdges && (
+    <EdgeFigure label="Front" yards={distances?.front ?? null} isCompact={isCompact} />
+  );
   const center = (
     <Column>
       <Text variant="micro" color="onBrandVariant">
@@ -93,14 +118,7 @@ export function DistanceCard({
           {front}
         </Column>
       )}
-      {status && (
-        <Row gap="xs">
-          <Icon name={status.icon} size={14} color="gold" />
-          <Text variant="micro" color="gold" style={!isCompact && styles.status}>
-            {status.text}
-          </Text>
-        </Row>
-      )}
+      {status && <StatusLine {...status} isCompact={isCompact} />}
     </Touchable>
   );
 }
@@ -115,5 +133,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.overlay,
   },
   compactCard: { minWidth: DISTANCE_CARD_SIZES.compact.width, gap: 0, paddingVertical: spacing.sm },
+  action: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 6,
+    borderRadius: radii.key,
+    backgroundColor: colors.gold,
+  },
   status: { maxWidth: 76 },
 }));

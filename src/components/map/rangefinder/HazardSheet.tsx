@@ -67,7 +67,7 @@ export function HazardSheet({ layout, position, onClose }: HazardSheetProps): Re
   return (
     <Sheet
       title="Hazards"
-      subtitle={plan?.isFromTee ? 'Yards from the tee' : 'Yards from where you stand'}
+      subtitle={plan?.isFromTee === false ? 'Yards from where you stand' : 'Yards from the tee'}
       onClose={onClose}
       footer={
         <Button

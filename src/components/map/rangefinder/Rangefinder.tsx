@@ -32,7 +32,7 @@ export function Rangefinder({ layout, isCompact }: RangefinderProps): ReactEleme
   const { green } = layout;
 
   if (accessRequest) {
-    const status = { icon: 'crosshairs-gps', text: accessRequest.label } as const;
+    const status = { icon: 'crosshairs-gps', text: accessRequest.label, isAction: true } as const;
     return (
       <DistanceCard
         distances={null}

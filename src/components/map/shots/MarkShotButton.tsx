@@ -1,4 +1,4 @@
-import type { Round } from '@tap-in/golf-rules';
+import { getHoleScore, type Round } from '@tap-in/golf-rules';
 import { useState, type ReactElement } from 'react';
 
 import { Button, IconButton } from '@/components/common';
@@ -13,8 +13,9 @@ interface MarkShotButtonProps {
 export function MarkShotButton({ round, isIconOnly }: MarkShotButtonProps): ReactElement {
   // The sheet keeps its hole when play advances behind it.
   const [sheetHoleNumber, setSheetHoleNumber] = useState<number | null>(null);
+  const shotCount = getHoleScore(round, round.progress.currentHole).shots.length;
   const buttonProps = {
-    label: 'Mark shot',
+    label: shotCount === 0 ? 'Mark shot' : `Mark shot ${shotCount + 1}`,
     icon: 'map-marker-plus',
     onPress: () => setSheetHoleNumber(round.progress.currentHole),
   } as const;

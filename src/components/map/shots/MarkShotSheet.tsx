@@ -7,6 +7,7 @@ import {
   type ShotQuality,
 } from '@tap-in/golf-rules';
 import { randomUUID } from 'expo-crypto';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useState, type ReactElement } from 'react';
 
 import { Button, Notice, Sheet } from '@/components/common';
@@ -44,6 +45,7 @@ export function MarkShotSheet({ round, holeNumber, onClose }: ShotSheetProps): R
 
   function saveAndClose(shot: Shot): void {
     onClose();
+    void impactAsync(ImpactFeedbackStyle.Light);
     void dispatch(saveHoleShot(round.id, holeNumber, shot));
   }
 
