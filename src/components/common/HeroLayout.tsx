@@ -16,6 +16,7 @@ import type { LayoutProps } from './DetailLayout';
 import { QueryStatus } from './QueryStatus';
 import { ScreenFrame } from './ScreenFrame';
 import { ScreenHeader } from './ScreenHeader';
+import { Text } from './Text';
 
 /** The scroll offset at which the header's background is opaque. */
 const HEADER_FADE_OFFSET = 32;
@@ -25,6 +26,8 @@ interface HeroLayoutProps extends LayoutProps {
   artwork?: ReactNode;
   /** The content under the header, which sets the hero's height. */
   hero: ReactNode;
+  /** Fades in with the header's background, for a screen whose title scrolls with its content. */
+  scrolledTitle?: string;
   scrollRef?: Ref<Animated.ScrollView>;
 }
 
@@ -32,6 +35,7 @@ interface HeroLayoutProps extends LayoutProps {
 export function HeroLayout({
   artwork,
   hero,
+  scrolledTitle,
   scrollRef,
   children,
   footer,
@@ -52,7 +56,20 @@ export function HeroLayout({
   return (
     <ScreenFrame footer={footer} hasDarkTop>
       <View style={styles.header}>
-        <Animated.View style={[StyleSheet.absoluteFill, styles.headerBackground, headerFade]} />
+        <Animated.View style={[StyleSheet.absoluteFill, styles.headerBackground, headerFade]}>
+          {scrolledTitle ? (
+            <Text
+              aria-hidden
+              variant="titleSmall"
+              color="onBrand"
+              align="center"
+              numberOfLines={1}
+              style={styles.scrolledTitle}
+            >
+              {scrolledTitle}
+            </Text>
+          ) : null}
+        </Animated.View>
         <ScreenHeader background="brand" {...headerProps} />
       </View>
       <Animated.ScrollView
@@ -79,7 +96,8 @@ export function HeroLayout({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
-  headerBackground: { backgroundColor: colors.brand },
+  headerBackground: { justifyContent: 'flex-end', backgroundColor: colors.brand },
+  scrolledTitle: { marginHorizontal: sizes.touchTarget + spacing.lg, marginBottom: spacing.lg },
   // Keeps the green behind the light status bar while iOS bounces the content down.
   overscrollFill: {
     position: 'absolute',

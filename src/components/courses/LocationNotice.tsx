@@ -8,7 +8,7 @@ const NOTICES: Record<PositionFailure['reason'], ComponentProps<typeof Notice>> 
   undetermined: {
     icon: 'map-marker-radius',
     title: 'Show courses near me',
-    message: 'Allow location to see the closest courses first.',
+    message: 'Allow location to sort by distance.',
   },
   denied: {
     icon: 'map-marker-off',

@@ -1,4 +1,10 @@
-import { getTeeForGender, listPlayableTees, type CourseCard, type Tee } from '@tap-in/golf-rules';
+import {
+  calculateTeeYards,
+  getTeeForGender,
+  listPlayableTees,
+  type CourseCard,
+  type Tee,
+} from '@tap-in/golf-rules';
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, type LayoutChangeEvent } from 'react-native';
 
@@ -62,7 +68,7 @@ export function TeePicker({ course, value, onChange, onAddTee }: TeePickerProps)
                 <TeeMarker teeName={tee.name} />
                 <Text variant="bodyStrong">{tee.name}</Text>
               </Row>
-              <Yardage yards={tee.totalYards} />
+              <Yardage yards={calculateTeeYards(course, tee)} />
               <Text variant="caption" color="onSurfaceVariant">
                 {formatRatingAndSlope(tee)}
               </Text>

@@ -2,6 +2,7 @@ import {
   calculateDistanceYards,
   HOLE_SELECTIONS,
   isNineHoleCourse,
+  listPlayableTees,
   type CourseCard,
   type Gender,
   type GeoPoint,
@@ -32,6 +33,11 @@ export function listHoleChoices(course: Pick<CourseCard, 'holeCount'>): Choice<H
     ];
   }
   return HOLE_SELECTIONS.map((value) => ({ value, label: HOLE_SELECTION_LABELS[value] }));
+}
+
+/** The value of each choice is a tee id. */
+export function listTeeChoices(course: CourseCard, gender: Gender): Choice<string>[] {
+  return listPlayableTees(course, gender).map(({ id, name }) => ({ value: id, label: name }));
 }
 
 /** "1.4 mi", and whole miles from 10 on. */

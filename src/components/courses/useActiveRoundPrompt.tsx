@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button, ListRow, Sheet, Text } from '@/components/common';
+import { Button, Column, ListRow, Sheet, TapGuard, Text } from '@/components/common';
 import { CourseThumbnail } from '@/components/map/CourseThumbnail';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { deleteRound } from '@/store/rounds/roundActions';
@@ -48,10 +48,13 @@ export function useActiveRoundPrompt(newRoundId?: string): ActiveRoundPrompt {
       title="You have a round in progress"
       onClose={() => setPendingStart(null)}
       footer={
-        <>
-          <Button label="Save it for later" onPress={saveAndStart} />
-          <Button label="Discard it" variant="dangerText" onPress={discardAndStart} />
-        </>
+        // The second tap of a double tap on Tee off would otherwise press Discard.
+        <TapGuard>
+          <Column gap="sm">
+            <Button label="Save it for later" onPress={saveAndStart} />
+            <Button label="Discard it" variant="dangerText" onPress={discardAndStart} />
+          </Column>
+        </TapGuard>
       }
     >
       <ListRow
@@ -60,8 +63,7 @@ export function useActiveRoundPrompt(newRoundId?: string): ActiveRoundPrompt {
         subtitle={describeRoundProgress(otherRound)}
       />
       <Text variant="bodyLarge" color="onSurfaceVariant">
-        Save it to finish another time, or discard it and its scores for good. Your new round starts
-        either way.
+        Save it to finish another time, or discard it and its scores for good.
       </Text>
     </Sheet>
   );

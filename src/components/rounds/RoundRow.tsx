@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ListRow } from '@/components/common';
 import { CourseThumbnail } from '@/components/map/CourseThumbnail';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { formatShortDate } from '@/utils/formatDates';
+import { formatShortDate, formatWeekdayDate } from '@/utils/formatDates';
 import { joinDetails } from '@/utils/formatText';
 
 import { formatHolesPlayed, type HolesPlayed } from './roundLabels';
@@ -18,19 +18,21 @@ interface RoundRowProps {
     >;
   /** Replaces opening the golfer's own round summary. */
   onPress?: () => void;
+  /** Leads with the date, for a list of rounds at one course. */
+  isCourseHidden?: boolean;
 }
 
-export function RoundRow({ summary, onPress }: RoundRowProps): ReactElement {
+export function RoundRow({ summary, onPress, isCourseHidden }: RoundRowProps): ReactElement {
   const navigation = useAppNavigation();
   return (
     <ListRow
-      title={summary.courseName}
+      title={isCourseHidden ? formatWeekdayDate(summary.localDate) : summary.courseName}
       subtitle={joinDetails(
-        formatShortDate(summary.localDate),
+        !isCourseHidden && formatShortDate(summary.localDate),
         summary.teeName,
         formatHolesPlayed(summary),
       )}
-      leading={<CourseThumbnail courseId={summary.courseId} />}
+      leading={!isCourseHidden && <CourseThumbnail courseId={summary.courseId} />}
       trailing={<ScoreChip gross={summary.gross} toPar={summary.toPar} />}
       onPress={onPress ?? (() => navigation.navigate('RoundSummary', { roundId: summary.id }))}
     />

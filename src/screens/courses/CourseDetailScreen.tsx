@@ -3,17 +3,18 @@ import { getDefaultTee } from '@tap-in/golf-rules';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { HeroLayout, SegmentedControl, type Choice } from '@/components/common';
+import { Button, HeroLayout, SegmentedControl, type Choice } from '@/components/common';
 import { CourseLoader } from '@/components/courses/CourseLoader';
 import { usePreferredTeeId } from '@/components/courses/usePreferredTeeId';
 import { CourseArtwork } from '@/components/map/CourseArtwork';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { ClubCourses } from './detail/ClubCourses';
-import { CourseActions } from './detail/CourseActions';
 import { CourseFooter } from './detail/CourseFooter';
 import { CourseHeading } from './detail/CourseHeading';
 import { HolesTab } from './detail/HolesTab';
+import { HomeCourseButton } from './detail/HomeCourseButton';
 import { RoundsTab } from './detail/RoundsTab';
 import { TeesTab } from './detail/TeesTab';
 
@@ -29,6 +30,7 @@ const TAB_CHOICES: Choice<TabName>[] = [
 ];
 
 function CourseDetail({ course }: { course: Course }): ReactElement {
+  const navigation = useAppNavigation();
   const { height } = useWindowDimensions();
   const [tabName, setTabName] = useState<TabName>('tees');
   const [teeId, setTeeId] = useState(usePreferredTeeId(course));
@@ -37,7 +39,8 @@ function CourseDetail({ course }: { course: Course }): ReactElement {
   return (
     <HeroLayout
       background="map"
-      actions={<CourseActions course={course} />}
+      scrolledTitle={course.name}
+      actions={<HomeCourseButton course={course} />}
       artwork={<CourseArtwork courseId={course.id} variant="routing" />}
       hero={<View style={{ height: height * MAP_HEIGHT_RATIO }} />}
       footer={<CourseFooter course={course} teeId={tee.id} />}
@@ -57,6 +60,14 @@ function CourseDetail({ course }: { course: Course }): ReactElement {
       )}
       {tabName === 'rounds' && <RoundsTab courseId={course.id} />}
       <ClubCourses course={course} />
+      {course.source === 'custom' && (
+        <Button
+          label="Edit course"
+          icon="pencil-outline"
+          variant="text"
+          onPress={() => navigation.navigate('CourseForm', { courseId: course.id })}
+        />
+      )}
     </HeroLayout>
   );
 }

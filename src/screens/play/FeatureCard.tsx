@@ -34,7 +34,7 @@ export function FeatureCard({
         <Text role="heading" variant="titleSmall" color="onBrand" numberOfLines={2}>
           {title}
         </Text>
-        <Text color="onBrandVariant">{details}</Text>
+        <Text color="onBrand">{details}</Text>
       </Column>
       <Row gap="sm">{children}</Row>
     </Card>

@@ -1,3 +1,4 @@
+import { buildLayoutSnapshot, resolveStartingHole } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/common';
@@ -13,19 +14,14 @@ import { FeatureCard, FeatureCardSkeleton } from './FeatureCard';
 import { useRepeatChoices } from './useRepeatChoices';
 
 /** Names every choice that differs from an ordinary round, since one tap accepts them all. */
-function describeChoices({
-  course,
-  tee,
-  holesPlayed,
-  startingHole,
-  countsForHandicap,
-}: RoundChoices): string {
-  const firstHole = holesPlayed === 'back' ? 10 : 1;
+function describeChoices(choices: RoundChoices): string {
+  const { teeName, holesPlayed, card } = buildLayoutSnapshot(choices);
+  const startingHole = resolveStartingHole(card, choices.startingHole);
   return joinDetails(
-    `${tee.name} tees`,
-    listHoleChoices(course).find(({ value }) => value === holesPlayed)?.label,
-    startingHole !== firstHole && `From hole ${startingHole}`,
-    !countsForHandicap && 'Not for handicap',
+    `${teeName} tees`,
+    listHoleChoices(choices.course).find(({ value }) => value === holesPlayed)?.label,
+    startingHole !== card[0]?.number && `From hole ${startingHole}`,
+    !choices.countsForHandicap && 'Not for handicap',
   );
 }
 
@@ -37,7 +33,7 @@ export function RepeatRoundCard({ roundId }: { roundId: string }): ReactElement 
   const { requestStart } = useRoundStart();
   if (!setup || choices === undefined) return <FeatureCardSkeleton />;
 
-  const { courseId, courseName } = setup;
+  const { courseId } = setup;
   if (choices === null) {
     return (
       <FeatureCard
@@ -48,7 +44,7 @@ export function RepeatRoundCard({ roundId }: { roundId: string }): ReactElement 
       >
         <FeatureButton
           label="Find a course"
-          icon="golf"
+          icon="magnify"
           onPress={() => navigation.navigate('CourseSearch')}
         />
       </FeatureCard>
@@ -59,10 +55,10 @@ export function RepeatRoundCard({ roundId }: { roundId: string }): ReactElement 
     <FeatureCard
       courseId={courseId}
       label="Play again"
-      title={courseName}
+      title={buildLayoutSnapshot(choices).courseName}
       details={describeChoices(choices)}
     >
-      <FeatureButton label="Tee off" icon="golf-tee" onPress={() => requestStart(choices)} />
+      <FeatureButton label="Tee off" icon="golf" onPress={() => requestStart(choices)} />
       <IconButton
         icon="tune-variant"
         label="Change setup"

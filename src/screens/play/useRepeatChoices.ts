@@ -1,12 +1,12 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { findPlayableTee, isNineHoleCourse, type RoundSetup } from '@tap-in/golf-rules';
+import { getDefaultTee, joinTeeNames, listPlayableTees, type RoundSetup } from '@tap-in/golf-rules';
 
 import { useGetCourseQuery } from '@/store/courses/courseQueries';
 import type { RoundChoices } from '@/store/courses/startRoundToday';
 
 /**
  * The choices behind `setup`, applied to the course as it is today. `undefined` while the course
- * loads, and `null` when it or its tee is no longer available.
+ * loads, and `null` when it is no longer listed.
  */
 export function useRepeatChoices(setup: RoundSetup | undefined): RoundChoices | null | undefined {
   const courseQuery = useGetCourseQuery(setup?.card.at(0)?.courseId ?? skipToken);
@@ -16,16 +16,17 @@ export function useRepeatChoices(setup: RoundSetup | undefined): RoundChoices | 
 
   if (courseQuery.isError || secondNineQuery.isError) return null;
   if (!setup || course === undefined || secondNine === undefined) return undefined;
-  const tee = course && findPlayableTee(course, setup.teeId);
-  if (!tee || !secondNine) return null;
+  if (!course || !secondNine) return null;
 
+  const tee = getDefaultTee(course, setup.teeId);
   return {
     course,
     tee,
     secondNine,
-    // A round of two nines that was finished after the second alone is recorded as a back nine.
-    holesPlayed:
-      isNineHoleCourse(course) && setup.holesPlayed === 'back' ? 'front' : setup.holesPlayed,
+    secondTee: listPlayableTees(secondNine, tee.gender).find(
+      (secondTee) => joinTeeNames(tee, secondTee) === setup.teeName,
+    ),
+    holesPlayed: setup.holesPlayed,
     startingHole: setup.startingHole,
     countsForHandicap: setup.countsForHandicap,
     manualCourseHandicap: setup.manualCourseHandicap,

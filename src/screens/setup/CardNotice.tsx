@@ -1,8 +1,8 @@
 import {
-  calculateTotalPar,
+  buildLayoutSnapshot,
   isPresent,
-  type CardHole,
-  type CourseCard,
+  resolveTee,
+  type RoundLayout,
   type Tee,
 } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
@@ -10,37 +10,42 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/common';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
-interface CardNoticeProps {
-  course: CourseCard;
-  tee: Tee;
-  card: CardHole[];
+const MISSING_PAR_TEXT = {
+  title: "We'll ask for par as you play",
+  message: 'Or fill in the scorecard now.',
+};
+const MENS_FIGURES_TEXT = {
+  title: 'Check par and stroke index',
+  message: "We have the men's. Correct them if your card differs.",
+};
+
+function hasInheritedMensFigures({ gender, holePars, holeStrokeIndexes }: Tee): boolean {
+  return gender === 'women' && ![...holePars, ...holeStrokeIndexes].some(isPresent);
 }
 
 /** Offers the scorecard editor when pars are missing, or when a women's tee still has the men's figures. */
-export function CardNotice({ course, tee, card }: CardNoticeProps): ReactElement | null {
+export function CardNotice({ layout }: { layout: RoundLayout }): ReactElement | null {
   const navigation = useAppNavigation();
-  const courseId = card.find(({ par }) => par === null)?.courseId ?? course.id;
-  const openEditor = (): void =>
-    navigation.navigate('CourseCardEditor', { courseId, teeId: tee.id });
-  const hasOwnFigures = [...tee.holePars, ...tee.holeStrokeIndexes].some(isPresent);
+  const { course, tee, secondNine, secondTee } = layout;
+  const playedTees = [
+    { courseId: course.id, tee },
+    secondNine && { courseId: secondNine.id, tee: secondTee ?? resolveTee(secondNine, tee) },
+  ].filter(isPresent);
+  const holeWithoutPar = buildLayoutSnapshot(layout).card.find(({ par }) => par === null);
+  const target = playedTees.find((played) =>
+    holeWithoutPar
+      ? played.courseId === holeWithoutPar.courseId
+      : hasInheritedMensFigures(played.tee),
+  );
+  if (!target) return null;
 
-  if (calculateTotalPar(card) === null) {
-    return (
-      <Notice
-        icon="table-edit"
-        title="We'll ask for par as you play"
-        message="Or fill in the scorecard now."
-        onPress={openEditor}
-      />
-    );
-  }
-  if (tee.gender === 'men' || hasOwnFigures) return null;
   return (
     <Notice
       icon="table-edit"
-      title="Check par and stroke index"
-      message="We have the men's. Correct them if your card differs."
-      onPress={openEditor}
+      {...(holeWithoutPar ? MISSING_PAR_TEXT : MENS_FIGURES_TEXT)}
+      onPress={() =>
+        navigation.navigate('CourseCardEditor', { courseId: target.courseId, teeId: target.tee.id })
+      }
     />
   );
 }

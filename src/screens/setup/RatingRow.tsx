@@ -1,4 +1,9 @@
-import { buildLayoutSnapshot, hasRating, type RoundLayout } from '@tap-in/golf-rules';
+import {
+  buildLayoutSnapshot,
+  hasRating,
+  splitCourseName,
+  type RoundLayout,
+} from '@tap-in/golf-rules';
 import { useState, type ReactElement } from 'react';
 
 import { Badge, ListRow } from '@/components/common';
@@ -34,5 +39,15 @@ export function RatingRow({ layout, subtitle }: RatingRowProps): ReactElement {
         <TeeRatingSheet course={course} tee={tee} onClose={() => setIsEditing(false)} />
       )}
     </>
+  );
+}
+
+/** One of the two rows of a round on two different nines. */
+export function NineRatingRow({ course, tee }: Pick<RoundLayout, 'course' | 'tee'>): ReactElement {
+  return (
+    <RatingRow
+      layout={{ course, tee, holesPlayed: 'front' }}
+      subtitle={splitCourseName(course.name).shortName}
+    />
   );
 }

@@ -2,7 +2,7 @@ import type { Course } from '@tap-in/course-catalog';
 import { buildLayoutSnapshot } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 
-import { Button, DetailLayout } from '@/components/common';
+import { Button, DetailLayout, TapGuard } from '@/components/common';
 import { CourseLoader } from '@/components/courses/CourseLoader';
 import { useRoundStart } from '@/components/courses/useRoundStart';
 import type { ScreenProps } from '@/navigation/routes';
@@ -19,7 +19,12 @@ function RoundSetup({ course, teeId }: { course: Course; teeId?: string }): Reac
     <DetailLayout
       title="Round setup"
       subtitle={buildLayoutSnapshot(choices).courseName}
-      footer={<Button label="Tee off" onPress={() => requestStart(choices)} />}
+      footer={
+        // Start round is in the same position on the previous screen.
+        <TapGuard>
+          <Button label="Tee off" onPress={() => requestStart(choices)} />
+        </TapGuard>
+      }
     >
       <SetupFields course={course} {...state} />
       {promptSheet}

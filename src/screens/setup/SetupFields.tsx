@@ -22,7 +22,7 @@ export function SetupFields({ course, ...state }: SetupFieldsProps): ReactElemen
   const [isAddingTee, setIsAddingTee] = useState(false);
   const { choices, updateInput } = state;
   const snapshot = buildLayoutSnapshot(choices);
-  const selectTee = ({ id }: Tee): void => updateInput({ teeId: id });
+  const selectTee = ({ id }: Tee): void => updateInput({ teeId: id, secondTeeId: undefined });
 
   return (
     <>
@@ -32,7 +32,7 @@ export function SetupFields({ course, ...state }: SetupFieldsProps): ReactElemen
         onChange={selectTee}
         onAddTee={() => setIsAddingTee(true)}
       />
-      <CardNotice course={course} tee={choices.tee} card={snapshot.card} />
+      <CardNotice layout={choices} />
       <Column gap="sm">
         <Text variant="bodyStrong">Holes</Text>
         <HoleCountPrompt course={course} />

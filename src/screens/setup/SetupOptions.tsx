@@ -1,14 +1,28 @@
-import { hasRating, resolveTee, splitCourseName, type LayoutSnapshot } from '@tap-in/golf-rules';
+import {
+  hasRating,
+  resolveTee,
+  splitCourseName,
+  type CourseCard,
+  type LayoutSnapshot,
+} from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 
-import { RowGroup, SwitchRow } from '@/components/common';
+import { RowGroup, SwitchRow, type Choice } from '@/components/common';
+import { listTeeChoices } from '@/components/courses/formatCourse';
 import { updatePreferences } from '@/store/account/preferencesSlice';
 import { useAppDispatch } from '@/store/hooks';
 
-import { RatingRow } from './RatingRow';
-import { SecondNineRow } from './SecondNineRow';
+import { ChoiceRow } from './ChoiceRow';
+import { NineRatingRow, RatingRow } from './RatingRow';
 import { StartingHoleRow } from './StartingHoleRow';
 import type { RoundChoicesState } from './useRoundChoices';
+
+function listSecondNineChoices(firstNine: CourseCard, otherNines: CourseCard[]): Choice<string>[] {
+  return [
+    ...otherNines.map(({ id, name }) => ({ value: id, label: splitCourseName(name).shortName })),
+    { value: firstNine.id, label: `${splitCourseName(firstNine.name).shortName} again` },
+  ];
+}
 
 interface SetupOptionsProps extends RoundChoicesState {
   snapshot: LayoutSnapshot;
@@ -21,16 +35,24 @@ export function SetupOptions({
   snapshot,
 }: SetupOptionsProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { course, tee, secondNine, countsForHandicap } = choices;
+  const { course, tee, secondNine, secondTee, countsForHandicap } = choices;
 
   return (
     <RowGroup>
       {otherNines.length > 0 && snapshot.holesPlayed === '18' && (
-        <SecondNineRow
-          firstNine={course}
-          otherNines={otherNines}
+        <ChoiceRow
+          label="Second nine"
+          choices={listSecondNineChoices(course, otherNines)}
           value={(secondNine ?? course).id}
           onChange={(secondNineId) => updateInput({ secondNineId })}
+        />
+      )}
+      {secondNine && secondTee && (
+        <ChoiceRow
+          label="Second nine's tee"
+          choices={listTeeChoices(secondNine, tee.gender)}
+          value={secondTee.id}
+          onChange={(secondTeeId) => updateInput({ secondTeeId })}
         />
       )}
       <StartingHoleRow
@@ -38,16 +60,10 @@ export function SetupOptions({
         value={choices.startingHole}
         onChange={(startingHole) => updateInput({ startingHole })}
       />
-      {secondNine ? (
-        [course, secondNine].map((nine) => (
-          <RatingRow
-            key={nine.id}
-            layout={{ course: nine, tee: resolveTee(nine, tee), holesPlayed: 'front' }}
-            subtitle={splitCourseName(nine.name).shortName}
-          />
-        ))
-      ) : (
-        <RatingRow layout={choices} />
+      {!secondNine && <RatingRow layout={choices} />}
+      {secondNine && <NineRatingRow course={course} tee={tee} />}
+      {secondNine && (
+        <NineRatingRow course={secondNine} tee={secondTee ?? resolveTee(secondNine, tee)} />
       )}
       <SwitchRow
         title="Track putts and fairways"

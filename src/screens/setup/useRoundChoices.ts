@@ -1,5 +1,10 @@
 import type { Course } from '@tap-in/course-catalog';
-import { getDefaultTee, isNineHoleCourse, type HoleSelection } from '@tap-in/golf-rules';
+import {
+  findPlayableTee,
+  getDefaultTee,
+  isNineHoleCourse,
+  type HoleSelection,
+} from '@tap-in/golf-rules';
 import { useState } from 'react';
 
 import { useClubCourses } from '@/components/courses/useClubCourses';
@@ -13,6 +18,7 @@ interface SetupInput {
   teeId?: string;
   holesPlayed?: HoleSelection;
   secondNineId?: string;
+  secondTeeId?: string;
   startingHole?: number;
   countsForHandicap?: boolean;
   /** A course handicap holds only for the number of holes that it was typed for. */
@@ -41,14 +47,22 @@ export function useRoundChoices(
   const holesPlayed = input.holesPlayed ?? (isOnlyNine ? 'front' : '18');
   const holeCount = holesPlayed === '18' ? 18 : 9;
   const secondNineId = input.secondNineId ?? otherNines[0]?.id;
+  const secondNine =
+    holeCount === 18 ? otherNines.find(({ id }) => id === secondNineId) : undefined;
+  const tee = getDefaultTee(course, input.teeId ?? initialTeeId ?? preferredTeeId);
+  const needsSecondTee =
+    secondNine && secondNine.tees.length > 0 && !findPlayableTee(secondNine, tee.id);
   const { manualHandicap } = input;
 
   return {
     choices: {
       course,
-      tee: getDefaultTee(course, input.teeId ?? initialTeeId ?? preferredTeeId),
+      tee,
       holesPlayed,
-      secondNine: holeCount === 18 ? otherNines.find(({ id }) => id === secondNineId) : null,
+      secondNine,
+      secondTee: needsSecondTee
+        ? getDefaultTee(secondNine, input.secondTeeId ?? tee.id)
+        : undefined,
       startingHole: input.startingHole,
       countsForHandicap: input.countsForHandicap ?? true,
       manualCourseHandicap:

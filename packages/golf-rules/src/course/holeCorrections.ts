@@ -31,8 +31,9 @@ export function listHoleCorrections(
     for (const name of ['par', 'strokeIndex'] as const) {
       if (editedHole[name] === hole[name]) continue;
       const hasTeeOverride = Boolean(tee[TEE_OVERRIDE_FIELDS[name]][index]);
-      const isClearingOverride = hasTeeOverride && editedHole[name] === null;
-      if (editedCard.isForTeeOnly || isClearingOverride) {
+      // Clearing a figure removes the correction that supplied it.
+      const isTeeFigure = editedHole[name] === null ? hasTeeOverride : editedCard.isForTeeOnly;
+      if (isTeeFigure) {
         teeFigures[name] = editedHole[name];
       } else {
         courseFigures[name] = editedHole[name];

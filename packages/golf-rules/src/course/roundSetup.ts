@@ -13,6 +13,8 @@ export interface RoundLayout {
   holesPlayed: HoleSelection;
   /** Holes 10–18 when `course` has nine holes. The default is `course` again. */
   secondNine?: CourseCard | null;
+  /** The tee on `secondNine`. The default is the one with the id of `tee`. */
+  secondTee?: Tee;
 }
 
 type OptionalSetupField =
@@ -46,6 +48,11 @@ function joinCourseNames(firstNine: CourseCard, secondNine: CourseCard): string 
     : `${firstNine.name} / ${secondNine.name}`;
 }
 
+/** The `teeName` of a round of two nines. */
+export function joinTeeNames(firstTee: Tee, secondTee: Tee): string {
+  return firstTee.id === secondTee.id ? firstTee.name : `${firstTee.name} / ${secondTee.name}`;
+}
+
 /** `tees` has one entry per nine played. Their nine-hole ratings are added and their slopes averaged. */
 export function combineRatings(tees: Tee[]): Pick<NewRoundSetup, 'rating' | 'slope'> {
   const slopes = tees.map((tee) => tee.slope);
@@ -75,42 +82,36 @@ function renumberNine(holes: CardHole[], nineIndex: 0 | 1): CardHole[] {
 
 export type LayoutSnapshot = Pick<
   NewRoundSetup,
-  'courseName' | 'holesPlayed' | 'card' | 'rating' | 'slope'
+  'courseName' | 'teeName' | 'holesPlayed' | 'card' | 'rating' | 'slope'
 >;
 
-function buildTwoNineSnapshot(
-  firstNine: CourseCard,
-  secondNine: CourseCard,
-  tee: Tee,
-): LayoutSnapshot {
-  const secondTee = resolveTee(secondNine, tee);
+function buildTwoNineSnapshot(layout: RoundLayout): LayoutSnapshot {
+  const { course, tee } = layout;
+  const secondNine = layout.secondNine ?? course;
+  const secondTee = layout.secondTee ?? resolveTee(secondNine, tee);
   return {
-    courseName: joinCourseNames(firstNine, secondNine),
+    courseName: joinCourseNames(course, secondNine),
+    teeName: joinTeeNames(tee, secondTee),
     holesPlayed: '18',
     card: [
-      ...renumberNine(listCardHoles(firstNine, tee, 9), 0),
+      ...renumberNine(listCardHoles(course, tee, 9), 0),
       ...renumberNine(listCardHoles(secondNine, secondTee, 9), 1),
     ],
     ...combineRatings([tee, secondTee]),
   };
 }
 
-export function buildLayoutSnapshot({
-  course,
-  tee,
-  holesPlayed,
-  secondNine,
-}: RoundLayout): LayoutSnapshot {
-  if (holesPlayed === '18' && isNineHoleCourse(course)) {
-    return buildTwoNineSnapshot(course, secondNine ?? course, tee);
-  }
+export function buildLayoutSnapshot(layout: RoundLayout): LayoutSnapshot {
+  const { course, tee, holesPlayed } = layout;
+  if (holesPlayed === '18' && isNineHoleCourse(course)) return buildTwoNineSnapshot(layout);
+
+  const names = { courseName: course.name, teeName: tee.name };
   const card = listCardHoles(course, tee, 18);
-  if (holesPlayed === '18') {
-    return { courseName: course.name, holesPlayed, card, ...combineRatings([tee, tee]) };
-  }
+  if (holesPlayed === '18') return { ...names, holesPlayed, card, ...combineRatings([tee, tee]) };
+
   const isBackNine = holesPlayed === 'back' && !isNineHoleCourse(course);
   return {
-    courseName: course.name,
+    ...names,
     holesPlayed: isBackNine ? 'back' : 'front',
     card: isBackNine ? card.slice(9) : card.slice(0, 9),
     ...combineRatings([tee]),
@@ -133,7 +134,6 @@ export function buildRoundSetup(options: RoundSetupOptions): NewRoundSetup {
     ...snapshot,
     courseId: course.id,
     teeId: tee.id,
-    teeName: tee.name,
     gender: tee.gender,
     startingHole: resolveStartingHole(snapshot.card, options.startingHole),
     handicapIndex,

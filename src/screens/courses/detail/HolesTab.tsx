@@ -1,13 +1,8 @@
-import {
-  calculateTotalPar,
-  getDefaultTee,
-  listCardHoles,
-  listPlayableTees,
-  type CardHole,
-} from '@tap-in/golf-rules';
+import { calculateTotalPar, getDefaultTee, listCardHoles, type CardHole } from '@tap-in/golf-rules';
 import { useState, type ReactElement } from 'react';
 
 import { Button, ChoiceSheet, ListRow, Notice, Row, RowGroup } from '@/components/common';
+import { listTeeChoices } from '@/components/courses/formatCourse';
 import { HoleCountPrompt } from '@/components/courses/HoleCountPrompt';
 import { Yardage } from '@/components/courses/Yardage';
 import { CourseThumbnail } from '@/components/map/CourseThumbnail';
@@ -72,10 +67,7 @@ export function HolesTab({ course, tee, onTeeChange }: TeeTabProps): ReactElemen
       {isChoosingTee && (
         <ChoiceSheet
           label="Tee"
-          choices={listPlayableTees(course, tee.gender).map(({ id, name }) => ({
-            value: id,
-            label: name,
-          }))}
+          choices={listTeeChoices(course, tee.gender)}
           value={tee.id}
           onChange={(teeId) => onTeeChange(getDefaultTee(course, teeId))}
           onClose={() => setIsChoosingTee(false)}

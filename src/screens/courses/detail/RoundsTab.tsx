@@ -1,13 +1,16 @@
 import { summarizeRound } from '@tap-in/golf-rules';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { Notice, QueryStatus, RowGroup } from '@/components/common';
+import { Button, Notice, QueryStatus, RowGroup } from '@/components/common';
 import { RoundRow } from '@/components/rounds/RoundRow';
 import { useAppSelector } from '@/store/hooks';
 import { useListFinishedRoundsQuery } from '@/store/rounds/roundQueries';
 import { selectIsRestoring } from '@/store/sync/syncSlice';
 
+const PAGE_SIZE = 10;
+
 export function RoundsTab({ courseId }: { courseId: string }): ReactElement {
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const isRestoring = useAppSelector(selectIsRestoring);
   const { currentData: rounds, error, refetch } = useListFinishedRoundsQuery({ courseId });
 
@@ -22,10 +25,19 @@ export function RoundsTab({ courseId }: { courseId: string }): ReactElement {
     );
   }
   return (
-    <RowGroup>
-      {rounds.map((round) => (
-        <RoundRow key={round.id} summary={summarizeRound(round)} />
-      ))}
-    </RowGroup>
+    <>
+      <RowGroup>
+        {rounds.slice(0, rowCount).map((round) => (
+          <RoundRow key={round.id} summary={summarizeRound(round)} isCourseHidden />
+        ))}
+      </RowGroup>
+      {rounds.length > rowCount && (
+        <Button
+          label="Show more"
+          variant="text"
+          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+        />
+      )}
+    </>
   );
 }

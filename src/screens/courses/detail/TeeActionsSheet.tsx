@@ -45,7 +45,7 @@ export function TeeActionsSheet({ course, tee, onClose }: TeeActionsSheetProps):
     <Sheet title={formatTee(tee)} subtitle="Only you see your corrections." onClose={onClose}>
       <Column>
         <ListRow
-          icon="golf-tee"
+          icon="golf"
           title="Play from these tees"
           onPress={() => openScreen('RoundSetup')}
         />

@@ -1,4 +1,10 @@
-import { calculateTotalPar, listCardHoles, type CourseCard, type Tee } from '@tap-in/golf-rules';
+import {
+  calculateTeeYards,
+  calculateTotalPar,
+  listCardHoles,
+  type CourseCard,
+  type Tee,
+} from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -26,7 +32,7 @@ export function TeeRow({ course, tee, onPress }: TeeRowProps): ReactElement {
         </Text>
       </Row>
       <Column align="flex-end" style={styles.yardage}>
-        <Yardage yards={tee.totalYards} />
+        <Yardage yards={calculateTeeYards(course, tee)} />
       </Column>
     </Touchable>
   );
