@@ -37,6 +37,25 @@ CREATE TABLE "groups" (
 	"document" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "league_members" (
+	"league_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"is_sharing_follower_scores" boolean NOT NULL,
+	"created_at" bigint NOT NULL,
+	CONSTRAINT "league_members_league_id_user_id_pk" PRIMARY KEY("league_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "leagues" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"is_private" boolean NOT NULL,
+	"invite_code" text NOT NULL,
+	"created_at" bigint NOT NULL,
+	CONSTRAINT "leagues_inviteCode_unique" UNIQUE("invite_code")
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"recipient_id" uuid NOT NULL,
@@ -126,6 +145,9 @@ CREATE TABLE "rounds" (
 	"local_date" date NOT NULL,
 	"started_at" bigint NOT NULL,
 	"posted_at" bigint,
+	"league_gross" integer,
+	"league_to_par" integer,
+	"league_net_to_par" integer,
 	"group_id" uuid
 );
 --> statement-breakpoint
@@ -149,6 +171,9 @@ ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "groups" ADD CONSTRAINT "groups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "league_members" ADD CONSTRAINT "league_members_league_id_leagues_id_fk" FOREIGN KEY ("league_id") REFERENCES "public"."leagues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "league_members" ADD CONSTRAINT "league_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leagues" ADD CONSTRAINT "leagues_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_recipient_id_users_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_comment_id_comments_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."comments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -168,6 +193,8 @@ ALTER TABLE "rounds" ADD CONSTRAINT "rounds_user_id_users_id_fk" FOREIGN KEY ("u
 CREATE INDEX "identities_user_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "groups_revision_index" ON "groups" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "league_members_user_index" ON "league_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "leagues_owner_index" ON "leagues" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "notifications_inbox_index" ON "notifications" USING btree ("recipient_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("recipient_id") WHERE not is_read;--> statement-breakpoint
 CREATE INDEX "notifications_actor_index" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
@@ -184,4 +211,7 @@ CREATE INDEX "course_edits_revision_index" ON "course_edits" USING btree ("user_
 CREATE INDEX "practice_sessions_revision_index" ON "practice_sessions" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "rounds_revision_index" ON "rounds" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "rounds_archive_index" ON "rounds" USING btree ("user_id","local_date","started_at","id") WHERE status = 'finished';--> statement-breakpoint
-CREATE INDEX "rounds_posted_index" ON "rounds" USING btree ("user_id","posted_at","id") WHERE posted_at is not null;
+CREATE INDEX "rounds_posted_index" ON "rounds" USING btree ("user_id","posted_at","id") WHERE posted_at is not null;--> statement-breakpoint
+CREATE INDEX "rounds_league_recent_index" ON "rounds" USING btree ("user_id","started_at") WHERE league_gross is not null;--> statement-breakpoint
+CREATE INDEX "rounds_league_gross_index" ON "rounds" USING btree ("user_id","league_to_par","started_at") WHERE league_to_par is not null;--> statement-breakpoint
+CREATE INDEX "rounds_league_net_index" ON "rounds" USING btree ("user_id","league_net_to_par","started_at") WHERE league_net_to_par is not null;

@@ -14,6 +14,8 @@ import { groupRoutes } from './modules/groups/routes';
 import { healthRoutes } from './modules/health/routes';
 import { identityRoutes } from './modules/identity/routes';
 import { kudosRoutes } from './modules/kudos/routes';
+import { leagueMemberRoutes } from './modules/leagues/memberRoutes';
+import { leagueRoutes } from './modules/leagues/routes';
 import { notificationRoutes } from './modules/notifications/routes';
 import { postRoutes } from './modules/posts/routes';
 import { practiceRoutes } from './modules/practice/routes';
@@ -53,6 +55,8 @@ const SOCIAL_ROUTES = [
   postRoutes,
   kudosRoutes,
   commentRoutes,
+  leagueRoutes,
+  leagueMemberRoutes,
   groupRoutes,
   groupMemberRoutes,
 ];

@@ -11,6 +11,7 @@ export const LIMITS = {
   puttDistanceFt: { min: 1, max: 150 },
   groupPlayerCount: { max: 4 },
   emailLength: { max: 254 },
+  leagueMemberCount: { max: 1000 },
   usernameLength: { min: 3, max: 20 },
   nameLength: { max: 50 },
   courseNameLength: { max: 200 },

@@ -5,6 +5,7 @@ import type { SeedEnvironment } from './context';
 import type { DemoUsername } from './golfers';
 import { seedGolfers } from './seedGolfers';
 import { seedGroups } from './seedGroups';
+import { seedLeagues } from './seedLeagues';
 import { seedPractice } from './seedPractice';
 import { seedSocial } from './seedSocial';
 import { users } from '../../src/db/schema';
@@ -13,7 +14,7 @@ import { users } from '../../src/db/schema';
 const MARKER_USERNAME: DemoUsername = 'maximilian_fairbanks';
 
 /** These run in order, after the golfers and their rounds exist. */
-const SEED_STEPS = [seedPractice, seedSocial, seedGroups];
+const SEED_STEPS = [seedPractice, seedSocial, seedGroups, seedLeagues];
 
 /** Does nothing in a seeded database. Apart from user ids, the data depends only on the arguments. */
 export function seedDemoData({ db, courses, now }: SeedEnvironment): Promise<void> {

@@ -20,6 +20,8 @@ export const RATE_LIMITS = {
   comments: { maxCount: 200, windowMs: HOUR_MS },
   groupInvitations: { maxCount: 200, windowMs: HOUR_MS },
   reports: { maxCount: 50, windowMs: HOUR_MS },
+  newLeagues: { maxCount: 20, windowMs: HOUR_MS },
+  inviteCodes: { maxCount: 40, windowMs: HOUR_MS },
   exports: { maxCount: 20, windowMs: HOUR_MS },
 } as const;
 

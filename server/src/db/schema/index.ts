@@ -1,5 +1,6 @@
 export * from './auth';
 export * from './groups';
+export * from './leagues';
 export * from './notifications';
 export * from './rateLimits';
 export * from './social';

@@ -8,7 +8,17 @@ import type {
   Visibility,
 } from '@tap-in/golf-rules';
 import { sql } from 'drizzle-orm';
-import { bigint, date, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { defineTimestamp, defineUserReference } from './columns';
 
@@ -36,6 +46,10 @@ export const rounds = pgTable(
     startedAt: defineTimestamp().notNull(),
     /** Set only while the round is both finished and posted. */
     postedAt: defineTimestamp(),
+    /** Set only while the round qualifies for that leaderboard. */
+    leagueGross: integer(),
+    leagueToPar: integer(),
+    leagueNetToPar: integer(),
     /** As claimed by the client. It is no proof of membership. */
     groupId: uuid(),
   },
@@ -47,6 +61,15 @@ export const rounds = pgTable(
     index('rounds_posted_index')
       .on(table.userId, table.postedAt, table.id)
       .where(sql`posted_at is not null`),
+    index('rounds_league_recent_index')
+      .on(table.userId, table.startedAt)
+      .where(sql`league_gross is not null`),
+    index('rounds_league_gross_index')
+      .on(table.userId, table.leagueToPar, table.startedAt)
+      .where(sql`league_to_par is not null`),
+    index('rounds_league_net_index')
+      .on(table.userId, table.leagueNetToPar, table.startedAt)
+      .where(sql`league_net_to_par is not null`),
   ],
 );
 

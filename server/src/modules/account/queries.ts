@@ -7,6 +7,7 @@ import { emailCodes, users, type User } from '../../db/schema';
 import { ApiError } from '../../errors';
 import { getEntitlement } from '../billing/entitlement';
 import { acceptAllRequests } from '../follows/queries';
+import { transferOwnedLeagues } from '../leagues/ownership';
 
 export function convertToAccount(user: User, now: Timestamp): Account {
   const { id, email, username, displayName, isPrivate, homeCourseId, createdAt } = user;
@@ -61,6 +62,7 @@ export async function updateAccount(
 /** Foreign keys cascade to every row of the user, sessions included. */
 export function deleteAccount(db: Database, user: User): Promise<void> {
   return db.transaction(async (tx) => {
+    await transferOwnedLeagues(tx, user.id);
     await tx.delete(emailCodes).where(eq(emailCodes.email, user.email));
     await tx.delete(users).where(eq(users.id, user.id));
   });

@@ -17,6 +17,7 @@ import { convertToAccount } from '../account/queries';
 import { listBlockedUsers } from '../blocks/queries';
 import { courseEditCollection } from '../courseEdits/collection';
 import { groupCollection } from '../groups/collection';
+import { listOwnLeagues } from '../leagues/queries';
 import { listNotifications } from '../notifications/queries';
 import { practiceCollection } from '../practice/collection';
 import { roundCollection } from '../rounds/collection';
@@ -49,6 +50,7 @@ export async function exportAccount(
     courseEdits: (await listItems(courseEditCollection)).filter((edit) => !edit.isDeleted),
     groups: await listItems(groupCollection),
     groupMemberships: await db.select().from(groupMembers).where(eq(groupMembers.userId, user.id)),
+    leagues: await listOwnLeagues(db, user.id),
     following: (await listRelatedUsers(db, user.id, following, ALL_ROWS)).items,
     followers: (await listRelatedUsers(db, user.id, followers, ALL_ROWS)).items,
     blockedUsers: (await listBlockedUsers(db, user.id, ALL_ROWS)).items,

@@ -6,6 +6,7 @@ import { accountSchema } from '../account/schemas';
 import { commentSchema } from '../comments/schemas';
 import { courseEditSchema } from '../courseEdits/schemas';
 import { groupMembershipSchema, groupSchema } from '../groups/schemas';
+import { leagueSchema } from '../leagues/schemas';
 import { notificationSchema } from '../notifications/schemas';
 import { practiceSessionSchema } from '../practice/schemas';
 import { roundSchema } from '../rounds/schemas';
@@ -21,6 +22,7 @@ export const accountExportSchema = z
     courseEdits: z.array(courseEditSchema),
     groups: z.array(groupSchema).describe('The groups that the user owns, with their guests'),
     groupMemberships: z.array(groupMembershipSchema),
+    leagues: z.array(leagueSchema),
     following: z.array(userListingSchema).describe('Pending requests included'),
     followers: z.array(userListingSchema).describe('Pending requests included'),
     blockedUsers: z.array(userListingSchema),

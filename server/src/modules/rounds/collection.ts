@@ -1,4 +1,10 @@
-import { mergeRounds, summarizeRound, type Round, type Timestamp } from '@tap-in/golf-rules';
+import {
+  getLeagueScores,
+  mergeRounds,
+  summarizeRound,
+  type Round,
+  type Timestamp,
+} from '@tap-in/golf-rules';
 import { eq } from 'drizzle-orm';
 
 import type { Database } from '../../db/client';
@@ -35,14 +41,19 @@ function calculatePostedAt({ progress, sharing }: Round): Timestamp | null {
 /** Adds the columns that are derived from the document. */
 export function buildRoundRow(row: SyncedRow<Round>): typeof rounds.$inferSelect {
   const round = row.document;
+  const summary = summarizeRound(round);
+  const leagueScores = round.progress.status === 'finished' ? getLeagueScores(summary) : null;
   return {
     ...row,
-    summary: summarizeRound(round),
+    summary,
     status: round.progress.status,
     visibility: round.sharing.visibility,
     localDate: round.setup.localDate,
     startedAt: round.startedAt,
     postedAt: calculatePostedAt(round),
+    leagueGross: leagueScores?.gross ?? null,
+    leagueToPar: leagueScores?.toPar ?? null,
+    leagueNetToPar: leagueScores?.netToPar ?? null,
     groupId: round.setup.groupId,
   };
 }

@@ -371,6 +371,112 @@ const injectedRtkApi = api.injectEndpoints({
         method: "DELETE",
       }),
     }),
+    listLeagues: build.query<ListLeaguesApiResponse, ListLeaguesApiArg>({
+      query: () => ({ url: `/leagues` }),
+    }),
+    searchLeagues: build.query<SearchLeaguesApiResponse, SearchLeaguesApiArg>({
+      query: (queryArg) => ({
+        url: `/leagues/public`,
+        params: {
+          query: queryArg.query,
+        },
+      }),
+    }),
+    getLeague: build.query<GetLeagueApiResponse, GetLeagueApiArg>({
+      query: (queryArg) => ({
+        url: `/leagues/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    createLeague: build.mutation<CreateLeagueApiResponse, CreateLeagueApiArg>({
+      query: (queryArg) => ({
+        url: `/leagues/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.body,
+      }),
+    }),
+    updateLeague: build.mutation<UpdateLeagueApiResponse, UpdateLeagueApiArg>({
+      query: (queryArg) => ({
+        url: `/leagues/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PATCH",
+        body: queryArg.body,
+      }),
+    }),
+    deleteLeague: build.mutation<DeleteLeagueApiResponse, DeleteLeagueApiArg>({
+      query: (queryArg) => ({
+        url: `/leagues/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
+    replaceInviteCode: build.mutation<
+      ReplaceInviteCodeApiResponse,
+      ReplaceInviteCodeApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/leagues/${encodeURIComponent(String(queryArg.id))}/invite-code`,
+        method: "POST",
+      }),
+    }),
+    listLeagueScores: build.query<
+      ListLeagueScoresApiResponse,
+      ListLeagueScoresApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/leagues/${encodeURIComponent(String(queryArg.id))}/scores`,
+      }),
+    }),
+    previewLeagueInvitation: build.mutation<
+      PreviewLeagueInvitationApiResponse,
+      PreviewLeagueInvitationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/leagues/invitations/preview`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    acceptLeagueInvitation: build.mutation<
+      AcceptLeagueInvitationApiResponse,
+      AcceptLeagueInvitationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/leagues/invitations/accept`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    joinLeague: build.mutation<JoinLeagueApiResponse, JoinLeagueApiArg>({
+      query: (queryArg) => ({
+        url: `/leagues/${encodeURIComponent(String(queryArg.id))}/membership`,
+        method: "PUT",
+      }),
+    }),
+    listLeagueMembers: build.query<
+      ListLeagueMembersApiResponse,
+      ListLeagueMembersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/leagues/${encodeURIComponent(String(queryArg.id))}/members`,
+      }),
+    }),
+    setLeagueMemberRole: build.mutation<
+      SetLeagueMemberRoleApiResponse,
+      SetLeagueMemberRoleApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/leagues/${encodeURIComponent(String(queryArg.id))}/members/${encodeURIComponent(String(queryArg.userId))}`,
+        method: "PATCH",
+        body: queryArg.body,
+      }),
+    }),
+    removeLeagueMember: build.mutation<
+      RemoveLeagueMemberApiResponse,
+      RemoveLeagueMemberApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/leagues/${encodeURIComponent(String(queryArg.id))}/members/${encodeURIComponent(String(queryArg.userId))}`,
+        method: "DELETE",
+      }),
+    }),
     putGroupScores: build.mutation<
       PutGroupScoresApiResponse,
       PutGroupScoresApiArg
@@ -693,6 +799,88 @@ export type PutCommentApiArg = {
 export type DeleteCommentApiResponse = unknown;
 export type DeleteCommentApiArg = {
   id: string;
+};
+export type ListLeaguesApiResponse = /** status 200 Default Response */ {
+  items: League[];
+};
+export type ListLeaguesApiArg = void;
+export type SearchLeaguesApiResponse = /** status 200 Default Response */ {
+  items: League[];
+};
+export type SearchLeaguesApiArg = {
+  query?: string;
+};
+export type GetLeagueApiResponse = /** status 200 Default Response */ League;
+export type GetLeagueApiArg = {
+  id: string;
+};
+export type CreateLeagueApiResponse = /** status 200 Default Response */ League;
+export type CreateLeagueApiArg = {
+  id: string;
+  body: {
+    name: string;
+    isPrivate: boolean;
+  };
+};
+export type UpdateLeagueApiResponse = /** status 200 Default Response */ League;
+export type UpdateLeagueApiArg = {
+  id: string;
+  body: {
+    name: string;
+    isPrivate: boolean;
+  };
+};
+export type DeleteLeagueApiResponse = unknown;
+export type DeleteLeagueApiArg = {
+  id: string;
+};
+export type ReplaceInviteCodeApiResponse =
+  /** status 200 Default Response */ League;
+export type ReplaceInviteCodeApiArg = {
+  id: string;
+};
+export type ListLeagueScoresApiResponse = /** status 200 Default Response */ {
+  items: LeagueMemberScores[];
+};
+export type ListLeagueScoresApiArg = {
+  id: string;
+};
+export type PreviewLeagueInvitationApiResponse =
+  /** status 200 Default Response */ League;
+export type PreviewLeagueInvitationApiArg = {
+  body: {
+    inviteCode: string;
+  };
+};
+export type AcceptLeagueInvitationApiResponse =
+  /** status 200 Default Response */ League;
+export type AcceptLeagueInvitationApiArg = {
+  body: {
+    inviteCode: string;
+  };
+};
+export type JoinLeagueApiResponse = /** status 200 Default Response */ League;
+export type JoinLeagueApiArg = {
+  id: string;
+};
+export type ListLeagueMembersApiResponse = /** status 200 Default Response */ {
+  items: LeagueMember[];
+};
+export type ListLeagueMembersApiArg = {
+  id: string;
+};
+export type SetLeagueMemberRoleApiResponse = unknown;
+export type SetLeagueMemberRoleApiArg = {
+  id: string;
+  userId: string;
+  body: {
+    role: "member" | "admin";
+  };
+};
+export type RemoveLeagueMemberApiResponse = unknown;
+export type RemoveLeagueMemberApiArg = {
+  id: string;
+  userId: string;
 };
 export type PutGroupScoresApiResponse =
   /** status 200 Default Response */ Group;
@@ -1166,6 +1354,21 @@ export type Group = {
   ownerRoundId: string;
   guests: Guest[];
 };
+export type League = {
+  id: string;
+  name: string;
+  isPrivate: boolean;
+  createdAt: number;
+  memberCount: number;
+  /** The caller's role */
+  role: "none" | "pending" | "member" | "admin" | "owner";
+  /** Whether members see the caller's followers-only scores while the league is private */
+  isSharingFollowerScores: boolean;
+  /** 0 unless the caller is an admin */
+  requestCount: number;
+  /** null unless the caller is a member */
+  inviteCode: string | null;
+};
 export type FollowStatus = "none" | "pending" | "accepted";
 export type UserListing = {
   id: string;
@@ -1192,6 +1395,7 @@ export type AccountExport = {
     status: "invited" | "declined" | "joined" | "left";
     roundId: string | null;
   }[];
+  leagues: League[];
   /** Pending requests included */
   following: UserListing[];
   /** Pending requests included */
@@ -1283,6 +1487,28 @@ export type Comment = {
 export type CommentPage = {
   items: Comment[];
   nextCursor: string | null;
+};
+export type LeagueBestScore = {
+  strokes: number;
+  toPar: number;
+  /** null when the caller may see only the figures */
+  round: {
+    id: string;
+    courseName: string;
+    localDate: string;
+  } | null;
+};
+export type LeagueMemberScores = {
+  user: UserSummary;
+  gross: LeagueBestScore | null;
+  net: LeagueBestScore | null;
+  /** Mean gross of the last 30 days, rounded to 0.1 */
+  recentAverage: number | null;
+  recentRoundCount: number;
+};
+export type LeagueMember = {
+  user: UserSummary;
+  role: "none" | "pending" | "member" | "admin" | "owner";
 };
 export type TeeSnapshotInput = {
   teeId: string;
