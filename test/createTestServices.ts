@@ -39,7 +39,11 @@ export function createTestServices() {
     locationService: new SimulatedLocation(deniedLocationService),
     SatelliteMap: null as Services['SatelliteMap'],
     pushService: new FakePush(),
-    shareService: { shareText: jest.fn(), shareFile: jest.fn(), shareImage: jest.fn() },
+    shareService: {
+      shareText: jest.fn().mockResolvedValue(undefined),
+      shareFile: jest.fn(),
+      shareImage: jest.fn(),
+    },
     tokenStore,
   } satisfies Services;
 }

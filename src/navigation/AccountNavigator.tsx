@@ -14,6 +14,11 @@ import { AddPastScoreScreen } from '@/screens/handicap/AddPastScoreScreen';
 import { HandicapRoundScreen } from '@/screens/handicap/HandicapRoundScreen';
 import { HandicapScreen } from '@/screens/handicap/HandicapScreen';
 import { InboxScreen } from '@/screens/inbox/InboxScreen';
+import { JoinLeagueScreen } from '@/screens/leagues/join/JoinLeagueScreen';
+import { LeagueSearchScreen } from '@/screens/leagues/join/LeagueSearchScreen';
+import { LeagueScreen } from '@/screens/leagues/league/LeagueScreen';
+import { LeagueFormScreen } from '@/screens/leagues/LeagueFormScreen';
+import { LeagueMembersScreen } from '@/screens/leagues/members/LeagueMembersScreen';
 import { GreenPositionScreen } from '@/screens/map/GreenPositionScreen';
 import { HoleMapScreen } from '@/screens/map/HoleMapScreen';
 import { HolePreviewScreen } from '@/screens/map/HolePreviewScreen';
@@ -82,6 +87,11 @@ export function AccountNavigator(): ReactElement {
       <Stack.Screen name="FollowRequests" component={FollowRequestsScreen} />
       <Stack.Screen name="GolferProfile" component={GolferProfileScreen} />
       <Stack.Screen name="GolferSearch" component={GolferSearchScreen} />
+      <Stack.Screen name="League" component={LeagueScreen} />
+      <Stack.Screen name="LeagueMembers" component={LeagueMembersScreen} />
+      <Stack.Screen name="LeagueForm" component={LeagueFormScreen} />
+      <Stack.Screen name="LeagueSearch" component={LeagueSearchScreen} />
+      <Stack.Screen name="JoinLeague" component={JoinLeagueScreen} />
     </Stack.Navigator>
   );
 }

@@ -8,11 +8,14 @@ import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { StatsScreen } from '@/screens/stats/StatsScreen';
 
 import { BottomTabBar } from './BottomTabBar';
+import { useDeepLinks } from './deepLinks';
 import type { TabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactElement {
+  useDeepLinks();
+
   return (
     <Tabs.Navigator
       initialRouteName="Play"

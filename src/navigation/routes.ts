@@ -83,6 +83,10 @@ type FeedRoutes = {
 
 type LeagueRoutes = {
   League: { leagueId: string };
+  LeagueMembers: { leagueId: string };
+  LeagueForm: { league: { id: string; name: string; isPrivate: boolean } } | undefined;
+  LeagueSearch: undefined;
+  JoinLeague: { inviteCode: string } | undefined;
 };
 
 type SettingsRoutes = {
