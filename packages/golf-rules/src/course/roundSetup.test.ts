@@ -137,6 +137,30 @@ describe('buildRoundSetup on a nine-hole course', () => {
     expect(setup).toMatchObject({ rating: null, slope: null, teeName: 'White' });
   });
 
+  it('ignores secondTee when the second nine has the same tee', () => {
+    const secondTee = buildTee({ name: 'Silver', rating: 68 });
+    const secondNine = { ...southNine, tees: [tee, secondTee] };
+
+    const setup = buildRoundSetup({ ...DEFAULTS, course, tee, secondNine, secondTee });
+
+    expect(setup).toMatchObject({ rating: 72, teeName: 'White' });
+  });
+
+  it("never applies the men's rating of secondTee to a women's round", () => {
+    const secondTee = buildTee({ name: 'Silver' });
+    const secondNine = { ...southNine, tees: [secondTee] };
+
+    const setup = buildRoundSetup({
+      ...DEFAULTS,
+      course,
+      tee: buildTee({ gender: 'women' }),
+      secondNine,
+      secondTee,
+    });
+
+    expect(setup.rating).toBeNull();
+  });
+
   it('takes a different tee on the second nine', () => {
     const secondTee = buildTee({ name: 'Silver', rating: 68, slope: 121 });
     const secondNine = { ...southNine, tees: [secondTee] };

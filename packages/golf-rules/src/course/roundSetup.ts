@@ -1,6 +1,6 @@
 import { calculateSum, convertToHundredths, divideRoundingHalfUp, isPresent } from '../arithmetic';
 import { listCardHoles } from './holeFigures';
-import { resolveTee } from './tees';
+import { createBlankTee, findPlayableTee, getTeeForGender } from './tees';
 import type { CourseCard, Tee } from './types';
 import type { NewRoundSetup } from '../round/roundEdits';
 import type { CardHole, HoleSelection } from '../round/types';
@@ -13,7 +13,7 @@ export interface RoundLayout {
   holesPlayed: HoleSelection;
   /** Holes 10–18 when `course` has nine holes. The default is `course` again. */
   secondNine?: CourseCard | null;
-  /** The tee on `secondNine`. The default is the one with the id of `tee`. */
+  /** The markers played when `secondNine` lacks those of `tee`, as rated for the gender of `tee`. */
   secondTee?: Tee;
 }
 
@@ -85,10 +85,15 @@ export type LayoutSnapshot = Pick<
   'courseName' | 'teeName' | 'holesPlayed' | 'card' | 'rating' | 'slope'
 >;
 
+function resolveSecondTee(secondNine: CourseCard, { tee, secondTee }: RoundLayout): Tee {
+  const fallbackTee = secondTee && getTeeForGender(secondNine, secondTee, tee.gender);
+  return findPlayableTee(secondNine, tee.id) ?? fallbackTee ?? createBlankTee(tee);
+}
+
 function buildTwoNineSnapshot(layout: RoundLayout): LayoutSnapshot {
   const { course, tee } = layout;
   const secondNine = layout.secondNine ?? course;
-  const secondTee = layout.secondTee ?? resolveTee(secondNine, tee);
+  const secondTee = resolveSecondTee(secondNine, layout);
   return {
     courseName: joinCourseNames(course, secondNine),
     teeName: joinTeeNames(tee, secondTee),
