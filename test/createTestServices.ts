@@ -1,11 +1,11 @@
 import type { Session } from '@/services/api/api';
-import { createServerBilling } from '@/services/billingService';
 import type { LocationService } from '@/services/locationService';
 import type { Services } from '@/services/services';
 import type { TokenStore } from '@/services/tokenStore';
 
 import { API_URL } from './server/routing';
 import { createSqliteDatabaseService } from './sqliteDatabaseService';
+import { FakeBilling } from '../dev/services/FakeBilling';
 import { FakePush } from '../dev/services/FakePush';
 import { SimulatedLocation } from '../dev/services/SimulatedLocation';
 
@@ -32,7 +32,7 @@ export function createTestServices() {
   return {
     apiUrl: API_URL,
     appearanceService: { setColorScheme: jest.fn() },
-    billingService: createServerBilling(API_URL, tokenStore),
+    billingService: new FakeBilling(API_URL, tokenStore),
     crashReporter: { setUserId: jest.fn(), reportError: jest.fn() },
     databaseService: createSqliteDatabaseService(),
     identityProvider: { requestCredentials: jest.fn() },

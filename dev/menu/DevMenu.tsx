@@ -7,6 +7,7 @@ import { ThemeProvider } from '@/shell/ThemeProvider';
 import { lightTheme, radii } from '@/theme';
 
 import { AccountSection } from './AccountSection';
+import { BillingSection } from './BillingSection';
 import { GolferSection } from './GolferSection';
 import { IdentitySection } from './IdentitySection';
 import { PushSection } from './PushSection';
@@ -41,6 +42,7 @@ export function DevMenu({ services, onSignIn, onRestart }: DevMenuProps): ReactE
             onRestart={onRestart}
             onClose={() => setIsOpen(false)}
           />
+          <BillingSection billing={services.billingService} onChanged={() => setIsOpen(false)} />
           <IdentitySection provider={services.identityProvider} />
           <PushSection services={services} onEmitted={() => setIsOpen(false)} />
         </Sheet>

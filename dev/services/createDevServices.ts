@@ -5,12 +5,14 @@ import type { Services } from '@/services/services';
 
 import { API_URL } from '../environment';
 import { createBrowserServices } from './createBrowserServices';
+import { FakeBilling } from './FakeBilling';
 import { FakePush } from './FakePush';
 import { LocalIdentityProvider } from './LocalIdentityProvider';
 import { SimulatedLocation } from './SimulatedLocation';
 
 /** The services, with the stand-ins typed so that the dev menu and tests can control them. */
 export interface DevServices extends Services {
+  billingService: FakeBilling;
   identityProvider: LocalIdentityProvider;
   locationService: SimulatedLocation;
   pushService: FakePush;
@@ -33,6 +35,7 @@ export async function createDevServices(): Promise<DevServices> {
   const platformServices = await createPlatformServices();
   const services: DevServices = {
     ...platformServices,
+    billingService: new FakeBilling(API_URL, platformServices.tokenStore),
     identityProvider: new LocalIdentityProvider(API_URL),
     locationService: new SimulatedLocation(platformServices.locationService),
     pushService: new FakePush(platformServices.pushService),

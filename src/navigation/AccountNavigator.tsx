@@ -25,6 +25,8 @@ import { HolePreviewScreen } from '@/screens/map/HolePreviewScreen';
 import { RoundReplayScreen } from '@/screens/map/RoundReplayScreen';
 import { EditPracticeScreen } from '@/screens/practice/EditPracticeScreen';
 import { PracticeScreen } from '@/screens/practice/PracticeScreen';
+import { PaywallScreen } from '@/screens/premium/PaywallScreen';
+import { SubscriptionScreen } from '@/screens/premium/SubscriptionScreen';
 import { FollowListScreen } from '@/screens/profile/FollowListScreen';
 import { FollowRequestsScreen } from '@/screens/profile/FollowRequestsScreen';
 import { GolferProfileScreen } from '@/screens/profile/GolferProfileScreen';
@@ -72,6 +74,8 @@ export function AccountNavigator(): ReactElement {
       <Stack.Screen name="AddPastScore" component={AddPastScoreScreen} />
       <Stack.Screen name="Practice" component={PracticeScreen} />
       <Stack.Screen name="EditPractice" component={EditPracticeScreen} />
+      <Stack.Screen name="Paywall" component={PaywallScreen} />
+      <Stack.Screen name="Subscription" component={SubscriptionScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="BlockedGolfers" component={BlockedGolfersScreen} />

@@ -15,6 +15,7 @@ import { watchConnectivity } from '@/store/sync/connectivity';
 
 import { SnackbarHost } from './SnackbarHost';
 import { ThemeProvider } from './ThemeProvider';
+import { usePremiumEffects } from './usePremiumEffects';
 
 interface AccountAppProps {
   store: AppStore;
@@ -32,6 +33,7 @@ function ThemedAccountApp({ store }: AccountAppProps): ReactElement {
 
   useEffect(() => watchConnectivity(store.dispatch), [store]);
   useEffect(() => store.dispatch(watchPushMessages()), [store]);
+  usePremiumEffects();
 
   function returnToInterruptedRound(): void {
     const round = selectActiveRound(store.getState());

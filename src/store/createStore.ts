@@ -16,6 +16,7 @@ import type { AccountContext } from './context';
 import { gpsSlice } from './gpsSlice';
 import { groupsSlice } from './groups/groupsSlice';
 import { localApi } from './localApi';
+import { paywallSlice } from './premium/paywallSlice';
 import { roundsSlice } from './rounds/roundsSlice';
 import { snackbarSlice } from './snackbarSlice';
 import { reactionsSlice } from './social/reactionsSlice';
@@ -27,6 +28,7 @@ const rootReducer = combineSlices(
   accountSlice,
   gpsSlice,
   groupsSlice,
+  paywallSlice,
   preferencesSlice,
   reactionsSlice,
   roundsSlice,

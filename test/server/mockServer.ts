@@ -2,6 +2,7 @@ import { http, HttpResponse } from 'msw';
 import { setupServer } from 'msw/node';
 
 import { accountHandlers } from './accountHandlers';
+import { billingHandlers } from './billingHandlers';
 import { groupHandlers } from './groupHandlers';
 import { socialHandlers } from './socialHandlers';
 import { syncHandlers } from './syncHandlers';
@@ -10,6 +11,7 @@ import { syncHandlers } from './syncHandlers';
 export const mockServer = setupServer(
   // Handlers match in order, so a fixed path precedes a parameter in the same position.
   ...accountHandlers,
+  ...billingHandlers,
   ...syncHandlers,
   ...groupHandlers,
   ...socialHandlers,

@@ -3,8 +3,11 @@ import type { Round } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 
 import { Button, DetailLayout, EmptyState, LoadingSkeleton } from '@/components/common';
+import { Paywall } from '@/components/premium/paywall/Paywall';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRound } from '@/hooks/useRound';
+import { useAppSelector } from '@/store/hooks';
+import { selectIsRoundLocked } from '@/store/premium/premiumSelectors';
 
 function DeletedRoundState(): ReactElement | null {
   const navigation = useAppNavigation();
@@ -26,9 +29,11 @@ interface RoundLoaderProps {
   children: (round: Round) => ReactElement;
 }
 
-/** Renders a screen of one of the golfer's rounds, or its loading or deleted state. */
+/** Renders a screen of one of the golfer's rounds, or its loading, locked or deleted state. */
 export function RoundLoader({ roundId, children }: RoundLoaderProps): ReactElement {
   const round = useRound(roundId);
+  const isLocked = useAppSelector((state) => selectIsRoundLocked(state, roundId));
+  if (isLocked) return <Paywall feature="archive" />;
   if (round) return children(round);
 
   return (

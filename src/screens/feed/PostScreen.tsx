@@ -4,6 +4,7 @@ import type Animated from 'react-native-reanimated';
 
 import { DetailLayout, HeroLayout } from '@/components/common';
 import { CourseArtwork } from '@/components/map/CourseArtwork';
+import { Paywall } from '@/components/premium/paywall/Paywall';
 import { ScoreHeadline } from '@/components/rounds/ScoreHeadline';
 import { formatRoundDetails } from '@/components/rounds/summaryText';
 import { UnavailableScreen } from '@/components/social/UnavailableScreen';
@@ -35,6 +36,9 @@ export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
     isScrollPendingRef.current = !thread.isLoaded;
   }
 
+  if (hasErrorStatus(query.error, 402)) {
+    return <Paywall feature="archive" onContinue={query.refetch} />;
+  }
   if (hasErrorStatus(query.error, 404)) {
     return (
       <UnavailableScreen

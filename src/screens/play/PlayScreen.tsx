@@ -4,6 +4,7 @@ import { DetailLayout, Row } from '@/components/common';
 import { InvitationCards } from '@/components/group/InvitationCards';
 import { IndexCard } from '@/components/handicap/IndexCard';
 import { PracticeCard } from '@/components/practice/PracticeCard';
+import { TrialNotice } from '@/components/premium/TrialNotice';
 import { InboxButton } from '@/components/social/InboxButton';
 import { SyncIndicator } from '@/components/sync/SyncIndicator';
 import { refreshInvitations } from '@/store/groups/invitationActions';
@@ -35,6 +36,7 @@ export function PlayScreen(): ReactElement {
     >
       <InvitationCards />
       <NextRoundCard />
+      <TrialNotice />
       <SavedRounds />
       <CourseSearchButton />
       <Row gap="md" align="stretch">

@@ -12,9 +12,11 @@ import {
   LoadingSkeleton,
   SectionHeader,
 } from '@/components/common';
+import { ArchiveLock } from '@/components/premium/ArchiveLock';
 import { RoundRow } from '@/components/rounds/RoundRow';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectLockedRoundCount } from '@/store/premium/premiumSelectors';
 import { selectRoundSummaries } from '@/store/rounds/roundSelectors';
 import { synchronizeAccount } from '@/store/sync/outboxThunks';
 import { selectIsRestoring } from '@/store/sync/syncSlice';
@@ -45,6 +47,7 @@ function ArchiveRow({ summary, isFirstOfMonth }: ArchiveItem): ReactElement {
 export function ArchiveScreen({ navigation }: ScreenProps<'Archive'>): ReactElement {
   const dispatch = useAppDispatch();
   const summaries = useAppSelector(selectRoundSummaries);
+  const lockedCount = useAppSelector(selectLockedRoundCount);
   const isRestoring = useAppSelector(selectIsRestoring);
 
   const emptyState = (
@@ -67,10 +70,11 @@ export function ArchiveScreen({ navigation }: ScreenProps<'Archive'>): ReactElem
           onPress={() => navigation.navigate('AddPastScore')}
         />
       }
-      items={listArchiveItems(summaries)}
+      items={listArchiveItems(summaries.slice(0, summaries.length - lockedCount))}
       getKey={({ summary }) => summary.id}
       renderItem={(item) => <ArchiveRow {...item} />}
       emptyState={isRestoring ? <LoadingSkeleton /> : emptyState}
+      listFooter={lockedCount > 0 && <ArchiveLock roundCount={lockedCount} />}
       onRefresh={() => dispatch(synchronizeAccount())}
     />
   );

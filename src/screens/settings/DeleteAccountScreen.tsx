@@ -10,13 +10,12 @@ import {
   RowGroup,
   Text,
 } from '@/components/common';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useSession } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/routes';
 import { describeError } from '@/services/api/apiError';
 import { selectAccount } from '@/store/account/accountSlice';
 import { useAppSelector } from '@/store/hooks';
-
-import { useAsyncAction } from './useAsyncAction';
 
 const DELETED_DATA = [
   {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button, DetailLayout, Notice, Text } from '@/components/common';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { parseApiError } from '@/services/api/apiError';
 import { shareAccountJson, shareRoundsCsv } from '@/store/account/exportThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -9,7 +10,6 @@ import { selectHasPulled } from '@/store/sync/syncSlice';
 import { formatCount } from '@/utils/formatNumbers';
 
 import { ExportCard } from './ExportCard';
-import { useAsyncAction } from './useAsyncAction';
 
 function RoundsExport(): ReactElement {
   const dispatch = useAppDispatch();

@@ -1,8 +1,15 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import { api, type Account, type Entitlement } from '@/services/api/api';
+import type { ResponseMeta } from '@/services/api/baseApi';
 
-const initialState: { account: Account | null } = { account: null };
+interface AccountState {
+  account: Account | null;
+  /** When `Billing` last answered. An account requested before then has a stale entitlement. */
+  entitlementReceivedAt?: number;
+}
+
+const initialState: AccountState = { account: null };
 
 export const accountSlice = createSlice({
   name: 'account',
@@ -11,15 +18,25 @@ export const accountSlice = createSlice({
     setHomeCourseId({ account }, { payload }: PayloadAction<string | null>) {
       if (account) account.homeCourseId = payload;
     },
-    setEntitlement({ account }, { payload }: PayloadAction<Entitlement>) {
-      if (account) account.entitlement = payload;
+    setEntitlement(
+      state,
+      { payload }: PayloadAction<{ entitlement: Entitlement; receivedAt: number }>,
+    ) {
+      if (state.account) state.account.entitlement = payload.entitlement;
+      state.entitlementReceivedAt = payload.receivedAt;
+    },
+    expireEntitlement({ account }) {
+      if (account) account.entitlement.isPremium = false;
     },
   },
   extraReducers: (builder) => {
     builder.addMatcher(
       isAnyOf(api.endpoints.getAccount.matchFulfilled, api.endpoints.updateAccount.matchFulfilled),
-      (state, { payload }) => {
-        state.account = payload;
+      (state, { payload, meta }) => {
+        const { account, entitlementReceivedAt = 0 } = state;
+        const { requestedAt } = meta.baseQueryMeta as ResponseMeta;
+        const isStale = account !== null && requestedAt < entitlementReceivedAt;
+        state.account = isStale ? { ...payload, entitlement: account.entitlement } : payload;
       },
     );
   },
@@ -31,5 +48,5 @@ export const accountSlice = createSlice({
   },
 });
 
-export const { setEntitlement, setHomeCourseId } = accountSlice.actions;
+export const { expireEntitlement, setEntitlement, setHomeCourseId } = accountSlice.actions;
 export const { selectAccount } = accountSlice.selectors;

@@ -5,6 +5,7 @@ import { z } from 'zod';
 /** Settings of this account on this phone. Every field has a default, so adding one needs no migration. */
 export const preferencesSchema = z.object({
   colorScheme: z.enum(['system', 'light', 'dark']).default('system'),
+  dismissedTrialNoticeKey: z.string().nullable().default(null),
   isAskingFirstPuttDistance: z.boolean().default(false),
   isKeepingScreenAwake: z.boolean().default(false),
   isShowingSatellite: z.boolean().default(false),

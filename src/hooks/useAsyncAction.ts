@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
-import { useServices } from '@/hooks/useServices';
 import { parseApiError } from '@/services/api/apiError';
+
+import { useServices } from './useServices';
 
 interface AsyncAction {
   isPending: boolean;
