@@ -58,7 +58,7 @@ export function PuttingCard({ tallies, roundAverages }: PuttingCardProps): React
             <Statistic
               key={unit}
               flex={1}
-              label={`Putts per ${unit}`}
+              label={unit === 'round' ? 'Putts per round' : 'Per nine'}
               value={formatDecimal(averages.averagePutts)}
               sampleSize={formatCount(averages.puttRoundCount, unit)}
             />

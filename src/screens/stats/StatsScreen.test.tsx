@@ -57,7 +57,7 @@ describe('Stats', () => {
     expect(await screen.findByLabelText('Average: 90.0')).toBeVisible();
     expect(screen.getByLabelText('Best: 90')).toBeVisible();
     expect(screen.getByLabelText('Putts per round: 36.0, 1 round')).toBeVisible();
-    expect(screen.getByLabelText('Putts per nine: 18.0, 1 nine')).toBeVisible();
+    expect(screen.getByLabelText('Per nine: 18.0, 1 nine')).toBeVisible();
   });
 
   it('leaves fairways, greens and putts blank for a round with strokes only', async () => {

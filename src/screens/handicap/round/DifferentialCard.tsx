@@ -19,10 +19,10 @@ export function DifferentialCard({ summary, entry }: DifferentialCardProps): Rea
 
   const ratingText = formatRating(rating);
   const terms = [
-    { operator: '', value: `(${adjustedGross}`, label: 'Adjusted score' },
-    { operator: '−', value: `${ratingText})`, label: 'Course rating' },
-    { operator: '×', value: STANDARD_SLOPE, label: 'Standard slope' },
-    { operator: '÷', value: slope, label: 'Slope of this tee' },
+    { operator: '', value: `(${adjustedGross}`, label: 'Adjusted\nscore' },
+    { operator: '−', value: `${ratingText})`, label: 'Course\nrating' },
+    { operator: '×', value: STANDARD_SLOPE, label: 'Standard\nslope' },
+    { operator: '÷', value: slope, label: 'Slope of\nthis tee' },
   ];
 
   return (
@@ -48,7 +48,7 @@ export function DifferentialCard({ summary, entry }: DifferentialCardProps): Rea
             <Text variant="figureSmall" color="brandAccent">
               {operator}
             </Text>
-            <Column flex={1} align="center">
+            <Column align="center" style={styles.term}>
               <Text variant="figureSmall" color="onBrand">
                 {value}
               </Text>
@@ -70,4 +70,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.key,
     backgroundColor: colors.brandTint,
   },
+  term: { flexGrow: 1 },
 }));
