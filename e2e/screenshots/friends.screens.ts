@@ -78,7 +78,7 @@ test('a new golfer finds friends', async ({ openPhone }) => {
   await expect(page.getByText('@mia')).toBeVisible();
   await captureState(page, 'profile-search-results');
 
-  await page.getByRole('button', { name: /^Mia Berg/ }).click();
+  await page.getByRole('button', { name: 'Mia Berg @mia' }).click();
   await expect(page.getByText('Rounds are hidden')).toBeVisible();
   await captureState(page, 'profile-golfer-hidden');
 });

@@ -17,14 +17,17 @@ const VARIANTS = [
   { ...LARGE_PHONE, colorScheme: 'light' },
 ] as const;
 
+/** A phone detaches an inactive tab, whereas the browser build stacks it behind the active one. */
+const INACTIVE_TAB_STYLE = '[style*="z-index: -1"] > [aria-hidden="true"] { visibility: hidden }';
+
 async function findSeriousViolations(page: Page) {
+  await page.addStyleTag({ content: INACTIVE_TAB_STYLE });
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa'])
-    // Both rules concern keyboard focus in a browser. A phone scrolls by touch, and detaches the
-    // inactive tabs that the browser build only marks as hidden.
-    .disableRules(['scrollable-region-focusable', 'aria-hidden-focus'])
+    // A phone scrolls by touch, so its scroll views need no keyboard focus.
+    .disableRules(['scrollable-region-focusable'])
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
