@@ -72,13 +72,14 @@ export function HeroLayout({
         </Animated.View>
         <ScreenHeader background="brand" {...headerProps} />
       </View>
+      <View style={styles.overscrollFill} />
       <Animated.ScrollView
         ref={scrollRef}
         onScroll={handleScroll}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
+        contentContainerStyle={styles.scrollContent}
       >
-        <View style={styles.overscrollFill} />
         <View
           style={[styles.hero, { paddingTop: Math.max(insets.top, spacing.sm) + sizes.button }]}
         >
@@ -101,10 +102,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // Keeps the green behind the light status bar while iOS bounces the content down.
   overscrollFill: {
     position: 'absolute',
-    top: -600,
+    top: 0,
     left: 0,
     right: 0,
-    height: 600,
+    height: '40%',
     backgroundColor: colors.brand,
   },
   hero: {
@@ -113,7 +114,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
     backgroundColor: colors.brand,
   },
+  scrollContent: { flexGrow: 1 },
   content: {
+    flexGrow: 1,
     gap: spacing.md,
     marginTop: -radii.sheet,
     padding: spacing.lg,

@@ -43,6 +43,7 @@ export function GolferProfileScreen({ route }: ScreenProps<'GolferProfile'>): Re
 
   return (
     <HeroLayout
+      scrolledTitle={golfer.displayName}
       actions={!isOwnProfile && <GolferMenuButton golfer={golfer} color="onBrand" />}
       artwork={
         <ProfileArtwork
