@@ -25,7 +25,11 @@ import { HolePreviewScreen } from '@/screens/map/HolePreviewScreen';
 import { RoundReplayScreen } from '@/screens/map/RoundReplayScreen';
 import { EditPracticeScreen } from '@/screens/practice/EditPracticeScreen';
 import { PracticeScreen } from '@/screens/practice/PracticeScreen';
+import { CourseIntelScreen } from '@/screens/premium/CourseIntelScreen';
+import { HandicapOutlookScreen } from '@/screens/premium/HandicapOutlookScreen';
 import { PaywallScreen } from '@/screens/premium/PaywallScreen';
+import { PuttingByDistanceScreen } from '@/screens/premium/PuttingByDistanceScreen';
+import { ShotQualityScreen } from '@/screens/premium/ShotQualityScreen';
 import { SubscriptionScreen } from '@/screens/premium/SubscriptionScreen';
 import { FollowListScreen } from '@/screens/profile/FollowListScreen';
 import { FollowRequestsScreen } from '@/screens/profile/FollowRequestsScreen';
@@ -74,6 +78,10 @@ export function AccountNavigator(): ReactElement {
       <Stack.Screen name="AddPastScore" component={AddPastScoreScreen} />
       <Stack.Screen name="Practice" component={PracticeScreen} />
       <Stack.Screen name="EditPractice" component={EditPracticeScreen} />
+      <Stack.Screen name="HandicapOutlook" component={HandicapOutlookScreen} />
+      <Stack.Screen name="CourseIntel" component={CourseIntelScreen} />
+      <Stack.Screen name="ShotQuality" component={ShotQualityScreen} />
+      <Stack.Screen name="PuttingByDistance" component={PuttingByDistanceScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} />
       <Stack.Screen name="Subscription" component={SubscriptionScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -69,6 +69,10 @@ type PracticeRoutes = {
 type PremiumRoutes = {
   Paywall: { feature?: PremiumFeature } | undefined;
   Subscription: undefined;
+  HandicapOutlook: undefined;
+  CourseIntel: undefined;
+  ShotQuality: undefined;
+  PuttingByDistance: undefined;
 };
 
 type FeedRoutes = {

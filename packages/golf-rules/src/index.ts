@@ -1,3 +1,8 @@
+export * from './analysis/courseIntel';
+export * from './analysis/holeMemory';
+export * from './analysis/playedHoles';
+export * from './analysis/puttingByDistance';
+export * from './analysis/shotQuality';
 export * from './arithmetic';
 export * from './course/courseChanges';
 export * from './course/holeCorrections';
@@ -26,6 +31,7 @@ export * from './handicap/differential';
 export * from './handicap/handicapIndex';
 export * from './handicap/handicapRecord';
 export * from './handicap/indexChange';
+export * from './handicap/outlook';
 export * from './handicap/pastScore';
 export * from './handicap/ratingRange';
 export * from './handicap/strokeAllocation';

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Button, DetailLayout, IconButton, LoadingSkeleton } from '@/components/common';
 import { IndexProgressCard } from '@/components/handicap/IndexProgress';
 import { RoundIndexNotice } from '@/components/handicap/RoundIndexNotice';
+import { LatestOutlook } from '@/components/premium/outlook/LatestOutlook';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppSelector } from '@/store/hooks';
 import { selectHandicapRecord } from '@/store/rounds/roundSelectors';
@@ -23,6 +24,7 @@ function HandicapContent(): ReactElement {
       <>
         <DifferentialsCard record={record} />
         <RoundIndexNotice roundId={latestRound.id} />
+        <LatestOutlook />
         <ScoringRecord />
       </>
     );

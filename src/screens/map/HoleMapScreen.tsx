@@ -7,12 +7,15 @@ import {
 } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 
+import { Column } from '@/components/common';
 import { listHazards } from '@/components/map/holeLayout';
 import { Rangefinder } from '@/components/map/rangefinder/Rangefinder';
 import { useGpsTracking } from '@/components/map/rangefinder/useGpsTracking';
 import { MarkShotButton } from '@/components/map/shots/MarkShotButton';
 import { useHoleLayout } from '@/components/map/useHoleLayout';
 import { useHoleState } from '@/components/map/useHoleState';
+import { HoleMemoryPill } from '@/components/premium/holeMemory/HoleMemoryPill';
+import { useHoleMemory } from '@/components/premium/holeMemory/useHoleMemory';
 import { RoundLoader } from '@/components/rounds/RoundLoader';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAppDispatch } from '@/store/hooks';
@@ -28,13 +31,22 @@ function HoleMap({ round }: { round: Round }): ReactElement {
   const hazards = layout && listHazards(layout);
   const { shots } = getHoleScore(round, hole.number);
   const [tappedPoint, setTappedPoint] = useHoleState<GeoPoint>(`${hole.number}/${shots.length}`);
+  const memory = useHoleMemory(hole);
+  const ghostShots = memory?.lastWithShots?.shots;
   useGpsTracking();
 
   return (
     <MapScreenLayout
       hole={hole}
-      scene={layout && { layout, mode: 'play', shots, tappedPoint, hazards }}
-      card={layout && <Rangefinder layout={layout} />}
+      scene={layout && { layout, mode: 'play', shots, ghostShots, tappedPoint, hazards }}
+      card={
+        layout && (
+          <Column gap="sm" align="flex-start" style={{ pointerEvents: 'box-none' }}>
+            <Rangefinder layout={layout} />
+            {memory && <HoleMemoryPill memory={memory} holeNumber={hole.number} />}
+          </Column>
+        )
+      }
       buttons={<MarkShotButton round={round} isIconOnly />}
       onTap={setTappedPoint}
       onHoleChange={(offset) =>

@@ -7,6 +7,7 @@ import { AddTeeSheet } from '@/components/courses/AddTeeSheet';
 import { listHoleChoices } from '@/components/courses/formatCourse';
 import { HoleCountPrompt } from '@/components/courses/HoleCountPrompt';
 import { TeePicker } from '@/components/courses/TeePicker';
+import { SetupOutlook } from '@/components/premium/outlook/SetupOutlook';
 
 import { CardNotice } from './CardNotice';
 import { CourseHandicapCard } from './CourseHandicapCard';
@@ -51,6 +52,7 @@ export function SetupFields({ course, ...state }: SetupFieldsProps): ReactElemen
           updateInput({ manualHandicap: { courseHandicap, holeCount: snapshot.card.length } })
         }
       />
+      {choices.countsForHandicap && <SetupOutlook snapshot={snapshot} />}
       {isAddingTee && (
         <AddTeeSheet
           course={course}

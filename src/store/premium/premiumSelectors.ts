@@ -1,10 +1,10 @@
-import { FREE_ARCHIVE_ROUND_COUNT } from '@tap-in/golf-rules';
+import { FREE_ARCHIVE_ROUND_COUNT, type RoundSummary } from '@tap-in/golf-rules';
 
 import type { Entitlement } from '@/services/api/api';
 
 import { selectAccount } from '../account/accountSlice';
 import type { RootState } from '../createStore';
-import { selectRoundSummaries } from '../rounds/roundSelectors';
+import { selectHandicapRecord, selectRoundSummaries } from '../rounds/roundSelectors';
 
 /** `trialUsed` follows the trial, and `expired` follows a paid period. */
 export type PremiumStage = 'trialAvailable' | 'trial' | 'trialUsed' | 'premium' | 'expired';
@@ -31,4 +31,10 @@ export function selectIsRoundLocked(state: RootState, roundId: string): boolean 
     selectLockedRoundCount(state) > 0 &&
     selectRoundSummaries(state).findIndex(({ id }) => id === roundId) >= FREE_ARCHIVE_ROUND_COUNT
   );
+}
+
+/** The round of the latest differential, once an index is established. */
+export function selectOutlookRound(state: RootState): RoundSummary | undefined {
+  const { handicapIndex, entries } = selectHandicapRecord(state);
+  return handicapIndex === null ? undefined : entries.at(-1)?.rounds.at(-1);
 }

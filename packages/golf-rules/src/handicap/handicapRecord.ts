@@ -36,7 +36,7 @@ export interface HandicapRecord<Summary extends HandicapRound = RoundSummary> {
   /** Oldest first. The last 20 are the current window. */
   entries: HandicapEntry<Summary>[];
   /** A rated nine that waits for the next one. */
-  unpairedNine: Summary | null;
+  unpairedNine: (Summary & RatedScore) | null;
 }
 
 function isEligible<Summary extends HandicapRound>(round: Summary): round is Summary & RatedScore {

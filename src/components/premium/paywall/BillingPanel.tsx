@@ -12,14 +12,7 @@ import { formatShortDate } from '@/utils/formatDates';
 
 import { BillingNotice } from './BillingNotice';
 import { useBillingActions, type BillingActions } from './useBillingActions';
-
-function Caption({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <Text variant="caption" color="onSurfaceVariant" align="center">
-      {children}
-    </Text>
-  );
-}
+import { Footnote } from '../Footnote';
 
 function Offer({ pendingOperation, runOperation }: BillingActions): ReactElement {
   const { canPurchase } = useServices().billingService;
@@ -44,7 +37,7 @@ function Offer({ pendingOperation, runOperation }: BillingActions): ReactElement
       {isTrialAvailable && (
         <Column gap="sm">
           {renderButton('startTrial', `Start ${TRIAL_DAY_COUNT}-day free trial`)}
-          <Caption>Ends {trialEndDate}. No payment needed.</Caption>
+          <Footnote align="center">Ends {trialEndDate}. No payment needed.</Footnote>
         </Column>
       )}
       {!isTrialAvailable && canPurchase && renderButton('purchase', 'Subscribe to Premium')}
@@ -75,7 +68,11 @@ export function BillingPanel({ status, onContinue }: BillingPanelProps): ReactEl
       <Column aria-live="polite">
         <BillingNotice
           actions={actions}
-          fallback={status || <Caption>Scoring, GPS, maps and friends are always free.</Caption>}
+          fallback={
+            status || (
+              <Footnote align="center">Scoring, GPS, maps and friends are always free.</Footnote>
+            )
+          }
         />
       </Column>
       {!isPremium && <Offer {...actions} />}

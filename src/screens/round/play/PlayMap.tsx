@@ -1,9 +1,11 @@
-import { getHoleScore, type Round } from '@tap-in/golf-rules';
+import { getCardHole, getHoleScore, type Round } from '@tap-in/golf-rules';
 import { memo, type ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { useHoleHeaderInset } from '@/components/map/HoleHeader';
 import { LiveHoleMap } from '@/components/map/LiveHoleMap';
+import { HoleMemoryPill } from '@/components/premium/holeMemory/HoleMemoryPill';
+import { useHoleMemory } from '@/components/premium/holeMemory/useHoleMemory';
 
 interface PlayMapProps {
   round: Round;
@@ -17,7 +19,16 @@ function listMapInputs({ round }: PlayMapProps): unknown[] {
 /** Everything above the score panel. It skips the render of a score, so its `round` has stale scores. */
 export const PlayMap = memo(
   function PlayMap({ round }: PlayMapProps): ReactElement {
-    return <LiveHoleMap round={round} topInset={useHoleHeaderInset()} />;
+    const hole = getCardHole(round.setup.card, round.progress.currentHole);
+    const memory = useHoleMemory(hole);
+    return (
+      <LiveHoleMap
+        round={round}
+        topInset={useHoleHeaderInset()}
+        accessory={memory && <HoleMemoryPill memory={memory} holeNumber={hole.number} />}
+        ghostShots={memory?.lastWithShots?.shots}
+      />
+    );
   },
   (previous, next) => shallowEqual(listMapInputs(previous), listMapInputs(next)),
 );

@@ -1,0 +1,59 @@
+import { calculateMean, calculateRatio, calculateSum } from '../arithmetic';
+import { calculatePracticeRate } from '../practice/drills';
+import type { PracticeSession } from '../practice/types';
+import { PUTT_BANDS, type PuttBand, type Round } from '../round/types';
+
+const BAND_MAX_FEET: Record<PuttBand, number> = {
+  '0-3': 3,
+  '4-6': 6,
+  '7-10': 10,
+  '11-20': 20,
+  '21-30': 30,
+  '31+': Infinity,
+};
+
+/** Rates run from 0 to 1, and are `null` without data. */
+export interface PuttingBand {
+  band: PuttBand;
+  holeCount: number;
+  makeRate: number | null;
+  threePuttRate: number | null;
+  averagePutts: number | null;
+  /** Putting drills from these distances. They enter none of the figures above. */
+  practice: { attemptCount: number; successRate: number | null };
+}
+
+function findPuttBand(distanceFt: number): PuttBand | undefined {
+  return PUTT_BANDS.find((band) => distanceFt <= BAND_MAX_FEET[band]);
+}
+
+/** One entry for each of `PUTT_BANDS`. A hole needs a first-putt distance and at least one putt. */
+export function calculatePuttingByDistance(
+  rounds: readonly Round[],
+  sessions: readonly PracticeSession[],
+): PuttingBand[] {
+  const holes = rounds.flatMap((round) => round.holes);
+
+  return PUTT_BANDS.map((band) => {
+    const puttCounts = holes.flatMap(({ firstPuttBand, putts }) =>
+      firstPuttBand === band && putts ? [putts] : [],
+    );
+    const holeCount = puttCounts.length;
+    const bandSessions = sessions.filter(
+      ({ type, puttDistanceFt }) =>
+        type === 'putting' && puttDistanceFt !== null && findPuttBand(puttDistanceFt) === band,
+    );
+
+    return {
+      band,
+      holeCount,
+      makeRate: calculateRatio(puttCounts.filter((putts) => putts === 1).length, holeCount),
+      threePuttRate: calculateRatio(puttCounts.filter((putts) => putts >= 3).length, holeCount),
+      averagePutts: calculateMean(puttCounts),
+      practice: {
+        attemptCount: calculateSum(bandSessions.map(({ attempts }) => attempts)),
+        successRate: calculatePracticeRate(bandSessions),
+      },
+    };
+  });
+}
