@@ -72,6 +72,7 @@ test('live group card', async ({ openPhone }) => {
   const page = await openPhone(owner);
   await openScreen(page, 'GroupCard', { roundId: ownerRound.id });
   await expect(page.getByText('Live', { exact: true })).toBeVisible();
+  await expect(page.getByText('Priya')).toBeVisible();
   await captureState(page, 'group-card-live');
 
   await page.getByRole('button', { name: /^Hole 7,/ }).click();
@@ -92,6 +93,7 @@ test('group players', async ({ openPhone }) => {
   const page = await openPhone(owner);
   await openScreen(page, 'GroupCard', { roundId: round.id });
   await page.getByRole('radio', { name: 'Gross' }).click();
+  await expect(page.getByText('Live', { exact: true })).toBeVisible();
   await captureState(page, 'group-leaderboard-empty');
 
   await page.getByRole('button', { name: 'Players' }).click();

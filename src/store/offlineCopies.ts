@@ -25,9 +25,11 @@ export function readOfflineCopy<Data>(key: string): AppThunk<Promise<Data | unde
 export function setOfflineCopy(key: string, value: unknown): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { database, services }) => {
     dispatch(
-      offlineCopyApi.util.upsertQueryEntries([
-        { endpointName: 'getOfflineCopy', arg: key, value: { value } },
-      ]),
+      offlineCopyApi.util.upsertQueryEntries(
+        [{ endpointName: 'getOfflineCopy', arg: key, value: { value } }],
+        // A read that is still running would otherwise replace `value` with the previous copy.
+        { ignoreEarlierFetches: true },
+      ),
     );
     await database
       .execute((orm) =>

@@ -10,9 +10,10 @@ import { View } from 'react-native';
 import { Row, Text, Touchable } from '@/components/common';
 import { describeHoleScore } from '@/components/scorecard/scoreLabels';
 import { ScoreMark } from '@/components/scorecard/ScoreMark';
-import { createThemedStyles, radii, sizes, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing } from '@/theme';
 import { BLANK } from '@/utils/formatNumbers';
 
+export const CHIP_HEIGHT = 52;
 const MARK_SIZE = 22;
 
 /** Four chips share the width and have a fixed height, so their text grows only this far. */
@@ -65,7 +66,7 @@ export function PlayerChip({
       >
         {name}
       </Text>
-      <Row gap="xxs" style={styles.score}>
+      <Row gap="xs" style={styles.score}>
         {gross !== null && (
           <ScoreMark strokes={gross} par={par} isPickedUp={isPickedUp} size={MARK_SIZE} />
         )}
@@ -84,7 +85,12 @@ export function PlayerChip({
       aria-label={spokenLabel}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={[styles.chip, styles.editableChip, isSelected && styles.selectedChip]}
+      style={[
+        styles.chip,
+        styles.editableChip,
+        isViewer && styles.viewerChip,
+        isSelected && styles.selectedChip,
+      ]}
     >
       {content}
     </Touchable>
@@ -98,13 +104,19 @@ export function PlayerChip({
 const useStyles = createThemedStyles(({ colors }) => ({
   chip: {
     flex: 1,
-    minHeight: sizes.touchTarget,
+    minHeight: CHIP_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.xxs,
     borderRadius: radii.key,
   },
-  editableChip: { borderWidth: 1.5, borderColor: colors.outlineVariant },
-  selectedChip: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
+  editableChip: { borderWidth: 1, borderColor: colors.outlineVariant },
+  // Leaves room for the GIR result beside the score.
+  viewerChip: { flex: 1.25 },
+  selectedChip: {
+    borderWidth: 2,
+    borderColor: colors.primary,
+    backgroundColor: colors.primaryContainer,
+  },
   score: { height: MARK_SIZE },
 }));

@@ -3,26 +3,33 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Row } from '@/components/common';
-import { sizes, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { getShortName } from './groupText';
-import { PlayerChip } from './PlayerChip';
+import { CHIP_HEIGHT, PlayerChip } from './PlayerChip';
 import { useGroupPlayers } from './useGroupPlayers';
 import { useGroupPolling } from './useGroupPolling';
 import type { GroupTurn } from './useGroupTurn';
 
-export const TURN_STRIP_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
+export const TURN_STRIP_HEIGHT = CHIP_HEIGHT + 2 * spacing.sm;
 
 interface TurnStripProps {
   round: Round;
   turn: GroupTurn;
+  /** Called when the golfer taps a player. */
+  onSelect?: () => void;
 }
 
 /** Every player's live score on the hole of `turn`. The selected player is the one the score keys enter. */
-export function TurnStrip({ round, turn }: TurnStripProps): ReactElement {
+export function TurnStrip({ round, turn, onSelect }: TurnStripProps): ReactElement {
   const players = useGroupPlayers(round);
   useGroupPolling(round.setup.groupId);
   const { holeNumber } = turn.entry.hole;
+
+  function selectPlayer(guestSlot: number | null): void {
+    turn.selectPlayer(guestSlot);
+    onSelect?.();
+  }
 
   function renderChip(player: GroupPlayer): ReactElement {
     const isViewer = player === players[0];
@@ -36,7 +43,7 @@ export function TurnStrip({ round, turn }: TurnStripProps): ReactElement {
         holeNumber={holeNumber}
         isViewer={isViewer}
         isSelected={guestSlot === turn.guestSlot}
-        onPress={isEditable ? () => turn.selectPlayer(guestSlot) : undefined}
+        onPress={isEditable ? () => selectPlayer(guestSlot) : undefined}
       />
     );
   }

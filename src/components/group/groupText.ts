@@ -24,9 +24,10 @@ export function getShortName(player: GroupPlayer, [viewer, ...others]: PlayerLis
 /** "Priya leads by 2", "You won by 1" or "All square". */
 export function describeLead(leaderboard: Ranked<GroupStanding>[], players: PlayerList): string {
   const lead = findGroupLead(leaderboard);
-  if (!lead) return leaderboard[0]?.isTied ? 'All square' : 'No scores to compare';
-
   const isFinished = isGroupFinished(players);
+  if (!lead && leaderboard[0]?.isTied) return 'All square';
+  if (!lead) return isFinished ? 'No scores to compare' : 'No leader yet';
+
   const names = lead.leaders.map((leader) => getShortName(leader, players));
   if (names.length > 1) {
     const subject = names.length === 2 ? names.join(' and ') : 'Three players';

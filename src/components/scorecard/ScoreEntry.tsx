@@ -78,7 +78,7 @@ export function ScoreEntry({ round, isPaused = false }: ScoreEntryProps): ReactE
   return (
     <Column>
       {groupTurn && cardHole.par !== null ? (
-        <TurnStrip round={round} turn={groupTurn} />
+        <TurnStrip round={round} turn={groupTurn} onSelect={cancelCountdown} />
       ) : (
         <HoleStatus hole={cardHole}>
           {!isHoleScored(holeScore) && (

@@ -75,7 +75,7 @@ function GroupPlayers({ round, groupId }: GroupRoundProps): ReactElement {
         icon="lock-outline"
         tone="neutral"
         title="Only these players see the card"
-        message="Golfers with an account score, finish and post their own round. Shots and notes are never shared."
+        message="Everyone with an account finishes and posts their own round. Shots and notes stay private."
       />
       {selectedPlayer && (
         <PlayerMenu

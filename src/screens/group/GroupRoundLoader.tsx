@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { Round } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 
-import { Button, DetailLayout, EmptyState } from '@/components/common';
+import { Button, DetailLayout, EmptyState, LoadingSkeleton } from '@/components/common';
 import { useOwnedGroup } from '@/components/group/useGroupPlayers';
 import { useGroupPolling } from '@/components/group/useGroupPolling';
 import { RoundLoader } from '@/components/rounds/RoundLoader';
@@ -23,10 +23,18 @@ interface MembershipGuardProps {
 
 function MembershipGuard({ round, children }: MembershipGuardProps): ReactElement {
   const { error } = useGroupPolling(round.setup.groupId);
-  const isRemoved = useOwnedGroup(round) === null && hasErrorStatus(error, 404);
+  const ownedGroup = useOwnedGroup(round);
+  const isRemoved = ownedGroup === null && hasErrorStatus(error, 404);
   const exitGroup = useGroupExit(round);
   // A screen whose golfer leaves the group is already closing, and must not flash this message.
   const isFocused = useIsFocused();
+  if (ownedGroup === undefined) {
+    return (
+      <DetailLayout title="Group card">
+        <LoadingSkeleton shape="cards" />
+      </DetailLayout>
+    );
+  }
   if (children && !isRemoved) return children;
 
   return (

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button, FormTextField, Sheet, Text } from '@/components/common';
+import { getCourseHandicapInputProps } from '@/components/courses/courseHandicapInput';
 import { formatCourseHandicap } from '@/utils/formatGolf';
 import { courseHandicapField } from '@/utils/numberInput';
 
@@ -41,12 +42,7 @@ function CourseHandicapForm({
       <FormTextField
         control={control}
         name="courseHandicap"
-        label={`Course handicap for ${holeCount} holes`}
-        hint="Type +2 for a plus handicap, or leave it blank."
-        // The phone keypad is the only numeric one with a plus sign on both platforms.
-        inputMode="tel"
-        autoComplete="off"
-        maxLength={4}
+        {...getCourseHandicapInputProps(holeCount)}
         autoFocus
         onSubmitEditing={() => submitForm()}
       />

@@ -1,9 +1,7 @@
 import type { GroupPlayer, Timestamp } from '@tap-in/golf-rules';
 
-import { offlineCopyStorage } from '@/services/storage/keyValueStorage';
-
 import type { AppThunk } from '../createStore';
-import { setOfflineCopy } from '../offlineCopies';
+import { readOfflineCopy, setOfflineCopy } from '../offlineCopies';
 
 /** The last card from the server. Screens read other players from it, online and offline. */
 export interface CardCopy {
@@ -18,11 +16,7 @@ export function getCardCopyKey(groupId: string): string {
 }
 
 export function readCardCopy(groupId: string): AppThunk<Promise<CardCopy | undefined>> {
-  return async (_dispatch, _getState, { database }) => {
-    const key = getCardCopyKey(groupId);
-    const copy = await database.execute((orm) => offlineCopyStorage.readValue(orm, key));
-    return copy as CardCopy | undefined;
-  };
+  return readOfflineCopy(getCardCopyKey(groupId));
 }
 
 /** Shows a queued change of the members before the server has it. */

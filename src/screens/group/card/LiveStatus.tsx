@@ -33,7 +33,7 @@ export function LiveStatus({ groupId, isFinished }: LiveStatusProps): ReactEleme
     if (isFinished) return <Badge icon="flag-checkered" tone="neutral" label="Final" />;
     if (error) return <Badge icon="cloud-off-outline" tone="neutral" label="Offline" />;
     if (checkedAt === staleCheckedAt) return <Badge tone="neutral" label="Updating" />;
-    return <Badge icon="circle-medium" label="Live" />;
+    return <Badge icon="record" label="Live" />;
   }
 
   return (

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button, FormTextField, Sheet } from '@/components/common';
+import { getCourseHandicapInputProps } from '@/components/courses/courseHandicapInput';
 import type { PlayerInput } from '@/store/groups/ownerActions';
 import { formatCourseHandicap } from '@/utils/formatGolf';
 import { courseHandicapField } from '@/utils/numberInput';
@@ -27,7 +28,14 @@ interface PlayerSheetProps {
   onClose: () => void;
 }
 
-function PlayerForm({ player, layout, onSave, onRemove, onClose }: PlayerSheetProps): ReactElement {
+/** A guest's name, course handicap and tee, or the tee of a golfer to invite. */
+export function PlayerSheet({
+  player,
+  layout,
+  onSave,
+  onRemove,
+  onClose,
+}: PlayerSheetProps): ReactElement {
   const [tee, setTee] = useState(player.tee);
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(playerSchema),
@@ -41,10 +49,16 @@ function PlayerForm({ player, layout, onSave, onRemove, onClose }: PlayerSheetPr
     onClose();
     onSave({ ...player, ...values, tee });
   });
+  const isGuest = player.userId === null;
 
   return (
-    <>
-      {player.userId === null && (
+    <Sheet
+      title={isGuest ? 'Guest' : player.name}
+      subtitle={isGuest ? 'You keep their score.' : 'They can pick another tee when they accept.'}
+      onClose={onClose}
+      footer={<Button label={onRemove ? 'Save' : 'Add to group'} onPress={submitForm} />}
+    >
+      {isGuest && (
         <>
           <FormTextField
             control={control}
@@ -61,35 +75,13 @@ function PlayerForm({ player, layout, onSave, onRemove, onClose }: PlayerSheetPr
           <FormTextField
             control={control}
             name="courseHandicap"
-            label={`Course handicap for ${tee.card.length} holes`}
-            hint="For net scores. Type +2 for a plus handicap, or leave it blank."
-            // The phone keypad is the only numeric one with a plus sign on both platforms.
-            inputMode="tel"
-            autoComplete="off"
-            maxLength={4}
+            {...getCourseHandicapInputProps(tee.card.length)}
             onSubmitEditing={() => submitForm()}
           />
         </>
       )}
       <TeeField layout={layout} value={tee} onChange={setTee} />
-      <Button label={onRemove ? 'Save' : 'Add to group'} onPress={submitForm} />
       {onRemove && <Button label="Remove from group" variant="dangerText" onPress={onRemove} />}
-    </>
-  );
-}
-
-/** A guest's name, course handicap and tee, or the tee of a golfer to invite. */
-export function PlayerSheet(props: PlayerSheetProps): ReactElement {
-  const { userId, name } = props.player;
-  return (
-    <Sheet
-      title={userId === null ? 'Guest' : name}
-      subtitle={
-        userId === null ? 'You keep their score.' : 'They can pick another tee when they accept.'
-      }
-      onClose={props.onClose}
-    >
-      <PlayerForm {...props} />
     </Sheet>
   );
 }
