@@ -54,6 +54,7 @@ test('hole play', async ({ openPhone }) => {
 
   await openScreen(page, 'HolePlay', { roundId: round.id });
   await waitForCatalog(page);
+  await expect(page.getByText('Center · yd')).toBeVisible();
   await captureState(page, 'round-play-blank');
 
   await page.getByRole('radio', { name: '5 strokes' }).click();
@@ -104,6 +105,7 @@ test('course without a card', async ({ openPhone }) => {
 
   await openScreen(page, 'HolePlay', { roundId: round.id });
   await waitForCatalog(page);
+  await expect(page.getByText("What's the par?")).toBeVisible();
   await captureState(page, 'round-play-unknown-par');
   await pressButton(page, /^Scorecard/);
   await captureState(page, 'round-scorecard-strokes-only');

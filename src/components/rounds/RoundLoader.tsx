@@ -8,6 +8,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRound } from '@/hooks/useRound';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsRoundLocked } from '@/store/premium/premiumSelectors';
+import { selectIsRestoring } from '@/store/sync/syncSlice';
 
 function DeletedRoundState(): ReactElement | null {
   const navigation = useAppNavigation();
@@ -32,13 +33,14 @@ interface RoundLoaderProps {
 /** Renders a screen of one of the golfer's rounds, or its loading, locked or deleted state. */
 export function RoundLoader({ roundId, children }: RoundLoaderProps): ReactElement {
   const round = useRound(roundId);
+  const isRestoring = useAppSelector(selectIsRestoring);
   const isLocked = useAppSelector((state) => selectIsRoundLocked(state, roundId));
   if (isLocked) return <Paywall feature="archive" />;
   if (round) return children(round);
 
   return (
     <DetailLayout title="Round">
-      {round === null ? <DeletedRoundState /> : <LoadingSkeleton shape="cards" />}
+      {round === null && !isRestoring ? <DeletedRoundState /> : <LoadingSkeleton shape="cards" />}
     </DetailLayout>
   );
 }

@@ -23,8 +23,11 @@ export function listSummaryFigures(summary: RoundSummary): { label: string; valu
       { label: 'Differential', value: formatDecimal(summary.differential) },
     ];
   }
+  const { eagle, birdie, par } = summary.tallies.scores;
   return [
-    { label: 'Net', value: formatInteger(summary.net) },
+    summary.net === null
+      ? { label: 'Par or better', value: formatInteger(eagle + birdie + par) }
+      : { label: 'Net', value: formatInteger(summary.net) },
     { label: 'Fairways', value: formatPercent(calculateFairwayRate(summary.tallies.fairways)) },
     { label: 'GIR', value: formatPercent(calculateSuccessRate(summary.tallies.greens)) },
     { label: 'Putts', value: formatInteger(summary.putts) },

@@ -38,7 +38,8 @@ export function SummaryActions({ summary }: { summary: RoundSummary }): ReactEle
     if (summary.isPosted || summary.visibility === 'private') {
       return { label: 'Done', onPress: navigation.goBack };
     }
-    return { label: 'Post round', onPress: handlePost };
+    const icon = summary.visibility === 'public' ? 'earth' : 'account-group';
+    return { label: 'Post round', icon, onPress: handlePost };
   }
 
   const nextStep = getNextStep();
