@@ -6,6 +6,7 @@ import type { OutboxEntry } from '@/services/storage/outboxStorage';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import {
   discardOutboxEntry,
+  isEntryDiscardable,
   retryOutboxEntry,
   synchronizeAccount,
 } from '@/store/sync/outboxThunks';
@@ -13,6 +14,7 @@ import { selectPendingEntries, selectRejectedEntries } from '@/store/sync/syncSl
 
 function RejectedRow({ entry }: { entry: OutboxEntry }): ReactElement {
   const dispatch = useAppDispatch();
+  const isDiscardable = isEntryDiscardable(entry);
   return (
     <ListRow
       title={entry.description}
@@ -25,12 +27,14 @@ function RejectedRow({ entry }: { entry: OutboxEntry }): ReactElement {
             color="primary"
             onPress={() => dispatch(retryOutboxEntry(entry))}
           />
-          <IconButton
-            icon="close"
-            label={`Dismiss: ${entry.description}`}
-            color="onSurfaceVariant"
-            onPress={() => dispatch(discardOutboxEntry(entry))}
-          />
+          {isDiscardable && (
+            <IconButton
+              icon="close"
+              label={`Dismiss: ${entry.description}`}
+              color="onSurfaceVariant"
+              onPress={() => dispatch(discardOutboxEntry(entry))}
+            />
+          )}
         </>
       }
     />
@@ -42,6 +46,7 @@ export function SyncStatusSheet({ onClose }: { onClose: () => void }): ReactElem
   const pendingEntries = useAppSelector(selectPendingEntries);
   const rejectedEntries = useAppSelector(selectRejectedEntries);
   const [isSyncing, startSync] = useTransition();
+  const hasEntries = pendingEntries.length + rejectedEntries.length > 0;
   const pendingDescriptions = [...new Set(pendingEntries.map((entry) => entry.description))];
 
   return (
@@ -56,11 +61,11 @@ export function SyncStatusSheet({ onClose }: { onClose: () => void }): ReactElem
         />
       }
     >
-      {pendingEntries.length > 0 ? (
+      {hasEntries ? (
         <Notice
           icon="cellphone-check"
           title="Safe on this phone"
-          message="These go out by themselves as soon as you have signal."
+          message="Anything waiting goes out by itself as soon as you have signal."
         />
       ) : (
         <Notice
@@ -69,7 +74,7 @@ export function SyncStatusSheet({ onClose }: { onClose: () => void }): ReactElem
           message="Scoring, maps and stats all work without signal."
         />
       )}
-      {pendingEntries.length + rejectedEntries.length > 0 && (
+      {hasEntries && (
         <RowGroup>
           {rejectedEntries.map((entry) => (
             <RejectedRow key={entry.id} entry={entry} />

@@ -39,6 +39,13 @@ export function retryOutboxEntry(entry: OutboxEntry): AppThunk<Promise<boolean>>
   return writeAndSync((orm) => setOutboxRejection(orm, entry, null));
 }
 
+/** A round's entry is what keeps a pull from replacing its unsent scores. */
+export function isEntryDiscardable({ mutation }: OutboxEntry): boolean {
+  return (
+    mutation.operation !== 'putRound' || mutation.args.roundInput.progress.status === 'deleted'
+  );
+}
+
 export function discardOutboxEntry(entry: OutboxEntry): AppThunk<Promise<boolean>> {
   return writeAndSync((orm) => deleteOutboxEntry(orm, entry));
 }
