@@ -121,8 +121,10 @@ test('demo invitation and finished group', async ({ openPhone }) => {
   const page = await openPhone(alex);
   const invitationCard = page.getByRole('button', { name: /June invited you to play/ });
   await expect(invitationCard).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
   await captureState(page, 'group-invitation-card');
   await invitationCard.click();
+  await expect(page.getByRole('radiogroup', { name: 'Tee', exact: true })).toBeVisible();
   await captureState(page, 'group-invitation');
 
   const { items } = await callApi(alex, 'GET', '/groups/changes');

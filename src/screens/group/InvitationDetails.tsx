@@ -1,3 +1,4 @@
+import { adaptInvitedTee, type TeeSnapshot } from '@tap-in/golf-rules';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -12,6 +13,7 @@ import {
   SwitchRow,
   Text,
 } from '@/components/common';
+import { usePreferredTeeId } from '@/components/courses/usePreferredTeeId';
 import { useRoundStart } from '@/components/courses/useRoundStart';
 import { CourseArtwork } from '@/components/map/CourseArtwork';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -76,10 +78,14 @@ export function InvitationDetails({ invitation, onAnswer }: InvitationDetailsPro
   const navigation = useAppNavigation();
   const { requestStartWith, promptSheet } = useRoundStart();
   const { groupId, courseId, courseName, holesPlayed } = invitation;
-  const [tee, setTee] = useState(invitation.tee);
+  const [chosenTee, setChosenTee] = useState<TeeSnapshot>();
   const [manualCourseHandicap, setManualCourseHandicap] = useState<number | null>(null);
   const [countsForHandicap, setCountsForHandicap] = useState(true);
-  const layout = useCourseLayout({ courseId, holesPlayed, card: tee.card });
+  const layout = useCourseLayout({ courseId, holesPlayed, card: invitation.tee.card });
+  const preferredTeeId = usePreferredTeeId({ id: courseId });
+  const tee =
+    chosenTee ??
+    (layout ? adaptInvitedTee(invitation.tee, layout, preferredTeeId) : invitation.tee);
 
   function handleAccept(): void {
     onAnswer();
@@ -106,7 +112,7 @@ export function InvitationDetails({ invitation, onAnswer }: InvitationDetailsPro
       }
     >
       <OtherPlayers invitation={invitation} />
-      <TeeField layout={layout} value={tee} onChange={setTee} />
+      <TeeField layout={layout} value={tee} onChange={setChosenTee} />
       <CourseHandicapCard
         snapshot={{ ...tee, courseName, holesPlayed }}
         manualCourseHandicap={manualCourseHandicap}

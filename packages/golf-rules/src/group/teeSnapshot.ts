@@ -2,7 +2,7 @@ import type { GuestInput } from './guestEdits';
 import type { TeeSnapshot } from './types';
 import { divideRoundingHalfUp } from '../arithmetic';
 import { buildLayoutSnapshot, type RoundLayout } from '../course/roundSetup';
-import { resolveTee } from '../course/tees';
+import { getDefaultTee, getTeeForGender, resolveTee } from '../course/tees';
 import type { CourseCard, Tee } from '../course/types';
 
 /** Drops the other fields of a round's or a player's setup. */
@@ -22,6 +22,20 @@ export function resolveSnapshotTee(course: CourseCard, snapshot: TeeSnapshot): T
     name: snapshot.teeName,
     gender: snapshot.gender,
   });
+}
+
+/** The markers of `invitedTee`, rated for the gender of the tee that the invited golfer last played. */
+export function adaptInvitedTee(
+  invitedTee: TeeSnapshot,
+  layout: Omit<RoundLayout, 'tee'>,
+  preferredTeeId = invitedTee.teeId,
+): TeeSnapshot {
+  const { course } = layout;
+  const { gender } = getDefaultTee(course, preferredTeeId);
+  if (gender === invitedTee.gender) return invitedTee;
+
+  const tee = getTeeForGender(course, resolveSnapshotTee(course, invitedTee), gender);
+  return buildTeeSnapshot({ ...layout, tee });
 }
 
 /** Keeps the player's tee, and scales their course handicap to the number of holes in `layout`. */

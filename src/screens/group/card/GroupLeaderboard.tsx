@@ -66,5 +66,5 @@ export function GroupLeaderboard({
 
 const styles = StyleSheet.create({
   headline: { minHeight: 124, flexGrow: 1, maxHeight: 200, justifyContent: 'flex-end' },
-  headlineText: { maxWidth: '72%' },
+  headlineText: { maxWidth: '62%' },
 });

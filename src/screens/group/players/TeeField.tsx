@@ -1,7 +1,10 @@
 import { buildTeeSnapshot, resolveSnapshotTee, type TeeSnapshot } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 
+import { ListRow, RowGroup } from '@/components/common';
+import { formatTee } from '@/components/courses/formatCourse';
 import { TeePicker } from '@/components/courses/TeePicker';
+import { formatRatingAndSlope } from '@/utils/formatGolf';
 
 import type { CourseLayout } from '../useCourseLayout';
 
@@ -12,8 +15,17 @@ interface TeeFieldProps {
   onChange: (tee: TeeSnapshot) => void;
 }
 
-export function TeeField({ layout, value, onChange }: TeeFieldProps): ReactElement | null {
-  if (!layout) return null;
+export function TeeField({ layout, value, onChange }: TeeFieldProps): ReactElement {
+  if (!layout) {
+    return (
+      <RowGroup>
+        <ListRow
+          title={formatTee({ name: value.teeName, gender: value.gender })}
+          value={formatRatingAndSlope(value)}
+        />
+      </RowGroup>
+    );
+  }
   return (
     <TeePicker
       course={layout.course}
