@@ -1,9 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { z } from 'zod';
 
-import { ListRow, Notice, RowGroup, SectionHeader } from '@/components/common';
+import { ErrorNotice, ListRow, RowGroup, SectionHeader } from '@/components/common';
 import type { Session } from '@/services/api/api';
-import { describeError } from '@/services/api/apiError';
 import { zSession } from '@/services/api/generated/schemas/zod.gen';
 import { fetchValidated, sendRequest } from '@/services/api/httpClient';
 import type { Services } from '@/services/services';
@@ -56,9 +55,7 @@ export function AccountSection({
   return (
     <>
       <SectionHeader title="Test logins" />
-      {error ? (
-        <Notice icon="alert-circle-outline" tone="error" message={describeError(error)} />
-      ) : null}
+      <ErrorNotice error={error} />
       <RowGroup>
         {TEST_LOGINS.map(({ title, subtitle, username }) => (
           <ListRow

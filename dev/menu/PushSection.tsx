@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { ListRow, Notice, RowGroup, SectionHeader, SwitchRow } from '@/components/common';
-import { describeError } from '@/services/api/apiError';
+import { ErrorNotice, ListRow, RowGroup, SectionHeader, SwitchRow } from '@/components/common';
 import { zNotification } from '@/services/api/generated/schemas/zod.gen';
 import { fetchValidated } from '@/services/api/httpClient';
 
@@ -15,6 +14,7 @@ const EVENTS = [
   },
   { event: 'kudos', title: 'Kudos', subtitle: 'On the newest posted round' },
   { event: 'comment', title: 'Comment', subtitle: 'On the newest posted round' },
+  { event: 'leagueApproval', title: 'League approval', subtitle: 'For a new private league' },
 ];
 
 const ERROR_MESSAGES = { post_not_found: 'Post a round first.' };
@@ -42,13 +42,7 @@ export function PushSection({
   return (
     <>
       <SectionHeader title="Push" />
-      {error ? (
-        <Notice
-          icon="bell-off-outline"
-          tone="error"
-          message={describeError(error, ERROR_MESSAGES)}
-        />
-      ) : null}
+      <ErrorNotice error={error} messagesByCode={ERROR_MESSAGES} />
       <RowGroup>
         {EVENTS.map(({ event, ...rowProps }) => (
           <ListRow key={event} {...rowProps} onPress={() => emitEvent(event).catch(setError)} />

@@ -10,11 +10,30 @@ import { NotFoundError } from '../src/errors';
 import { putComment } from '../src/modules/comments/queries';
 import { followUser } from '../src/modules/follows/queries';
 import { giveKudos } from '../src/modules/kudos/queries';
+import { joinLeague, setMemberRole } from '../src/modules/leagues/membership';
+import { createLeague } from '../src/modules/leagues/ownership';
 import { listNotifications } from '../src/modules/notifications/queries';
 import { listUserPosts } from '../src/modules/posts/queries';
 import { requireSession } from '../src/plugins/authentication';
 
-const eventSchema = z.enum(['follow', 'kudos', 'comment']);
+const eventSchema = z.enum(['follow', 'kudos', 'comment', 'leagueApproval']);
+
+async function approveForNewLeague(
+  db: Database,
+  owner: User,
+  userId: string,
+  now: Timestamp,
+): Promise<void> {
+  const league = await createLeague(
+    db,
+    owner,
+    randomUUID(),
+    { name: 'Sunday Skins', isPrivate: true },
+    now,
+  );
+  await joinLeague(db, userId, league, now);
+  await setMemberRole(db, owner.id, { leagueId: league.id, userId }, 'member', now);
+}
 
 /** Each event has a new actor, because a repeated follow or kudos notifies nobody. */
 async function createEvent(
@@ -27,6 +46,7 @@ async function createEvent(
   const actor = await upsertTestUser(db, { username, displayName: 'Pat Quinn' }, now);
   const followKey = { followerId: actor.id, followeeId: recipient.id };
   if (event === 'follow') return followUser(db, followKey, now);
+  if (event === 'leagueApproval') return approveForNewLeague(db, actor, recipient.id, now);
 
   const { items } = await listUserPosts(db, recipient, recipient.id, { limit: 1 }, now);
   const roundId = items[0]?.id;

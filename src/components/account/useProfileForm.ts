@@ -4,7 +4,7 @@ import { useForm, type Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { UpdateAccountApiArg } from '@/services/api/api';
-import { describeError, parseApiError } from '@/services/api/apiError';
+import { parseApiError } from '@/services/api/apiError';
 import { useUpdateAccountMutation } from '@/store/account/accountQueries';
 import { selectAccount } from '@/store/account/accountSlice';
 import { useAppSelector } from '@/store/hooks';
@@ -31,8 +31,8 @@ interface ProfileForm {
   control: ProfileControl;
   isSaving: boolean;
   isSaved: boolean;
-  /** Describes a failed save that no field is the cause of. */
-  failure: string | null;
+  /** The error of a failed save that no field is the cause of. */
+  error: unknown;
   saveProfile(): Promise<void>;
 }
 
@@ -60,7 +60,7 @@ export function useProfileForm(additionalChanges?: UpdateAccountApiArg['body']):
     control,
     isSaving: isLoading,
     isSaved: isSuccess,
-    failure: error && !isUsernameTakenError(error) ? describeError(error) : null,
+    error: isUsernameTakenError(error) ? undefined : error,
     saveProfile,
   };
 }

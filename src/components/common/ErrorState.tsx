@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { describeError, isUnreachableError } from '@/services/api/apiError';
+import { describeError, hasErrorStatus, isUnreachableError } from '@/services/api/apiError';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -11,6 +11,17 @@ interface ErrorStateProps {
 }
 
 export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
+  // A retry can't change a refusal.
+  if (hasErrorStatus(error, 403, 404)) {
+    return (
+      <EmptyState
+        icon="eye-off-outline"
+        title="This is hidden"
+        message="It was deleted, or it isn't shared with you."
+      />
+    );
+  }
+
   const isUnreachable = isUnreachableError(error);
   return (
     <EmptyState

@@ -20,7 +20,8 @@ export interface ListLayoutProps<Item> extends LayoutProps {
   renderItem: (item: Item) => ReactElement;
   /** Rows are separated by a divider, cards by a gap. */
   shape?: 'rows' | 'cards';
-  emptyState: ReactElement;
+  /** Omitted for a list that always has an item. */
+  emptyState?: ReactElement;
   /** Stays under the header while the list scrolls, as a search field does. */
   toolbar?: ReactNode;
   /** Scrolls after the last item. `children` scroll before the first. */

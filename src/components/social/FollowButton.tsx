@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/common';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { UserListing } from '@/services/api/api';
 import { selectAccount } from '@/store/account/accountSlice';
-import { useAppSelector } from '@/store/hooks';
-import { selectIsRelationQueued } from '@/store/social/relationshipActions';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { changeRelationship, selectIsRelationQueued } from '@/store/social/relationshipActions';
 
 import { QueuedBadge } from './QueuedBadge';
 import { RelationshipSheet } from './RelationshipSheet';
-import { useRelationshipChange } from './useRelationshipChange';
 
 interface FollowButtonProps {
   golfer: UserListing;
@@ -24,9 +24,10 @@ function getFollowLabel({ golfer, isCompact }: FollowButtonProps): string {
 
 /** Follows, cancels a request or unfollows, by the current status. Absent for the golfer's own account. */
 export function FollowButton({ golfer, isCompact }: FollowButtonProps): ReactElement | null {
+  const dispatch = useAppDispatch();
   const isOwnAccount = useAppSelector((state) => selectAccount(state).id === golfer.id);
   const isQueued = useAppSelector((state) => selectIsRelationQueued(state, 'followee', golfer.id));
-  const { runningOperation, runOperation } = useRelationshipChange(golfer);
+  const { isPending, runAction } = useAsyncAction();
   const [isConfirming, setIsConfirming] = useState(false);
   if (isOwnAccount) return null;
   if (isQueued) return <QueuedBadge />;
@@ -37,12 +38,12 @@ export function FollowButton({ golfer, isCompact }: FollowButtonProps): ReactEle
       label: followLabel,
       spokenLabel: `${followLabel} ${golfer.displayName}`,
       variant: isCompact ? 'tonal' : 'filled',
-      onPress: () => runOperation('followUser'),
+      onPress: () => runAction(() => dispatch(changeRelationship('followUser', golfer))),
     },
     pending: {
       label: isCompact ? 'Requested' : 'Cancel request',
       spokenLabel: `Cancel request to ${golfer.displayName}`,
-      onPress: () => runOperation('unfollowUser'),
+      onPress: () => runAction(() => dispatch(changeRelationship('unfollowUser', golfer))),
     },
     accepted: {
       label: 'Following',
@@ -57,7 +58,7 @@ export function FollowButton({ golfer, isCompact }: FollowButtonProps): ReactEle
       <Button
         variant="outlined"
         isCompact={isCompact}
-        isLoading={runningOperation !== null}
+        isLoading={isPending}
         {...propsByStatus[golfer.followStatus]}
       />
       {isConfirming && (

@@ -1,10 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 
-import { ActionSheet, IconButton } from '@/components/common';
+import { MenuButton } from '@/components/common';
 import type { UserListing, UserSummary } from '@/services/api/api';
 import type { ColorName } from '@/theme';
 
-import { RelationshipSheet, type ConfirmedOperation } from './RelationshipSheet';
+import { RelationshipSheet } from './RelationshipSheet';
 import { ReportSheet } from './ReportSheet';
 
 interface GolferMenuButtonProps {
@@ -13,63 +13,50 @@ interface GolferMenuButtonProps {
 }
 
 /** Opens the actions on another golfer: unfollow, remove as a follower, report and block. */
-export function GolferMenuButton({
-  golfer,
-  color = 'onSurfaceVariant',
-}: GolferMenuButtonProps): ReactElement {
-  const [openSheet, setOpenSheet] = useState<'menu' | 'report' | null>(null);
-  const [operation, setOperation] = useState<ConfirmedOperation | null>(null);
-
+export function GolferMenuButton({ golfer, color }: GolferMenuButtonProps): ReactElement {
   return (
-    <>
-      <IconButton
-        icon="dots-horizontal"
-        label={`Options for ${golfer.displayName}`}
-        color={color}
-        onPress={() => setOpenSheet('menu')}
-      />
-      {openSheet === 'menu' && (
-        <ActionSheet
-          title={golfer.displayName}
-          subtitle={`@${golfer.username}`}
-          onClose={() => setOpenSheet(null)}
-          actions={[
-            {
-              label: 'Unfollow',
-              icon: 'account-minus-outline',
-              isHidden: golfer.followStatus !== 'accepted',
-              onPress: () => setOperation('unfollowUser'),
-            },
-            {
-              label: 'Remove follower',
-              icon: 'account-remove-outline',
-              isHidden: golfer.followerStatus !== 'accepted',
-              onPress: () => setOperation('removeFollower'),
-            },
-            { label: 'Report', icon: 'flag-outline', onPress: () => setOpenSheet('report') },
-            {
-              label: 'Block',
-              icon: 'cancel',
-              isDestructive: true,
-              onPress: () => setOperation('blockUser'),
-            },
-          ]}
-        />
-      )}
-      {openSheet === 'report' && (
-        <ReportSheet
-          title={`Report ${golfer.displayName}`}
-          subject={{ subjectType: 'user', subjectId: golfer.id }}
-          onClose={() => setOpenSheet(null)}
-        />
-      )}
-      {operation && (
-        <RelationshipSheet
-          golfer={golfer}
-          operation={operation}
-          onClose={() => setOperation(null)}
-        />
-      )}
-    </>
+    <MenuButton
+      label={`Options for ${golfer.displayName}`}
+      color={color}
+      title={golfer.displayName}
+      subtitle={`@${golfer.username}`}
+      actions={[
+        {
+          label: 'Unfollow',
+          icon: 'account-minus-outline',
+          isHidden: golfer.followStatus !== 'accepted',
+          renderSheet: (onClose) => (
+            <RelationshipSheet golfer={golfer} operation="unfollowUser" onClose={onClose} />
+          ),
+        },
+        {
+          label: 'Remove follower',
+          icon: 'account-remove-outline',
+          isHidden: golfer.followerStatus !== 'accepted',
+          renderSheet: (onClose) => (
+            <RelationshipSheet golfer={golfer} operation="removeFollower" onClose={onClose} />
+          ),
+        },
+        {
+          label: 'Report',
+          icon: 'flag-outline',
+          renderSheet: (onClose) => (
+            <ReportSheet
+              title={`Report ${golfer.displayName}`}
+              subject={{ subjectType: 'user', subjectId: golfer.id }}
+              onClose={onClose}
+            />
+          ),
+        },
+        {
+          label: 'Block',
+          icon: 'cancel',
+          isDestructive: true,
+          renderSheet: (onClose) => (
+            <RelationshipSheet golfer={golfer} operation="blockUser" onClose={onClose} />
+          ),
+        },
+      ]}
+    />
   );
 }

@@ -21,11 +21,9 @@ const CONFIRMATIONS = {
   },
 };
 
-export type ConfirmedOperation = keyof typeof CONFIRMATIONS;
-
 interface RelationshipSheetProps {
   golfer: UserSummary;
-  operation: ConfirmedOperation;
+  operation: keyof typeof CONFIRMATIONS;
   onClose: () => void;
 }
 

@@ -1,11 +1,10 @@
 import { EMAIL_CODE_LENGTH, EMAIL_CODE_LIFETIME_MINUTES } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 
-import { Button, Text } from '@/components/common';
+import { Button, CodeField, Text } from '@/components/common';
+import { HeadlineLayout } from '@/components/social/HeadlineLayout';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { AuthLayout } from './AuthLayout';
-import { CodeField } from './CodeField';
 import { describeEmailSignInError } from './signInErrors';
 import { useCodeEntry } from './useCodeEntry';
 
@@ -15,12 +14,23 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactEleme
   const { code, error, resendDelaySeconds } = entry;
 
   return (
-    <AuthLayout title="Check your email" subtitle="Your code is on its way.">
+    <HeadlineLayout title="Check your email" subtitle="Your code is on its way.">
       <Text variant="bodyLarge" color="onSurfaceVariant" aria-live="polite">
         We sent a {entry.isResent ? 'new' : `${EMAIL_CODE_LENGTH}-digit`} code to{' '}
         <Text variant="bodyStrong">{email}</Text>
       </Text>
-      <CodeField code={code} isInvalid={Boolean(error) && code === ''} onChange={entry.enterCode} />
+      <CodeField
+        label={`${EMAIL_CODE_LENGTH}-digit code`}
+        length={EMAIL_CODE_LENGTH}
+        value={code}
+        isInvalid={Boolean(error) && code === ''}
+        onChangeText={(text) =>
+          entry.enterCode(text.replace(/\D/g, '').slice(0, EMAIL_CODE_LENGTH))
+        }
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
+      />
       {error ? (
         <Text role="alert" variant="label" color="error">
           {describeEmailSignInError(error)}
@@ -50,6 +60,6 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactEleme
           onPress={entry.resendCode}
         />
       )}
-    </AuthLayout>
+    </HeadlineLayout>
   );
 }

@@ -4,10 +4,9 @@ import { HomeCourseRow } from '@/components/account/HomeCourseRow';
 import { PrivateAccountRow } from '@/components/account/PrivateAccountRow';
 import { ProfileFields } from '@/components/account/ProfileFields';
 import { useProfileForm } from '@/components/account/useProfileForm';
-import { Button, Notice, RowGroup } from '@/components/common';
+import { Button, ErrorNotice, RowGroup } from '@/components/common';
+import { HeadlineLayout } from '@/components/social/HeadlineLayout';
 import { useSession } from '@/hooks/useSession';
-
-import { AuthLayout } from './AuthLayout';
 
 export function OnboardingScreen(): ReactElement {
   const { signOut } = useSession();
@@ -16,16 +15,14 @@ export function OnboardingScreen(): ReactElement {
   const form = useProfileForm({ homeCourseId, isPrivate });
 
   return (
-    <AuthLayout
+    <HeadlineLayout
       onBack={signOut}
       title="You're up"
       subtitle="Pick a username to tee off."
       courseId={homeCourseId}
       footer={
         <>
-          {form.failure && (
-            <Notice icon="alert-circle-outline" tone="error" message={form.failure} />
-          )}
+          <ErrorNotice error={form.error} />
           <Button label="Start playing" isLoading={form.isSaving} onPress={form.saveProfile} />
         </>
       }
@@ -35,6 +32,6 @@ export function OnboardingScreen(): ReactElement {
         <HomeCourseRow courseId={homeCourseId} onChange={setHomeCourseId} />
         <PrivateAccountRow isPrivate={isPrivate} onChange={setIsPrivate} />
       </RowGroup>
-    </AuthLayout>
+    </HeadlineLayout>
   );
 }

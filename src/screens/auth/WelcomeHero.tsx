@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { HillsIllustration, Text } from '@/components/common';
+import { HillsBackdrop } from '@/components/map/HillsBackdrop';
 import { createThemedStyles, spacing } from '@/theme';
-
-import { HillsBackdrop } from './HillsBackdrop';
 
 /** The empty sky at the top of the illustration, which the text may cover. */
 const SKY_OVERLAP = 28;

@@ -11,7 +11,6 @@ export function openNotificationSubject(
   const id = subjectId ?? actor.id;
   const openProfile = (): void => navigation.navigate('GolferProfile', { userId: id });
   const openPost = (): void => navigation.navigate('Post', { roundId: id, section: 'comments' });
-  const openLeague = (): void => navigation.navigate('League', { leagueId: id });
 
   const actionsByKind: Record<Notification['kind'], () => void> = {
     follow_request: () => navigation.navigate('FollowRequests'),
@@ -20,8 +19,8 @@ export function openNotificationSubject(
     kudos: openPost,
     comment: openPost,
     group_invitation: () => navigation.navigate('GroupInvitation', { groupId: id }),
-    league_request: openLeague,
-    league_approval: openLeague,
+    league_request: () => navigation.navigate('LeagueMembers', { leagueId: id }),
+    league_approval: () => navigation.navigate('League', { leagueId: id }),
   };
   actionsByKind[kind]();
 }

@@ -34,7 +34,7 @@ export function LeaguesScreen(): ReactElement {
       emptyState={
         <EmptyState
           title="Play for something"
-          message="Start a league for your club or your regular group, and every posted round counts."
+          message="Start a league for your club or your regular group, and see who leads on gross, net and average."
         >
           <Button label="Create a league" onPress={openLeagueForm} />
         </EmptyState>

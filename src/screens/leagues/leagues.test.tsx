@@ -10,7 +10,8 @@ import { createTestUser } from '@test/server/users';
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
-  useLinkingURL: jest.fn(),
+  getLinkingURL: jest.fn(),
+  clearInitialURL: jest.fn(),
 }));
 
 const league: League = {
@@ -85,7 +86,7 @@ describe('the league page', () => {
 
 describe('joining with a code', () => {
   beforeEach(() => {
-    jest.mocked(Linking.useLinkingURL).mockReturnValue(null);
+    jest.mocked(Linking.getLinkingURL).mockReturnValue(null);
     mockServer.use(
       defineRoute<{ inviteCode: string }>('post', '/leagues/invitations/preview', ({ body }) =>
         body.inviteCode === 'K7M2QX'
@@ -111,8 +112,28 @@ describe('joining with a code', () => {
     expect(await screen.findByText(/No league has that code/)).toBeVisible();
   });
 
+  it('finds the code in a pasted invitation', async () => {
+    await renderApp({ route: { name: 'JoinLeague' } });
+
+    await userEvent.paste(
+      screen.getByLabelText('Invite code'),
+      'Join Dawn Patrol on Tap-In with the code K7M2QX: tapin://join/K7M2QX',
+    );
+
+    expect(await screen.findByRole('button', { name: 'Ask to join' })).toBeVisible();
+  });
+
+  it('clears an invitation link, so that the next sign-in does not open it again', async () => {
+    jest.mocked(Linking.getLinkingURL).mockReturnValue('tapin://join/K7M2QX');
+
+    await renderApp();
+    await screen.findByRole('button', { name: 'Ask to join' });
+
+    expect(Linking.clearInitialURL).toHaveBeenCalled();
+  });
+
   it('opens from an invitation link', async () => {
-    jest.mocked(Linking.useLinkingURL).mockReturnValue('tapin://join/K7M2QX');
+    jest.mocked(Linking.getLinkingURL).mockReturnValue('tapin://join/K7M2QX');
 
     await renderApp();
 

@@ -1,29 +1,24 @@
 import { rankByLowestScore } from '@tap-in/golf-rules';
 
-import type { LeagueMemberScores, UserSummary } from '@/services/api/api';
+import type { Standing } from '@/components/leaderboard/StandingRow';
+import type { LeagueMemberScores } from '@/services/api/api';
 import { formatShortDate } from '@/utils/formatDates';
-import { formatPosition, formatToPar } from '@/utils/formatGolf';
+import { formatToPar } from '@/utils/formatGolf';
 import { formatCount, formatDecimal } from '@/utils/formatNumbers';
 import { joinDetails } from '@/utils/formatText';
 
 export type LeaderboardKind = 'gross' | 'net' | 'average';
 
-interface Result {
-  /** `null` for a member without a score on this leaderboard. */
-  scoreText: string | null;
-  detail: string;
-  strokes?: number;
-  isUnderPar?: boolean;
+export interface LeagueStanding extends Standing {
+  userId: string;
   /** Set when the viewer may open the round. */
   roundId?: string;
 }
 
-export interface Standing extends Result {
-  user: UserSummary;
-  isViewer: boolean;
-  isLeader: boolean;
-  positionText: string;
-}
+type Result = Pick<
+  LeagueStanding,
+  'detail' | 'scoreCaption' | 'scoreText' | 'isUnderPar' | 'roundId'
+>;
 
 function describeResult(scores: LeagueMemberScores, kind: LeaderboardKind): Result {
   if (kind === 'average') {
@@ -43,8 +38,8 @@ function describeResult(scores: LeagueMemberScores, kind: LeaderboardKind): Resu
     scoreText: formatToPar(toPar),
     detail: round
       ? joinDetails(formatShortDate(round.localDate), round.courseName)
-      : 'Followers-only round',
-    strokes,
+      : 'Shared with followers',
+    scoreCaption: String(strokes),
     isUnderPar: toPar < 0,
     roundId: round?.id,
   };
@@ -54,15 +49,15 @@ export function buildStandings(
   members: LeagueMemberScores[],
   kind: LeaderboardKind,
   viewerId: string,
-): Standing[] {
+): LeagueStanding[] {
   const ranking = rankByLowestScore(members, (scores) =>
     kind === 'average' ? scores.recentAverage : (scores[kind]?.toPar ?? null),
   );
   return ranking.map(({ entry, ...rank }) => ({
+    ...rank,
     ...describeResult(entry, kind),
-    user: entry.user,
+    userId: entry.user.id,
+    name: entry.user.displayName,
     isViewer: entry.user.id === viewerId,
-    isLeader: rank.position === 1,
-    positionText: formatPosition(rank),
   }));
 }

@@ -1,19 +1,23 @@
+import { describeError } from '@/services/api/apiError';
 import { useAppDispatch } from '@/store/hooks';
 import { showSnackbar } from '@/store/snackbarSlice';
+import { waitForQueries } from '@/store/waitForQueries';
 
-import { describeLeagueError } from './leagueText';
+import { LEAGUE_ERROR_MESSAGES } from './leagueText';
 
-type AwaitRequest = <Result>(
-  request: { unwrap(): Promise<Result> },
-  onSuccess?: (result: Result) => void,
-) => void;
+type AwaitRequest = (
+  request: Promise<{ error?: unknown }>,
+  onSuccess?: () => void,
+) => Promise<void>;
 
-/** Awaits a league mutation, and tells the golfer when it fails. */
+/** Awaits a league mutation and the refetches that it causes, and tells the golfer when it fails. */
 export function useLeagueRequest(): AwaitRequest {
   const dispatch = useAppDispatch();
-  return (request, onSuccess) => {
-    request
-      .unwrap()
-      .then(onSuccess, (error: unknown) => dispatch(showSnackbar(describeLeagueError(error))));
+
+  return async (request, onSuccess) => {
+    const { error } = await request;
+    if (error) dispatch(showSnackbar(describeError(error, LEAGUE_ERROR_MESSAGES)));
+    else onSuccess?.();
+    await dispatch(waitForQueries());
   };
 }

@@ -7,13 +7,13 @@ import { selectAccount } from '@/store/account/accountSlice';
 import { useAppSelector } from '@/store/hooks';
 import { getLeagueCopyKey, useListLeagueScoresQuery } from '@/store/leagues/leagueQueries';
 
-import { buildStandings, type LeaderboardKind, type Standing } from './standings';
+import { buildStandings, type LeaderboardKind, type LeagueStanding } from './standings';
 
 /** Returns `null` unless the golfer is a member of `league`. */
 export function useStandings(
   { id, role }: League,
   kind: LeaderboardKind,
-): CachedQuery<Standing[]> | null {
+): CachedQuery<LeagueStanding[]> | null {
   const viewerId = useAppSelector((state) => selectAccount(state).id);
   const isMember = hasLeagueRole(role, 'member');
   const scores = useOfflineCopy(

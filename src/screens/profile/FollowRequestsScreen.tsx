@@ -1,15 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Card, EmptyState, PagedListLayout } from '@/components/common';
+import { EmptyState, PagedListLayout } from '@/components/common';
 import { FollowRequestButtons } from '@/components/social/FollowRequestButtons';
-import { GolferRow } from '@/components/social/GolferRow';
-import type { ScreenProps } from '@/navigation/routes';
-import { spacing } from '@/theme';
+import { RequestCard } from '@/components/social/RequestCard';
 
 import { useFollowRequests } from './profileQueries';
 
-export function FollowRequestsScreen({ navigation }: ScreenProps<'FollowRequests'>): ReactElement {
+export function FollowRequestsScreen(): ReactElement {
   const requests = useFollowRequests();
 
   return (
@@ -20,13 +17,9 @@ export function FollowRequestsScreen({ navigation }: ScreenProps<'FollowRequests
       shape="cards"
       getKey={(golfer) => golfer.id}
       renderItem={(golfer) => (
-        <Card style={styles.request}>
-          <GolferRow
-            golfer={golfer}
-            onPress={() => navigation.navigate('GolferProfile', { userId: golfer.id })}
-          />
+        <RequestCard golfer={golfer}>
           <FollowRequestButtons key={golfer.id} golfer={golfer} />
-        </Card>
+        </RequestCard>
       )}
       emptyState={
         <EmptyState
@@ -38,7 +31,3 @@ export function FollowRequestsScreen({ navigation }: ScreenProps<'FollowRequests
     />
   );
 }
-
-const styles = StyleSheet.create({
-  request: { gap: spacing.xs, paddingTop: spacing.xs },
-});

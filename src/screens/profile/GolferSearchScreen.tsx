@@ -3,21 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { Button, EmptyState, ListLayout, SearchField } from '@/components/common';
 import { GolferLinkRow } from '@/components/social/GolferLinkRow';
 import { useGolferSearch } from '@/hooks/useGolferSearch';
-import { useServices } from '@/hooks/useServices';
+import { useTextShare } from '@/hooks/useTextShare';
 import { selectAccount } from '@/store/account/accountSlice';
 import { useAppSelector } from '@/store/hooks';
 
 export function GolferSearchScreen(): ReactElement {
-  const { shareService, crashReporter } = useServices();
+  const shareText = useTextShare();
   const { username } = useAppSelector(selectAccount);
   const [text, setText] = useState('');
   const search = useGolferSearch(text);
-
-  function shareUsername(): void {
-    shareService
-      .shareText(`Follow my golf on Tap-In. I'm @${username}.`)
-      .catch(crashReporter.reportError);
-  }
 
   return (
     <ListLayout
@@ -43,7 +37,7 @@ export function GolferSearchScreen(): ReactElement {
             label="Share my username"
             icon="share-variant"
             variant="outlined"
-            onPress={shareUsername}
+            onPress={() => shareText(`Follow my golf on Tap-In. I'm @${username}.`)}
           />
         </EmptyState>
       }

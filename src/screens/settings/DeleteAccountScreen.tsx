@@ -4,6 +4,7 @@ import {
   Button,
   ConfirmSheet,
   DetailLayout,
+  ErrorNotice,
   IconTile,
   ListRow,
   Notice,
@@ -13,7 +14,6 @@ import {
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useSession } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/routes';
-import { describeError } from '@/services/api/apiError';
 import { selectAccount } from '@/store/account/accountSlice';
 import { useAppSelector } from '@/store/hooks';
 
@@ -26,7 +26,8 @@ const DELETED_DATA = [
   {
     icon: 'account-group-outline',
     title: 'Your friends and leagues',
-    subtitle: 'Follows, kudos, comments and your place on leaderboards',
+    subtitle:
+      'Follows, kudos, comments and your place on leaderboards. A league you own passes to another member',
   },
   {
     icon: 'account-outline',
@@ -46,9 +47,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       title="Delete account"
       footer={
         <>
-          {error !== undefined && (
-            <Notice icon="alert-circle-outline" tone="error" message={describeError(error)} />
-          )}
+          <ErrorNotice error={error} />
           <Button
             label="Delete my account"
             variant="danger"

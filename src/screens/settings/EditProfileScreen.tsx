@@ -9,7 +9,7 @@ import {
   Column,
   DetailLayout,
   DiscardGuard,
-  Notice,
+  ErrorNotice,
   Text,
 } from '@/components/common';
 import type { ScreenProps } from '@/navigation/routes';
@@ -18,7 +18,7 @@ import { useAppSelector } from '@/store/hooks';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
   const { email } = useAppSelector(selectAccount);
-  const { control, failure, isSaved, isSaving, saveProfile } = useProfileForm();
+  const { control, error, isSaved, isSaving, saveProfile } = useProfileForm();
   const { isDirty } = useFormState({ control });
   const [displayName, username] = useWatch({ control, name: ['displayName', 'username'] });
 
@@ -32,7 +32,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
       title="Edit profile"
       footer={
         <>
-          {failure && <Notice icon="alert-circle-outline" tone="error" message={failure} />}
+          <ErrorNotice error={error} />
           <Button label="Save" isLoading={isSaving} onPress={saveProfile} />
         </>
       }

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Card, Column, IconTile, Notice, Row, Text, type IconName } from '@/components/common';
-import { describeError } from '@/services/api/apiError';
+import { Card, Column, ErrorNotice, IconTile, Row, Text, type IconName } from '@/components/common';
 
 interface ExportCardProps {
   icon: IconName;
@@ -35,9 +34,7 @@ export function ExportCard({
           </Column>
         </Row>
         <Text color="onSurfaceVariant">{description}</Text>
-        {error ? (
-          <Notice icon="alert-circle-outline" tone="error" message={describeError(error)} />
-        ) : null}
+        <ErrorNotice error={error} />
         {children}
       </Column>
     </Card>

@@ -36,8 +36,11 @@ const privacy: LegalDocument = {
     {
       heading: 'What other golfers see',
       paragraphs: [
-        'Anyone signed in can find your username and display name. A round is shared when you post it, with the audience you choose. A private account shows its profile and rounds only to followers you approve.',
-        'Players in a group round see each other’s scores. Members of a private league see your scores from posted rounds, including followers-only ones, on its leaderboards.',
+        'Anyone signed in can find your username and display name. Your profile shows your handicap index, home course, followers and the golfers you follow. A round is shared when you post it, with the audience you choose. A private account shows its profile and rounds only to followers you approve.',
+        'Your kudos and comments show to everyone who can see that round.',
+        'Players in a group round see each other’s tee, handicap, strokes, putts and fairways, during the round and after it, whether or not it is posted.',
+        'League members see that you are a member. A public league’s leaderboards use only the rounds that each member may see anyway. In a private league, members also see your scores from posted rounds that aren’t private, even if your account is, without the course, date or card. If a league turns private, you are asked first.',
+        'You and a golfer you block don’t see each other anywhere.',
         'Your email address, shot positions, hole notes and practice are never shown to anyone else.',
       ],
     },

@@ -2,6 +2,7 @@ import { api } from '@/services/api/api';
 
 import type { AppThunk } from '../createStore';
 import { clearCopiesOnRefusal, clearCopiesOnSuccess } from '../social/lostAccess';
+import { waitForQueries } from '../waitForQueries';
 
 export const LEAGUES_COPY_KEY = 'leagues';
 
@@ -59,6 +60,6 @@ export const {
 export function refreshLeagues(): AppThunk<Promise<unknown>> {
   return (dispatch) => {
     dispatch(api.util.invalidateTags(['Leagues']));
-    return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+    return dispatch(waitForQueries());
   };
 }

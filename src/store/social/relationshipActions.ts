@@ -1,4 +1,4 @@
-import { api, type UserSummary } from '@/services/api/api';
+import { type UserSummary } from '@/services/api/api';
 import { describeError, isUnreachableError } from '@/services/api/apiError';
 
 import { blockApi } from './blockQueries';
@@ -7,6 +7,7 @@ import type { AppThunk, RootState } from '../createStore';
 import { showSnackbar } from '../snackbarSlice';
 import { queueMutation } from '../sync/outboxThunks';
 import { selectPendingEntries } from '../sync/syncSlice';
+import { waitForQueries } from '../waitForQueries';
 
 /** Operations on the same `relation` undo each other, so they share an outbox key. */
 const OPERATIONS = {
@@ -87,6 +88,6 @@ export function changeRelationship(
 
     if (error) dispatch(showSnackbar(describeError(error, REJECTION_MESSAGES)));
     else if (operation === 'blockUser') dispatch(showSnackbar(`${golfer.displayName} is blocked.`));
-    await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+    await dispatch(waitForQueries());
   };
 }

@@ -1,27 +1,21 @@
-import { INVITE_CODE_LENGTH, normalizeInviteCode } from '@tap-in/golf-rules';
+import { INVITE_CODE_LENGTH } from '@tap-in/golf-rules';
 import { useEffect, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
-import {
-  Button,
-  DetailLayout,
-  IconTile,
-  ListRow,
-  Notice,
-  RowGroup,
-  TextField,
-} from '@/components/common';
+import { Button, Card, CodeField, ErrorNotice, ListRow, RowGroup, Text } from '@/components/common';
+import { HeadlineLayout } from '@/components/social/HeadlineLayout';
+import { extractInviteCode } from '@/navigation/deepLinks';
 import type { ScreenProps } from '@/navigation/routes';
 import type { League } from '@/services/api/api';
-import { describeError } from '@/services/api/apiError';
 import {
   useAcceptLeagueInvitationMutation,
   usePreviewLeagueInvitationMutation,
 } from '@/store/leagues/leagueQueries';
 
-import { describeLeague, PRIVATE_LEAGUE_DISCLOSURE } from '../leagueText';
+import { LeagueBanner } from '../LeagueBanner';
+import { SharingNotice } from '../SharingNotice';
 import { useLeagueRequest } from '../useLeagueRequest';
 
-const CODE_HINT = `A code has ${INVITE_CODE_LENGTH} letters and numbers. Any member can send you one.`;
 const ERROR_MESSAGES = { league_not_found: 'No league has that code. It may have been replaced.' };
 
 function getJoinLabel({ role, isPrivate }: League): string {
@@ -30,69 +24,78 @@ function getJoinLabel({ role, isPrivate }: League): string {
 }
 
 export function JoinLeagueScreen({ navigation, route }: ScreenProps<'JoinLeague'>): ReactElement {
-  const [text, setText] = useState(route.params?.inviteCode ?? '');
+  const [inviteCode, setInviteCode] = useState(route.params?.inviteCode ?? '');
   const [previewInvitation, preview] = usePreviewLeagueInvitationMutation();
   const [acceptInvitation, acceptance] = useAcceptLeagueInvitationMutation();
   const awaitRequest = useLeagueRequest();
-  const inviteCode = normalizeInviteCode(text);
   const isComplete = inviteCode.length === INVITE_CODE_LENGTH;
   const league = isComplete ? preview.data : undefined;
+  const error = isComplete ? preview.error : undefined;
 
   useEffect(() => {
-    if (isComplete) void previewInvitation({ body: { inviteCode } });
+    if (!isComplete) return;
+    // On a small phone the keyboard would cover the league and what its members see.
+    Keyboard.dismiss();
+    void previewInvitation({ body: { inviteCode } });
   }, [previewInvitation, isComplete, inviteCode]);
 
-  function handleJoin({ id, role }: League): void {
-    const openLeague = (): void => navigation.replace('League', { leagueId: id });
-    if (role === 'none') awaitRequest(acceptInvitation({ body: { inviteCode } }), openLeague);
+  function submitCode(): void {
+    if (!league) return void previewInvitation({ body: { inviteCode } });
+
+    const openLeague = (): void => navigation.replace('League', { leagueId: league.id });
+    if (league.role === 'none')
+      void awaitRequest(acceptInvitation({ body: { inviteCode } }), openLeague);
     else openLeague();
   }
 
   return (
-    <DetailLayout
-      title="Join with a code"
+    <HeadlineLayout
+      title="Join a league"
+      subtitle="Enter its invite code."
       footer={
-        league ? (
+        isComplete && (
           <Button
-            label={getJoinLabel(league)}
-            isLoading={acceptance.isLoading}
-            onPress={() => handleJoin(league)}
-          />
-        ) : (
-          <Button
-            label="Find league"
-            isDisabled={!isComplete}
-            isLoading={preview.isLoading}
-            onPress={() => previewInvitation({ body: { inviteCode } })}
+            label={league ? getJoinLabel(league) : 'Find league'}
+            isLoading={preview.isLoading || acceptance.isLoading}
+            onPress={submitCode}
           />
         )
       }
     >
-      <TextField
+      <CodeField
         label="Invite code"
-        icon="ticket-confirmation-outline"
-        value={text}
-        onChangeText={setText}
+        length={INVITE_CODE_LENGTH}
+        value={inviteCode}
+        isInvalid={Boolean(error)}
+        onChangeText={(text) => setInviteCode(extractInviteCode(text))}
         autoCapitalize="characters"
+        autoComplete="off"
         autoCorrect={false}
         autoFocus={!route.params}
-        hint={league ? undefined : CODE_HINT}
-        error={
-          isComplete && preview.error ? describeError(preview.error, ERROR_MESSAGES) : undefined
-        }
       />
-      {league && (
-        <RowGroup>
-          <ListRow
-            leading={<IconTile icon={league.isPrivate ? 'lock' : 'trophy'} />}
-            title={league.name}
-            subtitle={describeLeague(league)}
-          />
-        </RowGroup>
+      <ErrorNotice error={error} messagesByCode={ERROR_MESSAGES} />
+      {league ? (
+        <>
+          <Card isFlush>
+            <LeagueBanner league={league} />
+          </Card>
+          <SharingNotice isPrivate={league.isPrivate} />
+        </>
+      ) : (
+        <>
+          <Text variant="caption" color="onSurfaceVariant">
+            Any member can send you the code. You can paste their whole message.
+          </Text>
+          <RowGroup>
+            <ListRow
+              icon="magnify"
+              title="No code?"
+              subtitle="Public leagues are open to everyone"
+              onPress={() => navigation.replace('LeagueSearch')}
+            />
+          </RowGroup>
+        </>
       )}
-      {league?.isPrivate && (
-        <Notice icon="eye-outline" title="What members see" message={PRIVATE_LEAGUE_DISCLOSURE} />
-      )}
-    </DetailLayout>
+    </HeadlineLayout>
   );
 }

@@ -1,12 +1,13 @@
-import { Fragment, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { Button, Card, Divider, QueryStatus, Text } from '@/components/common';
+import { Button, Card, QueryStatus, Text, Touchable } from '@/components/common';
+import { StandingRow } from '@/components/leaderboard/StandingRow';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { CachedQuery } from '@/hooks/useOfflineCopy';
 import type { League } from '@/services/api/api';
 import { formatShortDate } from '@/utils/formatDates';
 
-import type { LeaderboardKind, Standing } from '../standings';
-import { LeaderboardRow } from './LeaderboardRow';
+import type { LeaderboardKind, LeagueStanding } from '../standings';
 
 const PAGE_ROW_COUNT = 25;
 
@@ -23,25 +24,31 @@ function describeMethod(kind: LeaderboardKind, league: League): string {
 interface LeaderboardProps {
   league: League;
   kind: LeaderboardKind;
-  standings: CachedQuery<Standing[]>;
+  standings: CachedQuery<LeagueStanding[]>;
 }
 
 export function Leaderboard({ league, kind, standings }: LeaderboardProps): ReactElement {
+  const navigation = useAppNavigation();
   const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
   if (!standings.data) return <QueryStatus query={standings} />;
 
   const shownStandings = standings.data.filter(
     (standing, index) => index < rowCount || standing.isViewer,
   );
+
+  function openStanding({ roundId, userId }: LeagueStanding): void {
+    if (roundId) navigation.navigate('Post', { roundId });
+    else navigation.navigate('GolferProfile', { userId });
+  }
+
   return (
     <>
       <QueryStatus query={standings} />
       <Card isFlush>
-        {shownStandings.map((standing, index) => (
-          <Fragment key={standing.user.id}>
-            {index > 0 && <Divider />}
-            <LeaderboardRow standing={standing} />
-          </Fragment>
+        {shownStandings.map((standing) => (
+          <Touchable key={standing.userId} onPress={() => openStanding(standing)}>
+            <StandingRow standing={standing} />
+          </Touchable>
         ))}
       </Card>
       {shownStandings.length < standings.data.length && (

@@ -4,9 +4,8 @@ import { Button, EmptyState, Notice } from '@/components/common';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { League } from '@/services/api/api';
 import { useJoinLeagueMutation } from '@/store/leagues/leagueQueries';
-import { formatCount } from '@/utils/formatNumbers';
 
-import { PRIVATE_LEAGUE_DISCLOSURE } from '../leagueText';
+import { describeRequests, PRIVATE_LEAGUE_DISCLOSURE } from '../leagueText';
 import { useLeagueRequest } from '../useLeagueRequest';
 
 /** Why the golfer sees no leaderboard, or what in the league waits for their answer. */
@@ -39,7 +38,7 @@ export function LeagueNotices({ league }: { league: League }): ReactElement {
         <Notice
           icon="account-clock-outline"
           tone="warning"
-          message={`${formatCount(league.requestCount, 'request')} to join`}
+          message={describeRequests(league.requestCount)}
           onPress={() => navigation.navigate('LeagueMembers', { leagueId: league.id })}
         />
       )}
@@ -48,7 +47,7 @@ export function LeagueNotices({ league }: { league: League }): ReactElement {
           <Notice
             icon="lock-outline"
             title="This league is private now"
-            message={`${PRIVATE_LEAGUE_DISCLOSURE} Yours stay hidden until you agree.`}
+            message={`Nothing more of yours shows until you agree to this: ${PRIVATE_LEAGUE_DISCLOSURE}`}
           />
           <Button
             label="Show those scores"

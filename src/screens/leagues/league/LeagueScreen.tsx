@@ -1,13 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
-import { DetailLayout, HeroLayout, SegmentedControl } from '@/components/common';
-import { UnavailableScreen } from '@/components/social/UnavailableScreen';
-import { useOfflineCopy } from '@/hooks/useOfflineCopy';
+import { HeroLayout, SegmentedControl } from '@/components/common';
 import type { ScreenProps } from '@/navigation/routes';
 import type { League } from '@/services/api/api';
-import { hasErrorStatus } from '@/services/api/apiError';
 import { useAppDispatch } from '@/store/hooks';
-import { getLeagueCopyKey, refreshLeagues, useGetLeagueQuery } from '@/store/leagues/leagueQueries';
+import { refreshLeagues } from '@/store/leagues/leagueQueries';
 
 import { describeLeague } from '../leagueText';
 import type { LeaderboardKind } from '../standings';
@@ -17,6 +14,7 @@ import { LeagueActionButton } from './LeagueActionButton';
 import { LeagueMenuButton } from './LeagueMenuButton';
 import { LeagueNotices } from './LeagueNotices';
 import { Podium } from './Podium';
+import { LeagueLoader } from '../LeagueLoader';
 
 const LEADERBOARD_CHOICES = [
   { value: 'gross', label: 'Gross' },
@@ -55,20 +53,9 @@ function LeaguePage({ league }: { league: League }): ReactElement {
 }
 
 export function LeagueScreen({ route }: ScreenProps<'League'>): ReactElement {
-  const { leagueId } = route.params;
-  const league = useOfflineCopy(getLeagueCopyKey(leagueId), useGetLeagueQuery({ id: leagueId }));
-
-  if (hasErrorStatus(league.error, 404)) {
-    return (
-      <UnavailableScreen
-        title="This league isn't available"
-        message="It was deleted, or you're no longer a member."
-      />
-    );
-  }
-  return league.data ? (
-    <LeaguePage league={league.data} />
-  ) : (
-    <DetailLayout title="League" query={league} />
+  return (
+    <LeagueLoader leagueId={route.params.leagueId}>
+      {(league) => <LeaguePage league={league} />}
+    </LeagueLoader>
   );
 }

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Avatar, Column, Icon, Row, Text } from '@/components/common';
+import type { Standing } from '@/components/leaderboard/StandingRow';
 import { createThemedStyles, radii, spacing } from '@/theme';
 import { getFirstName } from '@/utils/formatText';
-
-import type { Standing } from '../standings';
 
 /** Left to right: second, first, third. */
 const STEPS = [
@@ -22,15 +21,16 @@ function PodiumStep({
   avatarSize: number;
 }): ReactElement {
   const styles = useStyles();
-  const { user, isViewer, isLeader, scoreText } = standing;
+  const { name, isViewer, scoreText } = standing;
+  const isLeader = standing.position === 1;
   return (
     <Column align="center" gap="xxs" style={styles.step}>
       {isLeader && <Icon name="crown" size={26} color="gold" />}
       <View style={[styles.ring, isLeader && styles.leaderRing]}>
-        <Avatar name={user.displayName} size={avatarSize} />
+        <Avatar name={name} size={avatarSize} />
       </View>
       <Text variant="label" color="onBrand" numberOfLines={1}>
-        {isViewer ? 'You' : getFirstName(user.displayName)}
+        {isViewer ? 'You' : getFirstName(name)}
       </Text>
       <Text variant="figure" color="onBrand">
         {scoreText}

@@ -7,16 +7,19 @@ import { clearOfflineCopies } from '@/store/offlineCopies';
 import { useLeagueRequest } from '../useLeagueRequest';
 
 /** Leaves the league, or withdraws the request to join it, and closes its page. */
-export function useLeaveLeague(leagueId: string): () => void {
+export function useLeaveLeague(leagueId: string): { leaveLeague: () => void; isLeaving: boolean } {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const userId = useAppSelector((state) => selectAccount(state).id);
   const awaitRequest = useLeagueRequest();
-  const [removeMember] = useRemoveLeagueMemberMutation();
+  const [removeMember, { isLoading }] = useRemoveLeagueMemberMutation();
 
-  return () =>
-    awaitRequest(removeMember({ id: leagueId, userId }), () => {
+  function leaveLeague(): void {
+    void awaitRequest(removeMember({ id: leagueId, userId }), () => {
       navigation.goBack();
       void dispatch(clearOfflineCopies([getLeagueCopyKey(leagueId)]));
     });
+  }
+
+  return { leaveLeague, isLeaving: isLoading };
 }

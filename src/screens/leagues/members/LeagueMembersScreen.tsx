@@ -1,50 +1,56 @@
-import { canManageMember, type LeagueRole } from '@tap-in/golf-rules';
+import type { LeagueRole } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 
-import { EmptyState, ListLayout } from '@/components/common';
+import { ListLayout, SectionHeader } from '@/components/common';
 import { useOfflineCopy } from '@/hooks/useOfflineCopy';
 import type { ScreenProps } from '@/navigation/routes';
-import { selectAccount } from '@/store/account/accountSlice';
-import { useAppSelector } from '@/store/hooks';
-import { getLeagueCopyKey, useListLeagueMembersQuery } from '@/store/leagues/leagueQueries';
+import type { League, LeagueMember } from '@/services/api/api';
+import { useAppDispatch } from '@/store/hooks';
+import {
+  getLeagueCopyKey,
+  refreshLeagues,
+  useListLeagueMembersQuery,
+} from '@/store/leagues/leagueQueries';
+import { formatCount } from '@/utils/formatNumbers';
 
+import { LeagueLoader } from '../LeagueLoader';
+import { InviteCard } from './InviteCard';
+import { JoinRequests } from './JoinRequests';
 import { MemberRow } from './MemberRow';
 
-const ROLE_ORDER: LeagueRole[] = ['pending', 'owner', 'admin', 'member'];
+/** The members who have one of `roles`, in the order of `roles`. */
+function filterByRoles(members: LeagueMember[], roles: LeagueRole[]): LeagueMember[] {
+  return roles.flatMap((role) => members.filter((member) => member.role === role));
+}
 
-export function LeagueMembersScreen({ route }: ScreenProps<'LeagueMembers'>): ReactElement {
-  const { leagueId } = route.params;
-  const viewerId = useAppSelector((state) => selectAccount(state).id);
-  const query = useOfflineCopy(
-    getLeagueCopyKey(leagueId, 'members'),
-    useListLeagueMembersQuery({ id: leagueId }),
-  );
-  const members = query.data?.items;
-  const viewerRole = members?.find(({ user }) => user.id === viewerId)?.role ?? 'none';
+function LeagueMembers({ league }: { league: League }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { id, name, inviteCode } = league;
+  const query = useOfflineCopy(getLeagueCopyKey(id, 'members'), useListLeagueMembersQuery({ id }));
+  const members = query.data && filterByRoles(query.data.items, ['owner', 'admin', 'member']);
+  const requests = filterByRoles(query.data?.items ?? [], ['pending']);
 
   return (
     <ListLayout
       title="Members"
+      subtitle={name}
       query={query}
-      onRefresh={query.refetch}
-      items={
-        members && ROLE_ORDER.flatMap((role) => members.filter((member) => member.role === role))
-      }
+      onRefresh={() => dispatch(refreshLeagues())}
+      items={members}
       getKey={({ user }) => user.id}
-      renderItem={(member) => (
-        <MemberRow
-          leagueId={leagueId}
-          member={member}
-          isManageable={canManageMember(viewerRole, member.role)}
-        />
-      )}
-      emptyState={
-        <EmptyState
-          icon="account-multiple-outline"
-          title="No members yet"
-          message="Share the invite code to bring golfers in."
-        />
-      }
-    />
+      renderItem={(member) => <MemberRow league={league} member={member} />}
+    >
+      {inviteCode && <InviteCard leagueName={name} inviteCode={inviteCode} />}
+      {requests.length > 0 && <JoinRequests leagueId={id} requests={requests} />}
+      {members && <SectionHeader title={formatCount(members.length, 'member')} />}
+    </ListLayout>
+  );
+}
+
+export function LeagueMembersScreen({ route }: ScreenProps<'LeagueMembers'>): ReactElement {
+  return (
+    <LeagueLoader leagueId={route.params.leagueId}>
+      {(league) => <LeagueMembers league={league} />}
+    </LeagueLoader>
   );
 }

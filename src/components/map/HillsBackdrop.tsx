@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BackdropArtwork } from '@/components/map/artwork/BackdropArtwork';
-import { useLayoutSize } from '@/components/map/drawing/useLayoutSize';
+import { BackdropArtwork } from './artwork/BackdropArtwork';
+import { useLayoutSize } from './drawing/useLayoutSize';
 
 /** The backdrop of an unmapped course, which needs no catalog. */
 export function HillsBackdrop(): ReactElement {

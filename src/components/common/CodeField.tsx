@@ -1,46 +1,52 @@
-import { EMAIL_CODE_LENGTH } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { Row, Text } from '@/components/common';
 import { createThemedStyles, radii, sizes, useAppTheme } from '@/theme';
 
-interface CodeFieldProps {
-  code: string;
+import { Row } from './Stack';
+import { Text } from './Text';
+
+interface CodeFieldProps extends TextInputProps {
+  label: string;
+  length: number;
+  value: string;
   isInvalid: boolean;
-  onChange: (code: string) => void;
+  /** Must truncate the text, because `maxLength` would cut a pasted "123 456" before it is cleaned. */
+  onChangeText: (text: string) => void;
 }
 
 /** One input drawn as a box per digit, so that autofill and paste deliver the whole code. */
-export function CodeField({ code, isInvalid, onChange }: CodeFieldProps): ReactElement {
+export function CodeField({
+  label,
+  length,
+  value,
+  isInvalid,
+  ...inputProps
+}: CodeFieldProps): ReactElement {
   const styles = useStyles();
   const theme = useAppTheme();
 
   return (
     <View>
       <Row gap="sm" aria-hidden>
-        {Array.from({ length: EMAIL_CODE_LENGTH }, (_, index) => (
+        {Array.from({ length }, (_, index) => (
           <View
             key={index}
             style={[
               styles.box,
-              index === code.length && styles.currentBox,
+              index === value.length && styles.currentBox,
               isInvalid && styles.invalidBox,
             ]}
           >
-            <Text variant="figure">{code[index]}</Text>
+            <Text variant="figure">{value[index]}</Text>
           </View>
         ))}
       </Row>
       <TextInput
-        aria-label={`${EMAIL_CODE_LENGTH}-digit code`}
-        value={code}
-        // `maxLength` would truncate a pasted "123 456" before its space is removed.
-        onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, EMAIL_CODE_LENGTH))}
-        autoFocus
+        {...inputProps}
+        aria-label={label}
+        value={value}
         caretHidden
-        inputMode="numeric"
-        autoComplete="one-time-code"
         keyboardAppearance={theme.dark ? 'dark' : 'light'}
         style={[StyleSheet.absoluteFill, styles.input]}
       />

@@ -2,23 +2,22 @@ import type { ReactElement } from 'react';
 
 import { Column, HeroLayout, Text, type LayoutProps } from '@/components/common';
 import { CourseArtwork } from '@/components/map/CourseArtwork';
+import { HillsBackdrop } from '@/components/map/HillsBackdrop';
 
-import { HillsBackdrop } from './HillsBackdrop';
-
-interface AuthLayoutProps extends Pick<LayoutProps, 'children' | 'footer' | 'onBack'> {
+interface HeadlineLayoutProps extends Pick<LayoutProps, 'children' | 'footer' | 'onBack'> {
   title: string;
   subtitle: string;
   /** The course to draw behind the title. */
   courseId?: string | null;
 }
 
-/** A step between Welcome and the first round. */
-export function AuthLayout({
+/** A short form under a large title, over the hills or a course. */
+export function HeadlineLayout({
   title,
   subtitle,
   courseId,
   ...layoutProps
-}: AuthLayoutProps): ReactElement {
+}: HeadlineLayoutProps): ReactElement {
   return (
     <HeroLayout
       artwork={
