@@ -1,7 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { App } from '@/App';
-import { navigationRef } from '@/navigation/NavigationRoot';
 import type { Session } from '@/services/api/api';
 
 import { IS_AUTOMATED } from './environment';
@@ -25,30 +24,11 @@ export function DevApp(): ReactElement | null {
     setTimeout(() => setIsRestarting(false), RESTART_DELAY_MS);
   }
 
-  function restartOnSameScreen(): void {
-    const navigationState = navigationRef.getRootState();
-    setIsRestarting(true);
-    setTimeout(() => {
-      // Only a listener that is added while the app is unmounted reaches its next navigator.
-      const removeListener = navigationRef.addListener('ready', () => {
-        removeListener();
-        navigationRef.resetRoot(navigationState);
-      });
-      setIsRestarting(false);
-    }, RESTART_DELAY_MS);
-  }
-
   if (!services || isRestarting) return null;
   return (
     <>
       <App services={services} />
-      {!IS_AUTOMATED && (
-        <DevMenu
-          services={services}
-          onSignIn={restartWithSession}
-          onRestart={restartOnSameScreen}
-        />
-      )}
+      {!IS_AUTOMATED && <DevMenu services={services} onSignIn={restartWithSession} />}
     </>
   );
 }

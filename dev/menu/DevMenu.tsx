@@ -16,11 +16,10 @@ import type { DevServices } from '../services/createDevServices';
 interface DevMenuProps {
   services: DevServices;
   onSignIn: (session: Session) => void;
-  onRestart: () => void;
 }
 
 /** A handle on the right edge of the screen that opens the test logins and the stand-ins' controls. */
-export function DevMenu({ services, onSignIn, onRestart }: DevMenuProps): ReactElement {
+export function DevMenu({ services, onSignIn }: DevMenuProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
 
   if (!isOpen)
@@ -39,7 +38,7 @@ export function DevMenu({ services, onSignIn, onRestart }: DevMenuProps): ReactE
           <AccountSection services={services} onSignIn={onSignIn} />
           <GolferSection
             services={services}
-            onRestart={onRestart}
+
             onClose={() => setIsOpen(false)}
           />
           <BillingSection billing={services.billingService} onChanged={() => setIsOpen(false)} />

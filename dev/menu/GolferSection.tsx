@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import {
   calculatePathMeters,
   findPointAlongPath,
@@ -7,6 +8,7 @@ import {
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { ListRow, Notice, RowGroup, SectionHeader, SegmentedControl } from '@/components/common';
+import { navigationRef } from '@/navigation/NavigationRoot';
 
 import { findActiveHoleLine, type HoleLine } from './findActiveHoleLine';
 import type { DevServices } from '../services/createDevServices';
@@ -36,13 +38,18 @@ function getSignal(simulation: LocationSimulation | null): Signal {
   return simulation.accuracyMeters === SIGNALS.weak.accuracyMeters ? 'weak' : 'good';
 }
 
+/** A screen reads the permission when it mounts, and a simulated change sends no system event. */
+function remountTopScreen(): void {
+  const route = navigationRef.getRootState()?.routes.at(-1);
+  if (route) navigationRef.dispatch(StackActions.replace(route.name, route.params));
+}
+
 interface GolferSectionProps {
   services: DevServices;
-  onRestart: () => void;
   onClose: () => void;
 }
 
-export function GolferSection({ services, onRestart, onClose }: GolferSectionProps): ReactElement {
+export function GolferSection({ services, onClose }: GolferSectionProps): ReactElement {
   const { locationService } = services;
   const [hole, setHole] = useState<HoleLine | null>();
   const simulation = locationService.getSimulation();
@@ -52,12 +59,11 @@ export function GolferSection({ services, onRestart, onClose }: GolferSectionPro
     void findActiveHoleLine(services).then(setHole);
   }, [services]);
 
-  /** A change of permission restarts the app on the same screen, as it does on a phone. */
   async function applySimulation(nextSimulation: LocationSimulation | null): Promise<void> {
     const previousPermission = await locationService.getPermission();
     locationService.setSimulation(nextSimulation);
     onClose();
-    if ((await locationService.getPermission()) !== previousPermission) onRestart();
+    if ((await locationService.getPermission()) !== previousPermission) remountTopScreen();
   }
 
   function changeSignal(nextSignal: Signal): void {

@@ -1,9 +1,10 @@
 import { getCardHole, type GeoPoint } from '@tap-in/golf-rules';
 
 import { createCatalog } from '@/services/catalog/createCatalog';
-import type { Services } from '@/services/services';
 import { createOrm } from '@/services/storage/database';
 import { listOpenRounds } from '@/services/storage/roundStorage';
+
+import type { DevServices } from '../services/createDevServices';
 
 export interface HoleLine {
   holeNumber: number;
@@ -14,12 +15,10 @@ export interface HoleLine {
 export async function findActiveHoleLine({
   tokenStore,
   databaseService,
-}: Services): Promise<HoleLine | null> {
-  const session = await tokenStore.loadSession();
-  if (!session) return null;
+}: DevServices): Promise<HoleLine | null> {
+  const connection = databaseService.getAccountConnection();
+  if (!connection || !(await tokenStore.loadSession())) return null;
 
-  // The connection is shared with the running app, so it must stay open.
-  const connection = await databaseService.openAccountDatabase(session.account.id);
   const rounds = await listOpenRounds(createOrm(connection.execute));
   const round = rounds.find(({ progress }) => progress.status === 'active');
   if (!round) return null;

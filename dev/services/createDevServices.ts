@@ -7,12 +7,14 @@ import { API_URL } from '../environment';
 import { createBrowserServices } from './createBrowserServices';
 import { FakeBilling } from './FakeBilling';
 import { FakePush } from './FakePush';
+import { createInspectableDatabases, type InspectableDatabases } from './inspectableDatabases';
 import { LocalIdentityProvider } from './LocalIdentityProvider';
 import { SimulatedLocation } from './SimulatedLocation';
 
 /** The services, with the stand-ins typed so that the dev menu and tests can control them. */
 export interface DevServices extends Services {
   billingService: FakeBilling;
+  databaseService: InspectableDatabases;
   identityProvider: LocalIdentityProvider;
   locationService: SimulatedLocation;
   pushService: FakePush;
@@ -36,6 +38,7 @@ export async function createDevServices(): Promise<DevServices> {
   const services: DevServices = {
     ...platformServices,
     billingService: new FakeBilling(API_URL, platformServices.tokenStore),
+    databaseService: createInspectableDatabases(platformServices.databaseService),
     identityProvider: new LocalIdentityProvider(API_URL),
     locationService: new SimulatedLocation(platformServices.locationService),
     pushService: new FakePush(platformServices.pushService),
