@@ -18,4 +18,4 @@ function getDevServerUrl(): string {
 export const IS_AUTOMATED = globalThis.tapInAutomation !== undefined;
 
 export const API_URL =
-  globalThis.tapInAutomation?.apiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? getDevServerUrl();
+  globalThis.tapInAutomation?.apiUrl ?? (process.env.EXPO_PUBLIC_API_URL || getDevServerUrl());
