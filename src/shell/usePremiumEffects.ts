@@ -3,6 +3,7 @@ import { useEffect, useLayoutEffect } from 'react';
 import { usePremium } from '@/hooks/usePremium';
 import { navigationRef } from '@/navigation/NavigationRoot';
 import type { PremiumFeature } from '@/navigation/routes';
+import type { api } from '@/services/api/api';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { scheduleExpiry } from '@/store/premium/billingThunks';
 import { selectRefusedMutation } from '@/store/premium/paywallSlice';
@@ -11,7 +12,7 @@ import { selectIsInForeground } from '@/store/sync/connectivity';
 const FEATURES_BY_ENDPOINT: Record<string, PremiumFeature> = {
   createLeague: 'privateLeagues',
   updateLeague: 'privateLeagues',
-};
+} satisfies Partial<Record<keyof typeof api.endpoints, PremiumFeature>>;
 
 /** Ends premium on time, and opens the paywall when the server answers an action with 402. */
 export function usePremiumEffects(): void {

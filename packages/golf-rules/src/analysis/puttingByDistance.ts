@@ -30,7 +30,7 @@ function findPuttBand(distanceFt: number): PuttBand | undefined {
 /** One entry for each of `PUTT_BANDS`. A hole needs a first-putt distance and at least one putt. */
 export function calculatePuttingByDistance(
   rounds: readonly Round[],
-  sessions: readonly PracticeSession[],
+  sessions: readonly Pick<PracticeSession, 'type' | 'puttDistanceFt' | 'attempts' | 'successes'>[],
 ): PuttingBand[] {
   const holes = rounds.flatMap((round) => round.holes);
 
