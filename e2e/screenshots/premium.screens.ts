@@ -80,6 +80,7 @@ test('end of the trial', async ({ openPhone }) => {
 
 test('locks', async ({ openPhone }) => {
   const page = await openPhone(await createSessionWithHistory(54));
+  await waitForCatalog(page);
   await openScreen(page, 'Tabs', { screen: 'Stats' });
   await expect(page.getByRole('heading', { name: 'Premium analysis' })).toBeVisible();
   await scrollToEnd(page);
@@ -133,7 +134,7 @@ test('analysis', async ({ openPhone }) => {
 
 test('setup and hole memory', async ({ openPhone }) => {
   const demoRounds: Round[] = (
-    await callApi(await createSession({ username: 'alex' }), 'GET', '/rounds?limit=50')
+    await callApi(await createSession({ username: 'alex' }), 'GET', '/rounds/changes?cursor=0')
   ).items;
   const { setup, holes } = demoRounds.find((round) =>
     round.holes.some(({ note, shots }) => note && shots.length > 1),
@@ -146,7 +147,12 @@ test('setup and hole memory', async ({ openPhone }) => {
     currentHole: holes.find(({ note, shots }) => note && shots.length > 1)!.holeNumber,
   });
   const history = demoRounds
-    .filter((other) => other.setup.courseId === setup.courseId && !other.setup.groupId)
+    .filter(
+      (other) =>
+        other.setup.courseId === setup.courseId &&
+        !other.setup.groupId &&
+        other.progress.status === 'finished',
+    )
     .map((other) => ({ ...other, id: randomUUID() }));
   const session = await createSession({ isPremium: true });
   await uploadRounds(session, [...history, round]);

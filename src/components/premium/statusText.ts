@@ -4,7 +4,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { PremiumStatus } from '@/hooks/usePremium';
 import { formatShortDate } from '@/utils/formatDates';
 
-const DATA_KEPT_TEXT = 'Nothing was deleted. All your rounds, notes and leagues are kept.';
+const DATA_KEPT_TEXT = 'Nothing was deleted. All your rounds and data are kept.';
 
 function describeTrialEnd(premiumUntil: Timestamp, now: Timestamp): string {
   const dayCount = differenceInCalendarDays(premiumUntil, now);

@@ -7,6 +7,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { useListPracticeSessionsQuery } from '@/store/practice/practiceQueries';
 
 import { MakeRateCard } from './putting/MakeRateCard';
+import { PuttingHeadline } from './putting/PuttingHeadline';
 import { PuttingTableCard } from './putting/PuttingTableCard';
 import { RangedAnalysis } from './RangedAnalysis';
 
@@ -51,6 +52,7 @@ function PuttingContent({ rounds }: { rounds: Round[] }): ReactElement {
           <FirstPuttSwitch />
         </EmptyState>
       )}
+      {hasCoursePutts && <PuttingHeadline rounds={rounds} />}
       {(hasCoursePutts || hasPractice) && <MakeRateCard bands={bands} hasPractice={hasPractice} />}
       {hasCoursePutts && (
         <>

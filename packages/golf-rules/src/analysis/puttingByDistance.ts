@@ -13,13 +13,16 @@ const BAND_MAX_FEET: Record<PuttBand, number> = {
 };
 
 /** Rates run from 0 to 1, and are `null` without data. */
-export interface PuttingBand {
-  band: PuttBand;
+export interface PuttingFigures {
   holeCount: number;
   makeRate: number | null;
   threePuttRate: number | null;
   averagePutts: number | null;
-  /** Putting drills from these distances. They enter none of the figures above. */
+}
+
+export interface PuttingBand extends PuttingFigures {
+  band: PuttBand;
+  /** Putting drills from these distances. They enter none of the other figures. */
   practice: { attemptCount: number; successRate: number | null };
 }
 
@@ -27,18 +30,32 @@ function findPuttBand(distanceFt: number): PuttBand | undefined {
   return PUTT_BANDS.find((band) => distanceFt <= BAND_MAX_FEET[band]);
 }
 
-/** One entry for each of `PUTT_BANDS`. A hole needs a first-putt distance and at least one putt. */
+/** Covers the holes with at least one putt whose first putt was in one of `bands`. */
+export function calculatePuttingFigures(
+  rounds: readonly Round[],
+  bands: readonly PuttBand[],
+): PuttingFigures {
+  const puttCounts = rounds
+    .flatMap((round) => round.holes)
+    .flatMap(({ firstPuttBand, putts }) =>
+      firstPuttBand && bands.includes(firstPuttBand) && putts ? [putts] : [],
+    );
+  const holeCount = puttCounts.length;
+
+  return {
+    holeCount,
+    makeRate: calculateRatio(puttCounts.filter((putts) => putts === 1).length, holeCount),
+    threePuttRate: calculateRatio(puttCounts.filter((putts) => putts >= 3).length, holeCount),
+    averagePutts: calculateMean(puttCounts),
+  };
+}
+
+/** One entry for each of `PUTT_BANDS`. */
 export function calculatePuttingByDistance(
   rounds: readonly Round[],
   sessions: readonly Pick<PracticeSession, 'type' | 'puttDistanceFt' | 'attempts' | 'successes'>[],
 ): PuttingBand[] {
-  const holes = rounds.flatMap((round) => round.holes);
-
   return PUTT_BANDS.map((band) => {
-    const puttCounts = holes.flatMap(({ firstPuttBand, putts }) =>
-      firstPuttBand === band && putts ? [putts] : [],
-    );
-    const holeCount = puttCounts.length;
     const bandSessions = sessions.filter(
       ({ type, puttDistanceFt }) =>
         type === 'putting' && puttDistanceFt !== null && findPuttBand(puttDistanceFt) === band,
@@ -46,10 +63,7 @@ export function calculatePuttingByDistance(
 
     return {
       band,
-      holeCount,
-      makeRate: calculateRatio(puttCounts.filter((putts) => putts === 1).length, holeCount),
-      threePuttRate: calculateRatio(puttCounts.filter((putts) => putts >= 3).length, holeCount),
-      averagePutts: calculateMean(puttCounts),
+      ...calculatePuttingFigures(rounds, [band]),
       practice: {
         attemptCount: calculateSum(bandSessions.map(({ attempts }) => attempts)),
         successRate: calculatePracticeRate(bandSessions),

@@ -24,7 +24,7 @@ export function OutlookCard({ outlook, subject, onPress }: OutlookCardProps): Re
         </Column>
         <Icon name="crown" size={20} color="gold" />
       </Row>
-      <Row gap="md" accessible role="group" aria-label={`${figure} ${headline}. ${detail}`}>
+      <Row gap="sm" accessible role="group" aria-label={`${figure} ${headline}. ${detail}`}>
         <Text variant="figureXLarge" color="onBrand">
           {figure}
         </Text>
@@ -36,6 +36,7 @@ export function OutlookCard({ outlook, subject, onPress }: OutlookCardProps): Re
             {detail}
           </Text>
         </Column>
+        {onPress && <Icon name="chevron-right" color="onBrandVariant" />}
       </Row>
     </Card>
   );

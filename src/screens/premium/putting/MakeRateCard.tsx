@@ -58,7 +58,7 @@ export function MakeRateCard({
       {bands.map(({ band, holeCount, makeRate, practice }) => (
         <Row key={band} gap="sm" align="flex-start">
           <Column flex={1}>
-            <Text variant="label">{formatBand(band)}</Text>
+            <Text variant="label">{formatBand(band)} ft</Text>
           </Column>
           <Column flex={3.6}>
             <RateBar {...courseSeries} rate={makeRate} puttCount={holeCount} />

@@ -11,7 +11,7 @@ export function PuttingTableCard({ bands }: { bands: PuttingBand[] }): ReactElem
   return (
     <ChartCard title="On the course" sampleSize={formatHoleTotal(bands)}>
       <FigureTable
-        headings={['First putt', 'Holed', '3-putts', 'Avg. putts']}
+        headings={['Feet', 'Holed', '3-putts', 'Avg. putts']}
         rows={bands.map(({ band, holeCount, makeRate, threePuttRate, averagePutts }) => ({
           cells: [
             formatBand(band),

@@ -3,7 +3,7 @@ import { calculateSum, type PuttBand, type PuttingBand } from '@tap-in/golf-rule
 import { formatCount } from '@/utils/formatNumbers';
 
 export function formatBand(band: PuttBand): string {
-  return `${band.replace('-', '–')} ft`;
+  return band.replace('-', '–');
 }
 
 export function formatHoleTotal(bands: readonly PuttingBand[]): string {

@@ -44,7 +44,7 @@ export function QualityTrendCard({
               onPress={() => setChartedQuality(quality)}
               style={[styles.option, quality === chartedQuality && styles.selectedOption]}
             >
-              <Text variant="figureLarge" color="onBrand">
+              <Text variant="figure" color="onBrand">
                 {formatPercent(calculateQualityShare(tally, quality))}
               </Text>
               <Text variant="captionStrong" color="onBrandVariant">
