@@ -9,6 +9,15 @@ export const HERON_CREEK_ID = 'c_1a9325bdc1';
 export const TORREY_PINES_NORTH_ID = 'c_c7263f620d';
 export const TORREY_PINES_SOUTH_ID = 'c_84675f09e4';
 
+/** A custom nine. On a catalog course it sets only the hole count. */
+export const NINE_HOLE_COURSE = {
+  kind: 'course',
+  name: 'Elko Meadows',
+  town: '',
+  position: null,
+  holeCount: 9,
+} as const;
+
 export function buildHeronCreekRound(options: RoundOptions = {}) {
   const card = buildCard().map((hole) => ({ ...hole, courseId: HERON_CREEK_ID }));
   return buildRound({

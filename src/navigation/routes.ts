@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { LayoutSelection } from '@tap-in/golf-rules';
 
 export type PremiumFeature =
   | 'holeMemory'
@@ -29,7 +30,7 @@ type CourseRoutes = {
   CourseDetail: { courseId: string };
   CourseForm: { courseId?: string; initialName?: string };
   CourseCardEditor: { courseId: string; teeId: string };
-  RoundSetup: { courseId: string; teeId?: string };
+  RoundSetup: { courseId: string } & LayoutSelection;
 };
 
 type MapRoutes = {

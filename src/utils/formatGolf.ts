@@ -39,6 +39,11 @@ export function formatRatingAndSlope({
   return `${formatRating(rating)} / ${slope}`;
 }
 
+/** "White tees". A name such as "Tee III" already has the word. */
+export function formatTeeName(name: string): string {
+  return /\btees?\b/i.test(name) ? name : `${name} tees`;
+}
+
 /** "Par 4 · 364 yd · Stroke index 4", without the figures that are unknown. */
 export function formatHoleDetails({
   par,
@@ -56,6 +61,7 @@ export const HOLE_SELECTION_LABELS: Record<HoleSelection, string> = {
   '18': '18 holes',
   front: 'Front 9',
   back: 'Back 9',
+  '9': '9 holes',
 };
 
 /** "1", or "T2" for a tie. */

@@ -29,3 +29,15 @@ export function divideRoundingHalfUp(numerator: number, denominator: number): nu
 export function isPresent<Value>(value: Value | null | undefined): value is Value {
   return value !== null && value !== undefined;
 }
+
+/** Returns `null` for an empty list, and when any of `values` is unknown. */
+export function sumIfAllPresent(values: readonly (number | null)[]): number | null {
+  return values.length > 0 && values.every(isPresent) ? calculateSum(values) : null;
+}
+
+export function subtractIfPresent(
+  minuend: number | null,
+  subtrahend: number | null,
+): number | null {
+  return minuend === null || subtrahend === null ? null : minuend - subtrahend;
+}

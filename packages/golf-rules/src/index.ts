@@ -7,6 +7,8 @@ export * from './arithmetic';
 export * from './course/courseChanges';
 export * from './course/holeCorrections';
 export * from './course/holeFigures';
+export * from './course/layoutSelection';
+export * from './course/ratings';
 export * from './course/roundSetup';
 export * from './course/tees';
 export * from './course/types';

@@ -4,6 +4,7 @@ export * from './Badge';
 export * from './Button';
 export * from './Card';
 export * from './ChoiceChips';
+export * from './ChoiceRow';
 export * from './choices';
 export * from './ChoiceSheet';
 export * from './CodeField';

@@ -13,7 +13,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button, FormTextField, Sheet } from '@/components/common';
-import { saveCourseChange } from '@/store/courses/courseActions';
+import { saveTee } from '@/store/courses/courseActions';
 import { useAppDispatch } from '@/store/hooks';
 
 import { GenderControl } from './GenderControl';
@@ -51,19 +51,7 @@ function TeeForm({ course, initialGender, onAdded }: TeeFormProps): ReactElement
 
   const submitForm = handleSubmit(async ({ name, gender }) => {
     const tee = createBlankTee({ id: createTeeId(gender, name), name, gender });
-    const { id: teeId, rating, slope, ratedHoleCount } = tee;
-    const isSaved = await dispatch(
-      saveCourseChange(course.id, {
-        kind: 'tee',
-        teeId,
-        name,
-        gender,
-        rating,
-        slope,
-        ratedHoleCount,
-      }),
-    );
-    if (isSaved) onAdded(tee);
+    if (await dispatch(saveTee(course.id, tee))) onAdded(tee);
   });
 
   return (

@@ -6,10 +6,9 @@ import { StyleSheet } from 'react-native';
 import { Column, Icon, Row, Text, Touchable } from '@/components/common';
 import { CourseThumbnail } from '@/components/map/CourseThumbnail';
 import { spacing } from '@/theme';
-import { formatCount } from '@/utils/formatNumbers';
 import { joinDetails } from '@/utils/formatText';
 
-import { formatDistanceMiles } from './formatCourse';
+import { formatCourseDetails, formatDistanceMiles } from './formatCourse';
 
 interface CourseRowProps {
   course: CourseListing;
@@ -32,11 +31,7 @@ export function CourseRow({ course, origin, onPress }: CourseRowProps): ReactEle
           )}
         </Row>
         <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>
-          {joinDetails(
-            course.town,
-            course.holeCount !== null && formatCount(course.holeCount, 'hole'),
-            course.source === 'custom' && 'Added by you',
-          )}
+          {joinDetails(formatCourseDetails(course), course.source === 'custom' && 'Added by you')}
         </Text>
       </Column>
       {origin && course.position ? (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/common';
+import { formatTeeName } from '@/utils/formatGolf';
 
 interface MissingRatingNoticeProps {
   teeName: string;
@@ -13,7 +14,7 @@ export function MissingRatingNotice({ teeName, onPress }: MissingRatingNoticePro
       icon="pencil-outline"
       tone="warning"
       title="Enter the rating and slope"
-      message={`Rounds from the ${teeName} tees need them to count for handicap.`}
+      message={`Rounds from the ${formatTeeName(teeName)} need them to count for handicap.`}
       onPress={onPress}
     />
   );

@@ -1,18 +1,16 @@
+import type { CourseListing } from '@tap-in/course-catalog';
 import {
   calculateDistanceYards,
-  HOLE_SELECTIONS,
-  isNineHoleCourse,
   listPlayableTees,
   type CourseCard,
   type Gender,
   type GeoPoint,
-  type HoleSelection,
   type Tee,
 } from '@tap-in/golf-rules';
 
 import type { Choice } from '@/components/common';
-import { HOLE_SELECTION_LABELS } from '@/utils/formatGolf';
-import { formatDecimal, formatInteger } from '@/utils/formatNumbers';
+import { formatTeeName } from '@/utils/formatGolf';
+import { formatCount, formatDecimal, formatInteger } from '@/utils/formatNumbers';
 import { joinDetails } from '@/utils/formatText';
 
 const YARDS_PER_MILE = 1760;
@@ -24,15 +22,9 @@ export const HOLE_COUNT_CHOICES: Choice<9 | 18>[] = [
   { value: 9, label: '9 holes' },
 ];
 
-/** The values of `holesPlayed` that `course` offers. */
-export function listHoleChoices(course: Pick<CourseCard, 'holeCount'>): Choice<HoleSelection>[] {
-  if (isNineHoleCourse(course)) {
-    return [
-      { value: 'front', label: '9 holes' },
-      { value: '18', label: '18 holes' },
-    ];
-  }
-  return HOLE_SELECTIONS.map((value) => ({ value, label: HOLE_SELECTION_LABELS[value] }));
+/** "Pebble Beach, CA · 18 holes" */
+export function formatCourseDetails({ town, holeCount }: CourseListing): string {
+  return joinDetails(town, holeCount !== null && formatCount(holeCount, 'hole'));
 }
 
 /** The value of each choice is a tee id. */
@@ -48,5 +40,5 @@ export function formatDistanceMiles(from: GeoPoint, to: GeoPoint): string {
 
 /** "Red tees · Women" */
 export function formatTee({ name, gender }: Pick<Tee, 'name' | 'gender'>): string {
-  return joinDetails(`${name} tees`, GENDER_LABELS[gender]);
+  return joinDetails(formatTeeName(name), GENDER_LABELS[gender]);
 }

@@ -3,12 +3,12 @@ import { z } from 'zod';
 
 import { createNumberField } from '@/utils/numberInput';
 
-export interface RatingAndSlope {
+interface RatingAndSlope {
   rating: number;
   slope: number;
 }
 
-export type RatingInput = Record<keyof RatingAndSlope, string>;
+type RatingInput = Record<keyof RatingAndSlope, string>;
 
 /** `par` is that of `holeCount` holes, or `null` when it is unknown. */
 export function createRatingSchema(
@@ -20,8 +20,8 @@ export function createRatingSchema(
     rating: createNumberField({
       range,
       // Half of an 18-hole rating has two decimals.
-      fractionDigits: holeCount === 9 ? 2 : 1,
-      message: `The rating for these ${holeCount} holes is between ${range.min} and ${range.max}, with one decimal.`,
+      fractionDigits: 2,
+      message: `A rating for ${holeCount} holes here is between ${range.min} and ${range.max}.`,
     }),
     slope: createNumberField({
       range: LIMITS.slope,

@@ -1,24 +1,34 @@
 import {
-  buildRoundSetup,
-  calculateTotalPar,
   hasRating,
-  resolveTee,
+  resolveSnapshotTee,
+  scaleRating,
   type NewRoundSetup,
+  type RoundRating,
+  type Tee,
+  type TeeRating,
 } from '@tap-in/golf-rules';
 import { useState, type ReactElement } from 'react';
 
 import { SwitchRow } from '@/components/common';
-import type { RatingAndSlope } from '@/components/courses/ratingSchema';
 import { RatingSheet } from '@/components/courses/RatingSheet';
-import { saveCourseChange } from '@/store/courses/courseActions';
+import { saveTee } from '@/store/courses/courseActions';
 import { useGetCourseQuery } from '@/store/courses/courseQueries';
 import { useAppDispatch } from '@/store/hooks';
+import { formatTeeName } from '@/utils/formatGolf';
 import { joinDetails } from '@/utils/formatText';
+
+/** The round's figures, else those that its tee has by now, else blanks for the whole course. */
+function getInitialValues(setup: NewRoundSetup, tee: Tee | null): TeeRating {
+  const { rating, slope, holesPlayed } = setup;
+  if (hasRating(setup)) return { rating, slope, ratedHoleCount: holesPlayed === '18' ? 18 : 9 };
+  if (tee && hasRating(tee)) return tee;
+  return { rating, slope, ratedHoleCount: holesPlayed === '9' ? 9 : 18 };
+}
 
 interface RoundRatingSheetProps {
   setup: NewRoundSetup;
-  /** The sheet closes afterwards, unless this returns or resolves to `false`. */
-  onSave: (values: RatingAndSlope) => unknown;
+  /** The sheet closes afterwards, unless this resolves to `false`. */
+  onSave: (values: RoundRating) => Promise<boolean> | void;
   onClose: () => void;
 }
 
@@ -29,48 +39,33 @@ export function RoundRatingSheet({
   onClose,
 }: RoundRatingSheetProps): ReactElement | null {
   const dispatch = useAppDispatch();
-  const { courseId, teeId, teeName: name, gender, card } = setup;
+  const { courseId, card } = setup;
   const { data: course, isLoading } = useGetCourseQuery(courseId);
   const [switchValue, setSwitchValue] = useState<boolean>();
   if (isLoading) return null;
 
-  const holeCount = card.length === 9 ? 9 : 18;
   // The rating of two different nines belongs to the tee of neither.
   const isSingleCourse = card.every((hole) => hole.courseId === courseId);
-  const tee = course && isSingleCourse ? resolveTee(course, { id: teeId, name, gender }) : null;
+  const tee = course && isSingleCourse ? resolveSnapshotTee(course, setup) : null;
   const isSavingToTee = tee !== null && (switchValue ?? !hasRating(tee));
-  const initialValues =
-    course && tee && !hasRating(setup) ? buildRoundSetup({ ...setup, course, tee }) : setup;
 
-  async function saveRating(values: RatingAndSlope): Promise<boolean> {
-    if ((await onSave(values)) === false) return false;
-    if (!isSavingToTee) return true;
-    return dispatch(
-      saveCourseChange(courseId, {
-        kind: 'tee',
-        teeId,
-        name,
-        gender,
-        ratedHoleCount: holeCount,
-        ...values,
-      }),
-    );
+  async function saveRating(values: TeeRating): Promise<boolean> {
+    if ((await onSave(scaleRating(values, card.length))) === false) return false;
+    return isSavingToTee ? dispatch(saveTee(courseId, { ...tee, ...values })) : true;
   }
 
   return (
     <RatingSheet
-      subtitle={joinDetails(setup.courseName, name)}
-      par={calculateTotalPar(card)}
-      holeCount={holeCount}
-      initialRating={initialValues.rating}
-      initialSlope={initialValues.slope}
+      subtitle={joinDetails(setup.courseName, formatTeeName(setup.teeName))}
+      card={card}
+      initialValues={getInitialValues(setup, tee)}
       onSave={saveRating}
       onClose={onClose}
     >
       {tee && (
         <SwitchRow
-          title={`Save for the ${name} tee`}
-          subtitle="Your next rounds from it will use these too."
+          title="Remember for these tees"
+          subtitle="Your next rounds will use them too."
           isOn={isSavingToTee}
           onChange={setSwitchValue}
         />

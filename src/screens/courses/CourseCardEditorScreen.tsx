@@ -12,6 +12,7 @@ import { useExitAfterSave } from '@/hooks/useExitAfterSave';
 import type { ScreenProps } from '@/navigation/routes';
 import { correctHoles } from '@/store/courses/courseActions';
 import { useAppDispatch } from '@/store/hooks';
+import { formatTeeName } from '@/utils/formatGolf';
 import { joinDetails } from '@/utils/formatText';
 
 import { CardGrid } from './editor/CardGrid';
@@ -62,7 +63,7 @@ function CourseCardEditor(props: { course: Course; tee: Tee }): ReactElement {
       </Text>
       <RowGroup>
         <SwitchRow
-          title={`Only for the ${tee.name} tees`}
+          title={`Only for the ${formatTeeName(tee.name)}`}
           subtitle={
             isForTeeOnly
               ? 'Other tees keep their par and stroke index.'

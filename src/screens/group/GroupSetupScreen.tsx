@@ -16,7 +16,7 @@ import { SetupFields } from '../setup/SetupFields';
 import { useRoundChoices } from '../setup/useRoundChoices';
 
 function GroupSetup({ course, teeId }: { course: Course; teeId?: string }): ReactElement {
-  const state = useRoundChoices(course, teeId);
+  const state = useRoundChoices(course, { teeId });
   const { requestStartWith, promptSheet } = useRoundStart();
   const [groupId] = useState(() => randomUUID());
   const [enteredPlayers, setEnteredPlayers] = useState<PlayerInput[]>([]);

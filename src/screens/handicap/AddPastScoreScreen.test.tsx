@@ -1,6 +1,13 @@
 import { buildRound } from '@tap-in/golf-rules/test';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import {
+  NINE_HOLE_COURSE,
+  seedCourseChange,
+  TORREY_PINES_NORTH_ID,
+  TORREY_PINES_SOUTH_ID,
+  waitForNewRound,
+} from '@test/courses';
 import { getCurrentRouteName, renderApp } from '@test/renderApp';
 import { createTestUser } from '@test/server/users';
 
@@ -10,7 +17,7 @@ async function renderFormAtPebbleBeach(user = createTestUser()) {
   await userEvent.press(await screen.findByText('Find your course'));
   await userEvent.paste(await screen.findByPlaceholderText(/Search/), 'pebble beach golf links');
   await userEvent.press(await screen.findByText('Pebble Beach Golf Links'));
-  await screen.findByText('Change');
+  await screen.findByLabelText('Adjusted total');
 }
 
 async function addScore(total: string) {
@@ -52,6 +59,18 @@ describe('AddPastScore', () => {
         { setup: { pastScoreTotal: 45, holesPlayed: 'front', rating: 35.85, slope: 135 } },
       ]),
     );
+  });
+
+  it('joins the chosen nines of a club', async () => {
+    const user = createTestUser({ homeCourseId: TORREY_PINES_NORTH_ID });
+    seedCourseChange(user, TORREY_PINES_NORTH_ID, NINE_HOLE_COURSE);
+    seedCourseChange(user, TORREY_PINES_SOUTH_ID, NINE_HOLE_COURSE);
+    await renderApp({ user, route: { name: 'AddPastScore' } });
+    await screen.findByText('Second nine');
+
+    await addScore('90');
+
+    expect((await waitForNewRound(user)).setup.courseName).toBe('Torrey Pines (North / South)');
   });
 
   it('adds one score on a double tap', async () => {

@@ -1,7 +1,8 @@
 import type { Round } from '@tap-in/golf-rules';
-import { buildRound, PARS } from '@tap-in/golf-rules/test';
+import { buildCard, buildRound, PARS } from '@tap-in/golf-rules/test';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { NINE_HOLE_COURSE, seedCourseChange } from '@test/courses';
 import { renderApp } from '@test/renderApp';
 import { createTestUser } from '@test/server/users';
 
@@ -46,15 +47,19 @@ describe('HandicapRound', () => {
     expect(await screen.findByText('Differential 11.3')).toBeOnTheScreen();
   });
 
+  it('halves the 18-hole rating that is typed for a front nine', async () => {
+    await renderRound(
+      buildRound({ card: buildCard(PARS.slice(0, 9)), gross: 45, rating: null, slope: null }),
+    );
+
+    await enterRating('62.5', '114');
+
+    expect(await screen.findByText(/Nine-hole differential 13\.6/)).toBeOnTheScreen();
+  });
+
   it('saves an added rating on the unrated tee too', async () => {
     const user = createTestUser();
-    user.courseEdits.saveItem({
-      id: 'test-course/course',
-      courseId: 'test-course',
-      change: { kind: 'course', name: 'Heron Creek', town: '', position: null, holeCount: 18 },
-      isDeleted: false,
-      updatedAt: 1,
-    });
+    seedCourseChange(user, 'test-course', { ...NINE_HOLE_COURSE, holeCount: 18 });
     await renderRound(buildRound({ gross: 85, rating: null, slope: null }), user);
 
     await enterRating('71.7', '135');

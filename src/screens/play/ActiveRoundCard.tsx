@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { describeRoundProgress } from '@/components/courses/describeRoundProgress';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { formatTeeName } from '@/utils/formatGolf';
 import { joinDetails } from '@/utils/formatText';
 
 import { FeatureButton } from './FeatureButton';
@@ -19,7 +20,7 @@ export function ActiveRoundCard({ round }: { round: Round }): ReactElement {
       holeNumber={hole?.courseHoleNumber}
       label={setup.groupId ? 'Group round in progress' : 'Round in progress'}
       title={setup.courseName}
-      details={joinDetails(describeRoundProgress(round), `${setup.teeName} tees`)}
+      details={joinDetails(describeRoundProgress(round), formatTeeName(setup.teeName))}
     >
       <FeatureButton
         label="Resume"

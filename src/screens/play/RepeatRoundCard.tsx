@@ -1,12 +1,12 @@
-import { buildLayoutSnapshot, resolveStartingHole } from '@tap-in/golf-rules';
+import { buildLayoutSnapshot, getLayoutSelection, resolveStartingHole } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/common';
-import { listHoleChoices } from '@/components/courses/formatCourse';
 import { useRoundStart } from '@/components/courses/useRoundStart';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRound } from '@/hooks/useRound';
 import type { RoundChoices } from '@/store/courses/startRoundToday';
+import { formatTeeName, HOLE_SELECTION_LABELS } from '@/utils/formatGolf';
 import { joinDetails } from '@/utils/formatText';
 
 import { FeatureButton } from './FeatureButton';
@@ -18,8 +18,8 @@ function describeChoices(choices: RoundChoices): string {
   const { teeName, holesPlayed, card } = buildLayoutSnapshot(choices);
   const startingHole = resolveStartingHole(card, choices.startingHole);
   return joinDetails(
-    `${teeName} tees`,
-    listHoleChoices(choices.course).find(({ value }) => value === holesPlayed)?.label,
+    formatTeeName(teeName),
+    HOLE_SELECTION_LABELS[holesPlayed],
     startingHole !== card[0]?.number && `From hole ${startingHole}`,
     !choices.countsForHandicap && 'Not for handicap',
   );
@@ -63,7 +63,9 @@ export function RepeatRoundCard({ roundId }: { roundId: string }): ReactElement 
         icon="tune-variant"
         label="Change setup"
         isOverlay
-        onPress={() => navigation.navigate('RoundSetup', { courseId })}
+        onPress={() =>
+          navigation.navigate('RoundSetup', { courseId, ...getLayoutSelection(setup) })
+        }
       />
     </FeatureCard>
   );

@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { getDefaultTee, joinTeeNames, listPlayableTees, type RoundSetup } from '@tap-in/golf-rules';
+import { getLayoutSelection, resolveLayout, type RoundSetup } from '@tap-in/golf-rules';
 
 import { useGetCourseQuery } from '@/store/courses/courseQueries';
 import type { RoundChoices } from '@/store/courses/startRoundToday';
@@ -18,15 +18,8 @@ export function useRepeatChoices(setup: RoundSetup | undefined): RoundChoices | 
   if (!setup || course === undefined || secondNine === undefined) return undefined;
   if (!course || !secondNine) return null;
 
-  const tee = getDefaultTee(course, setup.teeId);
   return {
-    course,
-    tee,
-    secondNine,
-    secondTee: listPlayableTees(secondNine, tee.gender).find(
-      (secondTee) => joinTeeNames(tee, secondTee) === setup.teeName,
-    ),
-    holesPlayed: setup.holesPlayed,
+    ...resolveLayout(course, [secondNine], getLayoutSelection(setup)),
     startingHole: setup.startingHole,
     countsForHandicap: setup.countsForHandicap,
     manualCourseHandicap: setup.manualCourseHandicap,

@@ -46,7 +46,7 @@ export function RatingRow({ layout, subtitle }: RatingRowProps): ReactElement {
 export function NineRatingRow({ course, tee }: Pick<RoundLayout, 'course' | 'tee'>): ReactElement {
   return (
     <RatingRow
-      layout={{ course, tee, holesPlayed: 'front' }}
+      layout={{ course, tee, holesPlayed: '9' }}
       subtitle={splitCourseName(course.name).shortName}
     />
   );

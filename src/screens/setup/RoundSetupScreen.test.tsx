@@ -4,6 +4,7 @@ import {
   buildHeronCreekRound,
   buildRoundsForIndexTen,
   HERON_CREEK_ID,
+  NINE_HOLE_COURSE,
   seedCourseChange,
   TORREY_PINES_NORTH_ID,
   TORREY_PINES_SOUTH_ID,
@@ -14,13 +15,6 @@ import { getCurrentRouteName, renderApp } from '@test/renderApp';
 import { createTestUser } from '@test/server/users';
 
 const route = { name: 'RoundSetup', params: { courseId: HERON_CREEK_ID } } as const;
-const NINE_HOLE_COURSE = {
-  kind: 'course',
-  name: 'Elko Meadows',
-  town: '',
-  position: null,
-  holeCount: 9,
-} as const;
 
 describe('RoundSetupScreen', () => {
   it('acceptance check 5: shows course handicap 12 for index 10.0 on 72.0/130, par 72', async () => {

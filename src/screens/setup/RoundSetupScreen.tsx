@@ -1,5 +1,5 @@
 import type { Course } from '@tap-in/course-catalog';
-import { buildLayoutSnapshot } from '@tap-in/golf-rules';
+import { buildLayoutSnapshot, type LayoutSelection } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 
 import { Button, DetailLayout, TapGuard } from '@/components/common';
@@ -10,8 +10,14 @@ import type { ScreenProps } from '@/navigation/routes';
 import { SetupFields } from './SetupFields';
 import { useRoundChoices } from './useRoundChoices';
 
-function RoundSetup({ course, teeId }: { course: Course; teeId?: string }): ReactElement {
-  const state = useRoundChoices(course, teeId);
+function RoundSetup({
+  course,
+  selection,
+}: {
+  course: Course;
+  selection: LayoutSelection;
+}): ReactElement {
+  const state = useRoundChoices(course, selection);
   const { requestStart, promptSheet } = useRoundStart();
   const { choices } = state;
 
@@ -33,10 +39,10 @@ function RoundSetup({ course, teeId }: { course: Course; teeId?: string }): Reac
 }
 
 export function RoundSetupScreen({ route }: ScreenProps<'RoundSetup'>): ReactElement {
-  const { courseId, teeId } = route.params;
+  const { courseId, ...selection } = route.params;
   return (
     <CourseLoader courseId={courseId} title="Round setup">
-      {(course) => <RoundSetup key={course.id} course={course} teeId={teeId} />}
+      {(course) => <RoundSetup key={course.id} course={course} selection={selection} />}
     </CourseLoader>
   );
 }

@@ -4,6 +4,7 @@ import {
   getCourseEditId,
   type CourseChange,
   type HoleCorrection,
+  type Tee,
 } from '@tap-in/golf-rules';
 
 import { listCourseEdits, readCourseEdits } from '@/services/storage/courseEditStorage';
@@ -50,6 +51,20 @@ function writeCourseChanges(
 /** Replaces the stored change that has the same subject. For one figure of a hole, use `correctHoles`. */
 export function saveCourseChange(courseId: string, change: CourseChange): CourseAction {
   return writeCourseChanges(courseId, () => [change]);
+}
+
+/** Adds `tee` to the course, or replaces its rating and slope. */
+export function saveTee(courseId: string, tee: Tee): CourseAction {
+  const { id: teeId, name, gender, rating, slope, ratedHoleCount } = tee;
+  return saveCourseChange(courseId, {
+    kind: 'tee',
+    teeId,
+    name,
+    gender,
+    rating,
+    slope,
+    ratedHoleCount,
+  });
 }
 
 /** For example `correctHoles(courseId, [{ teeId: null, holeNumber: 3, par: 4 }])`. */

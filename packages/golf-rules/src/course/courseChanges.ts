@@ -1,4 +1,4 @@
-import { calculateSum, isPresent } from '../arithmetic';
+import { isPresent, sumIfAllPresent } from '../arithmetic';
 import { getPlayableHoleCount } from './holeFigures';
 import { findPlayableTee, resolveTee } from './tees';
 import type { CourseCard, CourseChange, CourseHole, HoleEdit, Tee } from './types';
@@ -71,7 +71,7 @@ function applyTeeHoleChanges(tee: Tee, holes: CourseHole[], changes: readonly Co
   return {
     ...tee,
     holeYards,
-    totalYards: holeYards.every(isPresent) ? calculateSum(holeYards) : tee.totalYards,
+    totalYards: sumIfAllPresent(holeYards) ?? tee.totalYards,
     holePars: mergeFigures('par', tee.holePars),
     holeStrokeIndexes: mergeFigures('strokeIndex', tee.holeStrokeIndexes),
   };

@@ -1,4 +1,4 @@
-import { calculateSum, isPresent } from '../arithmetic';
+import { sumIfAllPresent } from '../arithmetic';
 import type { CourseCard, Tee } from './types';
 import type { CardHole } from '../round/types';
 
@@ -30,6 +30,5 @@ export function listCardHoles(
 
 /** The listed length of `tee`, else the sum of its holes, or `null` when a hole has no length. */
 export function calculateTeeYards(course: CourseCard, tee: Tee): number | null {
-  const holeYards = listCardHoles(course, tee).map(({ yards }) => yards);
-  return tee.totalYards ?? (holeYards.every(isPresent) ? calculateSum(holeYards) : null);
+  return tee.totalYards ?? sumIfAllPresent(listCardHoles(course, tee).map(({ yards }) => yards));
 }

@@ -1,5 +1,5 @@
-import { calculateSum, convertToHundredths, divideRoundingHalfUp, isPresent } from '../arithmetic';
 import { listCardHoles } from './holeFigures';
+import { combineRatings, scaleRating } from './ratings';
 import { createBlankTee, findPlayableTee, getTeeForGender } from './tees';
 import type { CourseCard, Tee } from './types';
 import type { NewRoundSetup } from '../round/roundEdits';
@@ -9,7 +9,7 @@ import type { CardHole, HoleSelection } from '../round/types';
 export interface RoundLayout {
   course: CourseCard;
   tee: Tee;
-  /** On a nine-hole course, `front` is one nine and `18` is two. */
+  /** On a nine-hole course, `18` is two nines and any other value is one. */
   holesPlayed: HoleSelection;
   /** Holes 10–18 when `course` has nine holes. The default is `course` again. */
   secondNine?: CourseCard | null;
@@ -48,24 +48,8 @@ function joinCourseNames(firstNine: CourseCard, secondNine: CourseCard): string 
     : `${firstNine.name} / ${secondNine.name}`;
 }
 
-/** The `teeName` of a round of two nines. */
-export function joinTeeNames(firstTee: Tee, secondTee: Tee): string {
+function joinTeeNames(firstTee: Tee, secondTee: Tee): string {
   return firstTee.id === secondTee.id ? firstTee.name : `${firstTee.name} / ${secondTee.name}`;
-}
-
-/** `tees` has one entry per nine played. Their nine-hole ratings are added and their slopes averaged. */
-export function combineRatings(tees: Tee[]): Pick<NewRoundSetup, 'rating' | 'slope'> {
-  const slopes = tees.map((tee) => tee.slope);
-  const ratingsInHundredths = tees.map(({ rating, ratedHoleCount }) =>
-    rating === null ? null : (convertToHundredths(rating) * 9) / ratedHoleCount,
-  );
-  if (!slopes.every(isPresent) || !ratingsInHundredths.every(isPresent)) {
-    return { rating: null, slope: null };
-  }
-  return {
-    rating: calculateSum(ratingsInHundredths) / 100,
-    slope: divideRoundingHalfUp(calculateSum(slopes), slopes.length),
-  };
 }
 
 /** Numbers a nine as half of an 18-hole card: odd stroke indexes at `nineIndex` 0, even ones at 1. */
@@ -102,7 +86,7 @@ function buildTwoNineSnapshot(layout: RoundLayout): LayoutSnapshot {
       ...renumberNine(listCardHoles(course, tee, 9), 0),
       ...renumberNine(listCardHoles(secondNine, secondTee, 9), 1),
     ],
-    ...combineRatings([tee, secondTee]),
+    ...combineRatings(tee, secondTee),
   };
 }
 
@@ -112,15 +96,12 @@ export function buildLayoutSnapshot(layout: RoundLayout): LayoutSnapshot {
 
   const names = { courseName: course.name, teeName: tee.name };
   const card = listCardHoles(course, tee, 18);
-  if (holesPlayed === '18') return { ...names, holesPlayed, card, ...combineRatings([tee, tee]) };
+  if (holesPlayed === '18') return { ...names, holesPlayed, card, ...scaleRating(tee, 18) };
 
-  const isBackNine = holesPlayed === 'back' && !isNineHoleCourse(course);
-  return {
-    ...names,
-    holesPlayed: isBackNine ? 'back' : 'front',
-    card: isBackNine ? card.slice(9) : card.slice(0, 9),
-    ...combineRatings([tee]),
-  };
+  const nine = { ...names, card: card.slice(0, 9), ...scaleRating(tee, 9) };
+  if (isNineHoleCourse(course)) return { ...nine, holesPlayed: '9' };
+  if (holesPlayed === 'back') return { ...nine, holesPlayed, card: card.slice(9) };
+  return { ...nine, holesPlayed: 'front' };
 }
 
 /** `holeNumber` when it is on `card`, else the first hole of `card`. */

@@ -17,6 +17,8 @@ export interface Tee {
   holeStrokeIndexes: (number | null)[];
 }
 
+export type TeeRating = Pick<Tee, 'rating' | 'slope' | 'ratedHoleCount'>;
+
 export interface CourseHole {
   number: number;
   par: number | null;

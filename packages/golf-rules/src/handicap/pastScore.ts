@@ -1,12 +1,10 @@
+import { calculateSum } from '../arithmetic';
 import type { NumberRange } from '../limits';
 import { calculateRatingRange } from './ratingRange';
-import { calculateSum } from '../arithmetic';
 import { createRound, finishRound, type NewRoundSetup } from '../round/roundEdits';
 import type { Round, Timestamp } from '../round/types';
-import { calculateHoleCap } from '../scoring/holeScoring';
+import { calculateHoleCap, TYPICAL_PAR } from '../scoring/holeScoring';
 import { calculateTotalPar } from '../scoring/roundHandicap';
-
-const TYPICAL_PAR = 4;
 
 /**
  * The adjusted totals that fit the holes of `setup`. The range rejects a nine-hole total that was

@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { findCompleteNine, truncateToCompleteNine, updateHolePar } from './cardEdits';
 import { summarizeRound } from './summary';
 import { buildCard, buildRound, buildStrokes, PARS } from '../../test/builders';
+import { buildCourse, buildTee } from '../../test/courseBuilders';
 import { createBlankTee } from '../course/tees';
 
 const BLANK_NINE = Array<null>(9).fill(null);
@@ -37,6 +38,28 @@ describe('truncateToCompleteNine', () => {
       differential: 13.6,
       exclusionReason: null,
     });
+  });
+
+  it('makes nine holes of a nine-hole course that was set up twice around', () => {
+    const card = buildCard().map((hole, index) => ({ ...hole, courseHoleNumber: (index % 9) + 1 }));
+    const round = buildRound({ card, scores: PARS.slice(0, 9) });
+
+    expect(truncateToCompleteNine(round, null, NOW).setup.holesPlayed).toBe('9');
+  });
+
+  it('rates a second nine from the tee that was played on it', () => {
+    const secondNine = buildCourse({
+      holeCount: 9,
+      tees: [buildTee({ name: 'Silver', rating: 68 })],
+    });
+    const round = buildRound({
+      teeName: 'White / Silver',
+      scores: [...BLANK_NINE, ...PARS.slice(9)],
+    });
+
+    const { setup } = truncateToCompleteNine(round, secondNine, NOW);
+
+    expect(setup).toMatchObject({ teeId: 'men-silver', teeName: 'Silver', rating: 34 });
   });
 
   it('halves a typed course handicap', () => {

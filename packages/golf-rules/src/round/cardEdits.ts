@@ -1,13 +1,12 @@
 import { divideRoundingHalfUp } from '../arithmetic';
-import { assertIntegerInRange, LIMITS } from '../limits';
-import { listBlankHoles } from './playOrder';
-import { updateProgress, updateSetup } from './roundEdits';
-import type { CardHole, HoleSelection, Round, RoundSetup, Timestamp } from './types';
-import { combineRatings } from '../course/roundSetup';
+import { getNineTee } from '../course/layoutSelection';
+import { scaleRating } from '../course/ratings';
 import { resolveTee } from '../course/tees';
 import type { CourseCard } from '../course/types';
-
-export type NineName = Exclude<HoleSelection, '18'>;
+import { assertIntegerInRange, LIMITS } from '../limits';
+import { listBlankHoles } from './playOrder';
+import { updateProgress, updateSetup, type NewRoundSetup } from './roundEdits';
+import type { CardHole, NineName, Round, RoundSetup, Timestamp } from './types';
 
 export interface Nine<Hole> {
   name: NineName;
@@ -43,15 +42,29 @@ export function findCompleteNine(round: Round): Nine<CardHole> | null {
   return completeNine ?? null;
 }
 
-type NineFigures = Pick<RoundSetup, 'courseName' | 'rating' | 'slope'>;
+/** A nine without a `course` of its own takes half the round's rating. */
+function buildNineSnapshot(
+  setup: RoundSetup,
+  nineName: NineName,
+  course: CourseCard | null,
+): Partial<NewRoundSetup> {
+  if (!course) {
+    const isPlayedTwice = setup.card[9]?.courseHoleNumber === 1;
+    return {
+      holesPlayed: isPlayedTwice ? '9' : nineName,
+      ...scaleRating({ ...setup, ratedHoleCount: 18 }, 9),
+    };
+  }
 
-/** A nine without a `course` of its own takes half the rating and the same slope. */
-function calculateNineFigures(setup: RoundSetup, course: CourseCard | null): NineFigures {
-  const { courseName, rating, slope } = setup;
-  if (!course) return { courseName, rating: rating === null ? null : rating / 2, slope };
-
-  const tee = resolveTee(course, { id: setup.teeId, name: setup.teeName, gender: setup.gender });
-  return { courseName: course.name, ...combineRatings([tee]) };
+  const tee = resolveTee(course, getNineTee(setup, nineName));
+  return {
+    courseId: course.id,
+    courseName: course.name,
+    teeId: tee.id,
+    teeName: tee.name,
+    holesPlayed: '9',
+    ...scaleRating(tee, 9),
+  };
 }
 
 /**
@@ -71,9 +84,7 @@ export function truncateToCompleteNine(
   return updateSetup(
     updateProgress(round, { currentHole: firstHole.number }, now),
     {
-      ...calculateNineFigures(round.setup, course),
-      courseId: firstHole.courseId,
-      holesPlayed: nine.name,
+      ...buildNineSnapshot(round.setup, nine.name, course),
       card: nine.holes,
       startingHole: firstHole.number,
       manualCourseHandicap:

@@ -1,3 +1,4 @@
+import { subtractIfPresent } from '../arithmetic';
 import type { HoleSelection, LocalDate, Round, Timestamp, Visibility } from './types';
 import { calculateDifferential } from '../handicap/differential';
 import { tallyHoles, type HoleTallies } from '../scoring/holeTallies';
@@ -53,14 +54,14 @@ function calculatePastScoreTotals(
   total: number,
   { totals, courseHandicap }: Scorecard,
 ): ScoreTotals {
-  const net = courseHandicap === null ? null : total - courseHandicap;
+  const net = subtractIfPresent(total, courseHandicap);
   return {
     ...totals,
     gross: total,
     adjustedGross: total,
-    toPar: totals.par === null ? null : total - totals.par,
+    toPar: subtractIfPresent(total, totals.par),
     net,
-    netToPar: net === null || totals.par === null ? null : net - totals.par,
+    netToPar: subtractIfPresent(net, totals.par),
   };
 }
 

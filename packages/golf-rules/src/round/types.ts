@@ -12,8 +12,11 @@ export interface GeoPoint {
 export const GENDERS = ['men', 'women'] as const;
 export type Gender = (typeof GENDERS)[number];
 
-export const HOLE_SELECTIONS = ['18', 'front', 'back'] as const;
+/** `9` is a nine-hole course played once. `front` and `back` are the halves of an 18-hole course. */
+export const HOLE_SELECTIONS = ['18', 'front', 'back', '9'] as const;
 export type HoleSelection = (typeof HOLE_SELECTIONS)[number];
+
+export type NineName = 'front' | 'back';
 
 export const ROUND_STATUSES = ['active', 'saved', 'finished', 'deleted'] as const;
 export type RoundStatus = (typeof ROUND_STATUSES)[number];

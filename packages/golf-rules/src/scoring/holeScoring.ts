@@ -1,3 +1,6 @@
+/** Stands in for an unknown par in input ranges. It never enters a score. */
+export const TYPICAL_PAR = 4;
+
 export const SCORE_CATEGORIES = ['eagle', 'birdie', 'par', 'bogey', 'double', 'triple'] as const;
 
 /** `eagle` includes anything better, `triple` anything worse. */

@@ -1,4 +1,4 @@
-import { calculateSum, isPresent } from '../arithmetic';
+import { sumIfAllPresent } from '../arithmetic';
 import { calculateCourseHandicap } from '../handicap/courseHandicap';
 import { STANDARD_SLOPE } from '../handicap/differential';
 import type { CardHole, RoundSetup } from '../round/types';
@@ -11,8 +11,7 @@ export type ScoringSetup = Pick<
 
 /** Returns `null` while the par of any hole is unknown. */
 export function calculateTotalPar(holes: readonly Pick<CardHole, 'par'>[]): number | null {
-  const pars = holes.map((hole) => hole.par);
-  return pars.length > 0 && pars.every(isPresent) ? calculateSum(pars) : null;
+  return sumIfAllPresent(holes.map((hole) => hole.par));
 }
 
 /**

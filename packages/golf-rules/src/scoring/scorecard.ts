@@ -1,4 +1,4 @@
-import { calculateSum, isPresent } from '../arithmetic';
+import { isPresent, subtractIfPresent, sumIfAllPresent } from '../arithmetic';
 import {
   calculateAdjustedHoleScore,
   calculateHoleCap,
@@ -96,14 +96,6 @@ function scoreHole(
     fairway: hasFairway(par) ? fairway : null,
     isGreenInRegulation: isGreenInRegulation({ par, strokes, putts }),
   };
-}
-
-function sumIfAllPresent(values: readonly (number | null)[]): number | null {
-  return values.length > 0 && values.every(isPresent) ? calculateSum(values) : null;
-}
-
-function subtractIfPresent(minuend: number | null, subtrahend: number | null): number | null {
-  return minuend === null || subtrahend === null ? null : minuend - subtrahend;
 }
 
 /** Totals of any run of holes, such as Out, In or the whole card. */

@@ -1,4 +1,4 @@
-import { isHoleScored, LIMITS, type HoleChanges } from '@tap-in/golf-rules';
+import { isHoleScored, LIMITS, TYPICAL_PAR, type HoleChanges } from '@tap-in/golf-rules';
 import { useState, type ReactElement } from 'react';
 
 import { Button, Sheet, Text } from '@/components/common';
@@ -9,9 +9,6 @@ import { EntryKey } from './EntryKey';
 import type { HoleKeysProps } from './keyProps';
 import { KeyRow } from './KeyRow';
 import { listIntegers, NumberGrid } from './NumberGrid';
-
-/** Positions the keys of a hole whose par is unknown. */
-const TYPICAL_PAR = 4;
 
 const CLEARED_ENTRY: HoleChanges = {
   strokes: null,

@@ -3,6 +3,7 @@ import { calculateTotalPar, listCardHoles, type Tee } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 
 import { Badge, Column, Row, Text } from '@/components/common';
+import { formatCourseDetails } from '@/components/courses/formatCourse';
 import { selectAccount } from '@/store/account/accountSlice';
 import { useAppSelector } from '@/store/hooks';
 import { formatCount } from '@/utils/formatNumbers';
@@ -19,11 +20,7 @@ export function CourseHeading({ course, tee }: { course: Course; tee: Tee }): Re
           {course.name}
         </Text>
         <Text color="onSurfaceVariant">
-          {joinDetails(
-            course.town,
-            course.holeCount !== null && formatCount(course.holeCount, 'hole'),
-            par !== null && `Par ${par}`,
-          )}
+          {joinDetails(formatCourseDetails(course), par !== null && `Par ${par}`)}
         </Text>
       </Column>
       <Row gap="sm" isWrapping aria-live="polite">

@@ -7,6 +7,7 @@ import { HoleCountPrompt } from '@/components/courses/HoleCountPrompt';
 import { Yardage } from '@/components/courses/Yardage';
 import { CourseThumbnail } from '@/components/map/CourseThumbnail';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { formatTeeName } from '@/utils/formatGolf';
 import { joinDetails } from '@/utils/formatText';
 
 import type { TeeTabProps } from './teeTabProps';
@@ -37,7 +38,7 @@ export function HolesTab({ course, tee, onTeeChange }: TeeTabProps): ReactElemen
     <>
       <Row justify="space-between" isWrapping>
         <Button
-          label={`${tee.name} tees`}
+          label={formatTeeName(tee.name)}
           trailingIcon="chevron-down"
           variant="outlined"
           isCompact

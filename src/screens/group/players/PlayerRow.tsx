@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Avatar, ListRow, type ListRowProps } from '@/components/common';
 import type { PlayerInput } from '@/store/groups/ownerActions';
-import { formatCourseHandicap } from '@/utils/formatGolf';
+import { formatCourseHandicap, formatTeeName } from '@/utils/formatGolf';
 import { joinDetails } from '@/utils/formatText';
 
 interface PlayerRowProps extends Pick<ListRowProps, 'onPress'> {
@@ -18,7 +18,7 @@ export function PlayerRow({ player, label, onPress }: PlayerRowProps): ReactElem
       leading={<Avatar name={name} />}
       title={name}
       subtitle={joinDetails(
-        `${tee.teeName} tees`,
+        formatTeeName(tee.teeName),
         courseHandicap !== null && `off ${formatCourseHandicap(courseHandicap)}`,
       )}
       value={label}

@@ -6,18 +6,19 @@ import {
   Button,
   EmptyState,
   FormTextField,
+  Icon,
   ListRow,
   LoadingSkeleton,
   Row,
   RowGroup,
-  SegmentedControl,
   Text,
 } from '@/components/common';
 import { CoursePickerSheet } from '@/components/courses/CoursePickerSheet';
-import { listHoleChoices } from '@/components/courses/formatCourse';
-import { TeePicker } from '@/components/courses/TeePicker';
+import { LayoutFields } from '@/components/courses/LayoutFields';
 import { CourseThumbnail } from '@/components/map/CourseThumbnail';
+import { formatTeeName, HOLE_SELECTION_LABELS } from '@/utils/formatGolf';
 import { formatDecimal } from '@/utils/formatNumbers';
+import { joinDetails } from '@/utils/formatText';
 
 import { DateField } from './DateField';
 import { RatingField } from './RatingField';
@@ -30,12 +31,12 @@ function describeDifferential({ setup, total }: PastScoreForm): string | undefin
 }
 
 export function PastScoreFields({ form }: { form: PastScoreForm }): ReactElement {
-  const { layout, setup, selectLayout } = form;
+  const { course, layout, setup } = form;
   const [isPickingCourse, setIsPickingCourse] = useState(false);
   const coursePicker = isPickingCourse && (
     <CoursePickerSheet
       title="Where did you play?"
-      onSelect={({ id }) => selectLayout({ courseId: id, teeId: undefined })}
+      onSelect={({ id }) => form.selectCourse(id)}
       onClose={() => setIsPickingCourse(false)}
     />
   );
@@ -59,8 +60,11 @@ export function PastScoreFields({ form }: { form: PastScoreForm }): ReactElement
         <ListRow
           leading={<CourseThumbnail courseId={setup.courseId} size={44} />}
           title={setup.courseName}
-          subtitle={layout?.course.town}
-          value="Change"
+          subtitle={joinDetails(
+            formatTeeName(setup.teeName),
+            HOLE_SELECTION_LABELS[setup.holesPlayed],
+          )}
+          trailing={<Icon name="magnify" color="primary" label="Change course" />}
           onPress={() => setIsPickingCourse(true)}
         />
       </RowGroup>
@@ -78,23 +82,10 @@ export function PastScoreFields({ form }: { form: PastScoreForm }): ReactElement
         />
       </Row>
       <Text variant="caption" color="onSurfaceVariant">
-        Adjusted means that a blow-up hole counts as net double bogey at most, or as par plus 5 if
-        you had no handicap.
+        Count a blow-up hole as net double bogey, or as par plus 5 if you had no handicap.
       </Text>
-      {layout && (
-        <>
-          <SegmentedControl
-            label="Holes"
-            choices={listHoleChoices(layout.course)}
-            value={setup.holesPlayed}
-            onChange={(holesPlayed) => selectLayout({ holesPlayed })}
-          />
-          <TeePicker
-            course={layout.course}
-            value={layout.tee}
-            onChange={({ id }) => selectLayout({ teeId: id })}
-          />
-        </>
+      {course && layout && (
+        <LayoutFields course={course} layout={layout} onChange={form.selectLayout} />
       )}
       <RatingField setup={setup} onChange={form.setRating} />
       {coursePicker}

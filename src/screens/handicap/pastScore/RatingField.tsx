@@ -1,15 +1,14 @@
-import { hasRating, type NewRoundSetup } from '@tap-in/golf-rules';
+import { hasRating, type NewRoundSetup, type RoundRating } from '@tap-in/golf-rules';
 import { useState, type ReactElement } from 'react';
 
 import { ListRow, Notice, RowGroup } from '@/components/common';
-import type { RatingAndSlope } from '@/components/courses/ratingSchema';
 import { UNRATED_NOTICE } from '@/components/handicap/handicapText';
 import { RoundRatingSheet } from '@/components/handicap/RoundRatingSheet';
 import { formatRatingAndSlope } from '@/utils/formatGolf';
 
 interface RatingFieldProps {
   setup: NewRoundSetup;
-  onChange: (values: RatingAndSlope) => void;
+  onChange: (values: RoundRating) => void;
 }
 
 export function RatingField({ setup, onChange }: RatingFieldProps): ReactElement {

@@ -4,17 +4,19 @@ import type { Course } from '@tap-in/course-catalog';
 import {
   buildRoundSetup,
   calculatePastScoreRange,
-  getDefaultTee,
-  type HoleSelection,
+  getLayoutSelection,
+  resolveLayout,
+  type LayoutSelection,
   type LocalDate,
   type NewRoundSetup,
-  type Tee,
+  type RoundLayout,
+  type RoundRating,
 } from '@tap-in/golf-rules';
 import { useState } from 'react';
 import { useForm, useFormState, useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
 
-import type { RatingAndSlope } from '@/components/courses/ratingSchema';
+import { useClubCourses } from '@/components/courses/useClubCourses';
 import { usePreferredTeeId } from '@/components/courses/usePreferredTeeId';
 import { selectAccount } from '@/store/account/accountSlice';
 import { useGetCourseQuery } from '@/store/courses/courseQueries';
@@ -24,14 +26,9 @@ import { selectRoundSummaries } from '@/store/rounds/roundSelectors';
 import { getToday } from '@/utils/formatDates';
 import { createNumberField } from '@/utils/numberInput';
 
-interface LayoutSelection {
+interface Draft {
   courseId: string | null;
-  /** `undefined` selects the golfer's usual tee. */
-  teeId: string | undefined;
-  holesPlayed: HoleSelection;
-}
-
-interface Draft extends LayoutSelection {
+  selection: LayoutSelection;
   localDate: LocalDate;
   /** A stored setup, or one with a typed rating. It overrides the catalog until the layout changes. */
   snapshot: NewRoundSetup | undefined;
@@ -44,12 +41,14 @@ export interface PastScoreForm {
   total: number | null;
   localDate: LocalDate;
   isCourseLoading: boolean;
-  layout: { course: Course; tee: Tee } | null;
+  course: Course | null;
+  layout: RoundLayout | null;
   setup: NewRoundSetup | null;
   isDirty: boolean;
-  selectLayout: (changes: Partial<LayoutSelection>) => void;
+  selectCourse: (courseId: string) => void;
+  selectLayout: (changes: LayoutSelection) => void;
   setLocalDate: (localDate: LocalDate) => void;
-  setRating: (values: RatingAndSlope) => void;
+  setRating: (values: RoundRating) => void;
   clearTotal: () => void;
   submitForm: (onValid: (setup: NewRoundSetup) => Promise<void>) => Promise<void>;
 }
@@ -72,23 +71,21 @@ export function usePastScoreForm(storedSetup?: NewRoundSetup): PastScoreForm {
   const usualCourseId = useAppSelector(selectUsualCourseId);
   const [initialDraft] = useState<Draft>(() => ({
     courseId: storedSetup?.courseId ?? usualCourseId,
-    teeId: storedSetup?.teeId,
-    holesPlayed: storedSetup?.holesPlayed ?? '18',
+    selection: storedSetup ? getLayoutSelection(storedSetup) : {},
     localDate: storedSetup?.localDate ?? getToday(),
     snapshot: storedSetup,
   }));
   const [draft, setDraft] = useState(initialDraft);
-  const { courseId, holesPlayed, localDate } = draft;
+  const { courseId, selection, localDate } = draft;
 
-  const { currentData: course, isFetching } = useGetCourseQuery(courseId ?? skipToken);
+  const { currentData: course = null, isFetching } = useGetCourseQuery(courseId ?? skipToken);
   const preferredTeeId = usePreferredTeeId({ id: courseId ?? '' });
-  const layout = course
-    ? { course, tee: getDefaultTee(course, draft.teeId ?? preferredTeeId) }
-    : null;
+  const clubCourses = useClubCourses(course);
+  const layout =
+    course && resolveLayout(course, clubCourses, { teeId: preferredTeeId, ...selection });
   // The index on the date played is unknown, and the total is already adjusted.
   const setup =
-    draft.snapshot ??
-    (layout && buildRoundSetup({ ...layout, holesPlayed, localDate, handicapIndex: null }));
+    draft.snapshot ?? (layout && buildRoundSetup({ ...layout, localDate, handicapIndex: null }));
 
   const totalField = createTotalField(setup);
   const { control, handleSubmit, reset, clearErrors } = useForm({
@@ -98,19 +95,23 @@ export function usePastScoreForm(storedSetup?: NewRoundSetup): PastScoreForm {
   const totalText = useWatch({ control, name: 'total' });
   const { isDirty: isTotalDirty } = useFormState({ control });
 
+  function changeLayout(changes: Partial<Draft>): void {
+    setDraft({ ...draft, ...changes, snapshot: undefined });
+    clearErrors();
+  }
+
   return {
     control,
     totalText,
     total: totalField.safeParse(totalText).data ?? null,
     localDate,
     isCourseLoading: isFetching && !course,
+    course,
     layout,
     setup,
     isDirty: isTotalDirty || draft !== initialDraft,
-    selectLayout(changes) {
-      setDraft({ ...draft, ...changes, snapshot: undefined });
-      clearErrors();
-    },
+    selectCourse: (id) => changeLayout({ courseId: id, selection: {} }),
+    selectLayout: (changes) => changeLayout({ selection: { ...selection, ...changes } }),
     setLocalDate: (date) => setDraft({ ...draft, localDate: date }),
     setRating: (values) =>
       setDraft({ ...draft, snapshot: setup ? { ...setup, ...values } : undefined }),

@@ -7,7 +7,7 @@ import { ParKeys } from '@/components/scorecard/keypad/ParKeys';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppDispatch } from '@/store/hooks';
 import { deleteRound, saveRoundForLater, setHolePar } from '@/store/rounds/roundActions';
-import { formatRatingAndSlope } from '@/utils/formatGolf';
+import { formatRatingAndSlope, formatTeeName } from '@/utils/formatGolf';
 import { joinDetails } from '@/utils/formatText';
 
 import { HoleNoteField } from '../HoleNoteField';
@@ -32,7 +32,7 @@ function RoundActionSheet({
   return (
     <ActionSheet
       title={round.setup.courseName}
-      subtitle={joinDetails(`${round.setup.teeName} tees`, formatRatingAndSlope(round.setup))}
+      subtitle={joinDetails(formatTeeName(round.setup.teeName), formatRatingAndSlope(round.setup))}
       onClose={() => onPageChange(null)}
       actions={[
         {

@@ -987,7 +987,7 @@ export type RoundSetup = {
   teeId: string;
   teeName: string;
   gender: "men" | "women";
-  holesPlayed: "18" | "front" | "back";
+  holesPlayed: "9" | "18" | "front" | "back";
   startingHole: number;
   countsForHandicap: boolean;
   localDate: string;
@@ -1057,7 +1057,7 @@ export type RoundSetupInput = {
   teeId: string;
   teeName: string;
   gender: "men" | "women";
-  holesPlayed: "18" | "front" | "back";
+  holesPlayed: "9" | "18" | "front" | "back";
   startingHole: number;
   countsForHandicap: boolean;
   localDate: string;
@@ -1158,7 +1158,7 @@ export type RoundSummary = {
   courseName: string;
   teeId: string;
   teeName: string;
-  holesPlayed: "18" | "front" | "back";
+  holesPlayed: "9" | "18" | "front" | "back";
   holeCount: number;
   rating: number | null;
   slope: number | null;
@@ -1565,7 +1565,7 @@ export type GroupCard = {
 export type GroupInvitation = {
   courseId: string;
   courseName: string;
-  holesPlayed: "18" | "front" | "back";
+  holesPlayed: "9" | "18" | "front" | "back";
   startingHole: number;
   groupId: string;
   owner: UserSummary;
