@@ -39,7 +39,7 @@ test('three past scores give an index that follows edits and matches the server'
   await expect.poll(getServerIndex).toBe(11.6);
 
   await page.getByRole('button', { name: 'Delete score' }).click();
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await page.getByRole('button', { name: 'Delete round' }).click();
   await expect(page.getByRole('progressbar', { name: '2 of 3 scores' })).toBeVisible();
 });
 

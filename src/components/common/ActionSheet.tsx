@@ -4,6 +4,7 @@ import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { Sheet, type SheetProps } from './Sheet';
 import { Column } from './Stack';
+import { TapGuard } from './TapGuard';
 
 export interface SheetAction {
   label: string;
@@ -16,13 +17,21 @@ export interface SheetAction {
 
 interface ActionSheetProps extends Pick<SheetProps, 'title' | 'subtitle' | 'onClose'> {
   actions: readonly SheetAction[];
+  /** Ignores the second tap of a double tap on the control that opened the sheet. */
+  hasTapGuard?: boolean;
 }
 
 /** A menu. It calls `onClose` before the action, so the action may open another sheet. */
-export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
+export function ActionSheet({
+  actions,
+  hasTapGuard,
+  ...sheetProps
+}: ActionSheetProps): ReactElement {
+  const Container = hasTapGuard ? TapGuard : Column;
+
   return (
     <Sheet {...sheetProps}>
-      <Column>
+      <Container>
         {actions
           .filter((action) => !action.isHidden)
           .map((action) => (
@@ -39,7 +48,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
               }}
             />
           ))}
-      </Column>
+      </Container>
     </Sheet>
   );
 }

@@ -7,11 +7,21 @@ import { Column, EmptyState, QueryStatus, SearchField, Sheet } from '@/component
 import { CourseList } from './CourseList';
 import { LocationNotice } from './LocationNotice';
 import { COURSE_SEARCH_LABEL, useCourseSearch } from './useCourseSearch';
+import { useGolferCourses } from './useGolferCourses';
 
 const RESULT_LIMIT = 15;
 
 /** A constant height keeps the search field in position while the number of results changes. */
 const WINDOW_HEIGHT_RATIO = 0.8;
+
+const NO_MATCH_TEXT = {
+  title: 'No courses found',
+  message: 'Check the spelling, or try the town.',
+};
+const NO_SEARCH_TEXT = {
+  title: 'Type a course or a town',
+  message: 'Search works without signal.',
+};
 
 /** Holds the text inside the sheet's portal, whose delayed updates would move the cursor. */
 function CourseSearchField({
@@ -51,6 +61,12 @@ export function CoursePickerSheet({
   const { height } = useWindowDimensions();
   const [searchText, setSearchText] = useState('');
   const { query, hasSearchText, position, failure } = useCourseSearch(searchText, RESULT_LIMIT);
+  const golferCourses = useGolferCourses() ?? [];
+  const leadingCourses = hasSearchText ? [] : golferCourses;
+  const courses = query.data && [
+    ...leadingCourses,
+    ...query.data.filter(({ id }) => !leadingCourses.some((course) => course.id === id)),
+  ];
 
   function handleSelect(course: CourseListing): void {
     onClose();
@@ -63,14 +79,11 @@ export function CoursePickerSheet({
         <CourseSearchField onChangeText={setSearchText} />
         {!hasSearchText && failure && <LocationNotice failure={failure} />}
         <QueryStatus query={query} />
-        {query.data && (
-          <CourseList courses={query.data} origin={position} onSelect={handleSelect} />
-        )}
-        {hasSearchText && query.data?.length === 0 && (
+        {courses && <CourseList courses={courses} origin={position} onSelect={handleSelect} />}
+        {courses?.length === 0 && (
           <EmptyState
             icon="map-search-outline"
-            title="No courses found"
-            message="Check the spelling, or try the town."
+            {...(hasSearchText ? NO_MATCH_TEXT : NO_SEARCH_TEXT)}
           />
         )}
       </Column>

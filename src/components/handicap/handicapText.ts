@@ -77,11 +77,10 @@ function describeRank(change: IndexChange, { usedCount }: IndexRule): string {
   return `${isLatest ? 'is now' : 'became'} ${rank}`;
 }
 
-/** One sentence for each cause of the change. */
+/** One sentence for each cause of the change, other than the round's own differential. */
 function describeCauses(change: IndexChange, rule: IndexRule): string {
   const { entry, droppedEntry, displacedEntry, promotedEntry, differentialCount } = change;
   return [
-    `${describeDifferential(entry)} ${describeRank(change, rule)}.`,
     displacedEntry && `It replaced the ${describeEntry(displacedEntry)}.`,
     droppedEntry &&
       `The ${describeEntry(droppedEntry)} dropped out of your last ${HANDICAP_WINDOW_SIZE}.`,
@@ -100,6 +99,8 @@ interface IndexEffect {
   tone: Tone;
   title: string;
   message: string;
+  /** Continues `message` where there is room. */
+  causes?: string;
 }
 
 export const UNRATED_NOTICE: IndexEffect = {
@@ -150,6 +151,7 @@ export function describeIndexEffect(round: RoundSummary, change: IndexChange | n
   }
   return {
     ...describeMovement(entry.indexBefore, entry.indexAfter),
-    message: describeCauses(change, rule),
+    message: `${describeDifferential(entry)} ${describeRank(change, rule)}.`,
+    causes: describeCauses(change, rule),
   };
 }

@@ -2,7 +2,7 @@ import { calculateFairwayRate, calculateSuccessRate, type RoundSummary } from '@
 
 import { formatHolesPlayed } from '@/components/rounds/roundLabels';
 import { formatWeekdayDate } from '@/utils/formatDates';
-import { formatDecimal, formatInteger, formatPercent } from '@/utils/formatNumbers';
+import { formatCount, formatDecimal, formatInteger, formatPercent } from '@/utils/formatNumbers';
 import { joinDetails } from '@/utils/formatText';
 
 /** "Sat, Dec 12 · White · 18 holes" */
@@ -24,12 +24,17 @@ export function listSummaryFigures(summary: RoundSummary): { label: string; valu
     ];
   }
   const { eagle, birdie, par } = summary.tallies.scores;
+  const puttHoleCount = summary.tallies.putts.holeCount;
+  const hasPartialPutts = puttHoleCount > 0 && puttHoleCount < summary.scoredHoleCount;
   return [
     summary.net === null
       ? { label: 'Par or better', value: formatInteger(eagle + birdie + par) }
       : { label: 'Net', value: formatInteger(summary.net) },
     { label: 'Fairways', value: formatPercent(calculateFairwayRate(summary.tallies.fairways)) },
     { label: 'GIR', value: formatPercent(calculateSuccessRate(summary.tallies.greens)) },
-    { label: 'Putts', value: formatInteger(summary.putts) },
+    {
+      label: hasPartialPutts ? `Putts on ${formatCount(puttHoleCount, 'hole')}` : 'Putts',
+      value: formatInteger(summary.putts),
+    },
   ];
 }

@@ -50,6 +50,7 @@ export function FinishRoundSheet({ round, onClose }: FinishRoundSheetProps): Rea
     <ActionSheet
       title={scoredHoleCount === 0 ? 'Nothing to finish yet' : 'Finish this round?'}
       subtitle={describeBlankHoles(blankHoles)}
+      hasTapGuard
       onClose={onClose}
       actions={[
         {

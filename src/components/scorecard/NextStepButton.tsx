@@ -20,10 +20,15 @@ interface NextStepButtonProps {
   roundId: string;
   /** `null` when every hole has a score. */
   nextHole: number | null;
+  isCompact?: boolean;
 }
 
-/** The main action under the card of an open round. */
-export function NextStepButton({ roundId, nextHole }: NextStepButtonProps): ReactElement {
+/** The main action beside the card of an open round. */
+export function NextStepButton({
+  roundId,
+  nextHole,
+  isCompact,
+}: NextStepButtonProps): ReactElement {
   const dispatch = useAppDispatch();
   const openHole = useHoleNavigation(roundId);
 
@@ -31,9 +36,14 @@ export function NextStepButton({ roundId, nextHole }: NextStepButtonProps): Reac
     <Button
       label="Finish round"
       icon="flag-checkered"
+      isCompact={isCompact}
       onPress={() => void dispatch(finishRoundAsScored(roundId))}
     />
   ) : (
-    <Button label={`Score hole ${nextHole}`} onPress={() => openHole(nextHole)} />
+    <Button
+      label={`Score hole ${nextHole}`}
+      isCompact={isCompact}
+      onPress={() => openHole(nextHole)}
+    />
   );
 }

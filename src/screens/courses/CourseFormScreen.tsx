@@ -89,7 +89,7 @@ function CourseForm({ course, initialName = '' }: CourseFormProps): ReactElement
       footer={<Button label={course ? 'Save course' : 'Add course'} onPress={submitForm} />}
     >
       <Text color="onSurfaceVariant">
-        Only you see this course. Add its tees and scorecard afterwards, or enter par as you play.
+        Only you see this course. Add its tees and scorecard afterward, or enter par as you play.
       </Text>
       <FormTextField control={control} name="name" label="Course name" {...NAME_FIELD_PROPS} />
       <FormTextField control={control} name="town" label="Town (optional)" {...NAME_FIELD_PROPS} />

@@ -12,9 +12,8 @@ import {
 import { CourseRow } from '@/components/courses/CourseRow';
 import { LocationNotice } from '@/components/courses/LocationNotice';
 import { COURSE_SEARCH_LABEL, useCourseSearch } from '@/components/courses/useCourseSearch';
+import { useGolferCourses } from '@/components/courses/useGolferCourses';
 import type { ScreenProps } from '@/navigation/routes';
-
-import { useGolferCourses } from './useGolferCourses';
 
 const RESULT_LIMIT = 50;
 

@@ -8,7 +8,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useExitAfterSave } from '@/hooks/useExitAfterSave';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAppDispatch } from '@/store/hooks';
-import { addPastScore, updateRoundSetup } from '@/store/rounds/setupActions';
+import { addPastScore, updateRoundSetup } from '@/store/rounds/roundActions';
 
 import { AddedScoreNotice } from './pastScore/AddedScoreNotice';
 import { PastScoreFields } from './pastScore/PastScoreFields';

@@ -6,17 +6,14 @@ import {
 } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 
-import { DetailLayout, Notice } from '@/components/common';
-import { describeIndexEffect } from '@/components/handicap/handicapText';
+import { DetailLayout } from '@/components/common';
 import { RoundIndexNotice } from '@/components/handicap/RoundIndexNotice';
-import { formatHolesPlayed } from '@/components/rounds/roundLabels';
 import { RoundLoader } from '@/components/rounds/RoundLoader';
+import { formatRoundDetails } from '@/components/rounds/summaryText';
 import { ScorecardTable } from '@/components/scorecard/ScorecardTable';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAppSelector } from '@/store/hooks';
 import { selectHandicapRecord } from '@/store/rounds/roundSelectors';
-import { formatWeekdayDate } from '@/utils/formatDates';
-import { joinDetails } from '@/utils/formatText';
 
 import { AdjustedScoreSection } from './round/AdjustedScoreSection';
 import { DifferentialCard } from './round/DifferentialCard';
@@ -29,20 +26,9 @@ function RoundArithmetic({ round }: { round: Round }): ReactElement {
   const change = findIndexChange(record, round.id);
 
   return (
-    <DetailLayout
-      title={summary.courseName}
-      subtitle={joinDetails(
-        formatWeekdayDate(summary.localDate),
-        summary.teeName,
-        formatHolesPlayed(summary),
-      )}
-    >
+    <DetailLayout title={summary.courseName} subtitle={formatRoundDetails(summary)}>
       <DifferentialCard summary={summary} entry={change?.entry} />
-      {summary.exclusionReason === 'unrated' ? (
-        <RoundIndexNotice roundId={round.id} />
-      ) : (
-        <Notice {...describeIndexEffect(summary, change)} />
-      )}
+      <RoundIndexNotice roundId={round.id} />
       {change && <PairSection entry={change.entry} nine={summary} />}
       {summary.isComplete && !summary.isPastScore && <AdjustedScoreSection round={round} />}
       {!summary.isPastScore && <ScorecardTable scorecard={calculateScorecard(round)} />}

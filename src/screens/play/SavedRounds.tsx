@@ -1,47 +1,25 @@
-import { useIsFocused } from '@react-navigation/native';
-import { isRoundExpired, SAVED_ROUND_DAY_LIMIT, type Round } from '@tap-in/golf-rules';
+import type { Round } from '@tap-in/golf-rules';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import {
-  Button,
-  Card,
-  Column,
-  ConfirmSheet,
-  IconButton,
-  Notice,
-  Row,
-  Text,
-} from '@/components/common';
+import { Button, Card, Column, IconButton, Row, Text } from '@/components/common';
 import { describeRoundProgress } from '@/components/courses/describeRoundProgress';
 import { CourseThumbnail } from '@/components/map/CourseThumbnail';
+import { DeleteRoundSheet } from '@/components/rounds/DeleteRoundSheet';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { deleteRound, resumeRound } from '@/store/rounds/roundActions';
+import { resumeRound } from '@/store/rounds/roundActions';
 import { selectActiveRound, selectSavedRounds } from '@/store/rounds/roundSelectors';
 import { showSnackbar } from '@/store/snackbarSlice';
-import { selectIsInForeground } from '@/store/sync/connectivity';
 import { spacing } from '@/theme';
 import { formatShortDate } from '@/utils/formatDates';
 import { joinDetails } from '@/utils/formatText';
 
-function ExpiryNotice({ round }: { round: Round }): ReactElement | null {
-  const [mountedAt] = useState(() => Date.now());
-  if (!isRoundExpired(round, mountedAt)) return null;
-  return (
-    <Notice
-      icon="clock-alert-outline"
-      tone="warning"
-      message={`Started over ${SAVED_ROUND_DAY_LIMIT} days ago, so it won't count for handicap.`}
-    />
-  );
-}
+import { ExpiryNotice } from './ExpiryNotice';
 
 function SavedRoundCard({ round }: { round: Round }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const isFocused = useIsFocused();
-  const isInForeground = useAppSelector(selectIsInForeground);
   const hasActiveRound = useAppSelector((state) => selectActiveRound(state) !== undefined);
   const [isDiscarding, setIsDiscarding] = useState(false);
   const { courseId, courseName, localDate } = round.setup;
@@ -68,8 +46,7 @@ function SavedRoundCard({ round }: { round: Round }): ReactElement {
           </Text>
         </Column>
       </Row>
-      {/* Play stays mounted for days, so the key reads the clock again on each return to it. */}
-      <ExpiryNotice key={String(isFocused && isInForeground)} round={round} />
+      <ExpiryNotice round={round} />
       <Row gap="sm">
         <Button
           label="Resume"
@@ -87,14 +64,7 @@ function SavedRoundCard({ round }: { round: Round }): ReactElement {
         />
       </Row>
       {isDiscarding && (
-        <ConfirmSheet
-          title="Discard this round?"
-          message={`Your scores at ${courseName} will be deleted for good.`}
-          confirmLabel="Discard round"
-          isDestructive
-          onConfirm={() => dispatch(deleteRound(round.id))}
-          onClose={() => setIsDiscarding(false)}
-        />
+        <DeleteRoundSheet roundId={round.id} stage="open" onClose={() => setIsDiscarding(false)} />
       )}
     </Card>
   );

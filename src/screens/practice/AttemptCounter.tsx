@@ -3,7 +3,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { Card, Column, Icon, IconButton, Row, Text, Touchable } from '@/components/common';
+import { Badge, Card, Column, Icon, IconButton, Row, Text, Touchable } from '@/components/common';
 import { createThemedStyles, radii } from '@/theme';
 import { formatPercent } from '@/utils/formatNumbers';
 import { parseNumber } from '@/utils/numberInput';
@@ -87,6 +87,7 @@ export function AttemptCounter({ form }: { form: PracticeForm }): ReactElement {
             <Text variant="figureLarge" color="onBrand">
               {successes} of {attempts}
             </Text>
+            {attempts > 0 && successes > attempts && <Badge tone="error" label="Too many makes" />}
             {attempts > 0 && successes <= attempts && (
               <Text variant="figureSmall" color="brandAccent">
                 {formatPercent(calculateRatio(successes, attempts))}

@@ -52,10 +52,7 @@ export function ArchiveScreen({ navigation }: ScreenProps<'Archive'>): ReactElem
 
   const emptyState = (
     <EmptyState title="No rounds yet" message="Every round you finish is kept here.">
-      <Button
-        label="Play your first round"
-        onPress={() => navigation.popTo('Tabs', { screen: 'Play' })}
-      />
+      <Button label="Play your first round" onPress={() => navigation.navigate('CourseSearch')} />
     </EmptyState>
   );
 

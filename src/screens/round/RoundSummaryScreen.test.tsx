@@ -31,6 +31,14 @@ describe('RoundSummaryScreen', () => {
     expect(screen.getAllByLabelText(/^(Fairways|GIR|Putts): —$/)).toHaveLength(3);
   });
 
+  it('says how many holes a partial putt count covers', async () => {
+    const scores = [{ strokes: 4, putts: 2 }, { strokes: 5, putts: 3 }, ...PARS.slice(2)];
+
+    await renderRoundScreen('RoundSummary', buildRound({ scores }));
+
+    expect(screen.getByLabelText('Putts on 2 holes: 5')).toBeOnTheScreen();
+  });
+
   it('recalculates the differential after a correction', async () => {
     await renderRoundScreen('RoundSummary', buildRound({ gross: 85 }));
 

@@ -12,15 +12,19 @@ import { ScorecardTable } from '@/components/scorecard/ScorecardTable';
 import { PostReactionsRow } from '@/components/social/PostReactionsRow';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { ScreenProps } from '@/navigation/routes';
+import { useAppDispatch } from '@/store/hooks';
+import { setRoundNote } from '@/store/rounds/roundActions';
 import { isRoundOpen } from '@/store/rounds/roundsSlice';
 
 import { HoleEditSheet } from './HoleEditSheet';
+import { NoteField } from './NoteField';
 import { RoundLinks } from './summary/RoundLinks';
 import { ShareRoundSheet } from './summary/ShareRoundSheet';
-import { SharingSection } from './summary/SharingSection';
 import { SummaryActions } from './summary/SummaryActions';
+import { VisibilityControl } from './summary/VisibilityControl';
 
 function FinishedRound({ round }: { round: Round }): ReactElement {
+  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const [editedHole, setEditedHole] = useState<number | null>(null);
   const [isSharing, setIsSharing] = useState(false);
@@ -48,10 +52,16 @@ function FinishedRound({ round }: { round: Round }): ReactElement {
       }
       artwork={<CourseArtwork courseId={summary.courseId} variant="backdrop" />}
       hero={<ScoreHeadline summary={summary} />}
-      footer={<SummaryActions summary={summary} />}
+      footer={
+        <>
+          {/* Until the round is posted, its audience stays in view beside Post. */}
+          {!summary.isPastScore && !summary.isPosted && <VisibilityControl round={round} />}
+          <SummaryActions summary={summary} />
+        </>
+      }
     >
       <FigureRow figures={listSummaryFigures(summary)} />
-      <RoundIndexNotice roundId={round.id} />
+      <RoundIndexNotice roundId={round.id} isBrief />
       {round.setup.groupId !== null && <GroupResultNotice round={round} />}
       {summary.isPastScore ? (
         <Notice
@@ -64,7 +74,12 @@ function FinishedRound({ round }: { round: Round }): ReactElement {
         <>
           <ScorecardTable scorecard={scorecard} onHolePress={setEditedHole} />
           <PostReactionsRow roundId={round.id} />
-          <SharingSection round={round} />
+          <NoteField
+            label="Add a note"
+            note={round.sharing.note}
+            onSave={(note) => dispatch(setRoundNote(round.id, note))}
+          />
+          {summary.isPosted && <VisibilityControl round={round} />}
           <RoundLinks round={round} onHolePress={setEditedHole} />
         </>
       )}

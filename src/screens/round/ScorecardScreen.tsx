@@ -5,6 +5,7 @@ import { Button, DetailLayout } from '@/components/common';
 import { RoundLoader } from '@/components/rounds/RoundLoader';
 import { NextStepButton, useHoleNavigation } from '@/components/scorecard/NextStepButton';
 import { ScorecardGrid } from '@/components/scorecard/ScorecardGrid';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import type { ScreenProps } from '@/navigation/routes';
 import { isRoundOpen } from '@/store/rounds/roundsSlice';
 import { joinDetails } from '@/utils/formatText';
@@ -17,6 +18,10 @@ function RoundScorecard({ round }: { round: Round }): ReactElement {
   const [editedHole, setEditedHole] = useState<number | null>(null);
   const isOpen = isRoundOpen(round);
   const nextHole = isOpen ? findHoleToScore(round) : null;
+  const isTallWindow = useIsTallWindow();
+  const nextStepButton = isOpen && (
+    <NextStepButton roundId={round.id} nextHole={nextHole} isCompact={!isTallWindow} />
+  );
 
   function playHole(holeNumber: number): void {
     setEditedHole(null);
@@ -27,7 +32,9 @@ function RoundScorecard({ round }: { round: Round }): ReactElement {
     <DetailLayout
       title="Scorecard"
       subtitle={joinDetails(round.setup.courseName, round.setup.teeName)}
-      footer={isOpen && <NextStepButton roundId={round.id} nextHole={nextHole} />}
+      // In a short window a footer would cover the last holes and the totals.
+      actions={!isTallWindow && nextStepButton}
+      footer={isTallWindow && nextStepButton}
     >
       <ScorecardGrid
         card={round.setup.card}

@@ -85,6 +85,16 @@ describe('finishing a round', () => {
     );
   });
 
+  it('stays active when the second tap on Finish lands on "Finish as incomplete"', async () => {
+    await renderRoundScreen('HolePlay', buildRound({ ...ACTIVE, currentHole: 18, scores: [5] }));
+
+    fireEvent.press(screen.getByRole('button', { name: 'Finish round' }));
+    await advanceClock(150);
+    await pressButton(/as incomplete/);
+
+    expect(getCurrentRouteName()).toBe('HolePlay');
+  });
+
   it('does not post when the second tap on Finish lands on Post', async () => {
     await renderRoundScreen('HolePlay', buildRound({ ...ACTIVE, currentHole: 18, gross: 85 }));
 

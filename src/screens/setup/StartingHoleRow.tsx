@@ -1,8 +1,11 @@
 import { resolveStartingHole, type CardHole } from '@tap-in/golf-rules';
 import { useState, type ReactElement } from 'react';
 
-import { ListRow, Row, Sheet, Text, Touchable } from '@/components/common';
-import { createThemedStyles, radii, sizes } from '@/theme';
+import { Column, ListRow, Sheet } from '@/components/common';
+import { EntryKey } from '@/components/scorecard/keypad/EntryKey';
+import { KeyRow } from '@/components/scorecard/keypad/KeyRow';
+
+const ROW_COUNT = 3;
 
 interface StartingHoleRowProps {
   card: CardHole[];
@@ -11,9 +14,12 @@ interface StartingHoleRowProps {
 }
 
 export function StartingHoleRow({ card, value, onChange }: StartingHoleRowProps): ReactElement {
-  const styles = useStyles();
   const [isChoosing, setIsChoosing] = useState(false);
   const startingHole = resolveStartingHole(card, value);
+  const rowLength = card.length / ROW_COUNT;
+  const rows = Array.from({ length: ROW_COUNT }, (_, index) =>
+    card.slice(index * rowLength, (index + 1) * rowLength),
+  );
 
   function selectHole(holeNumber: number): void {
     setIsChoosing(false);
@@ -21,25 +27,16 @@ export function StartingHoleRow({ card, value, onChange }: StartingHoleRowProps)
   }
 
   function renderKey({ number, par }: CardHole): ReactElement {
-    const isSelected = number === startingHole;
     return (
-      <Touchable
+      <EntryKey
         key={number}
-        role="radio"
-        aria-label={`Hole ${number}`}
-        aria-checked={isSelected}
+        variant="number"
+        label={String(number)}
+        caption={par === null ? undefined : `Par ${par}`}
+        spokenLabel={`Hole ${number}`}
+        isSelected={number === startingHole}
         onPress={() => selectHole(number)}
-        style={[styles.key, card.length === 9 && styles.wideKey, isSelected && styles.selectedKey]}
-      >
-        <Text variant="figureSmall" color={isSelected ? 'onPrimary' : 'onSurface'}>
-          {number}
-        </Text>
-        {par !== null && (
-          <Text variant="micro" color={isSelected ? 'onPrimary' : 'onSurfaceVariant'}>
-            Par {par}
-          </Text>
-        )}
-      </Touchable>
+      />
     );
   }
 
@@ -52,26 +49,15 @@ export function StartingHoleRow({ card, value, onChange }: StartingHoleRowProps)
       />
       {isChoosing && (
         <Sheet title="Starting hole" onClose={() => setIsChoosing(false)}>
-          <Row role="radiogroup" aria-label="Starting hole" gap="sm" align="stretch" isWrapping>
-            {card.map(renderKey)}
-          </Row>
+          <Column gap="sm">
+            {rows.map((holes) => (
+              <KeyRow key={holes[0]?.number} label={`Holes from ${holes[0]?.number}`}>
+                {holes.map(renderKey)}
+              </KeyRow>
+            ))}
+          </Column>
         </Sheet>
       )}
     </>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  // The bases give three full rows: six keys each for 18 holes, three for nine.
-  key: {
-    flexBasis: '13.5%',
-    flexGrow: 1,
-    minHeight: sizes.button,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.key,
-    backgroundColor: colors.surfaceVariant,
-  },
-  wideKey: { flexBasis: '30%' },
-  selectedKey: { backgroundColor: colors.primary },
-}));

@@ -1,4 +1,5 @@
 import {
+  createPastScore,
   createRound,
   findCompleteNine,
   finishRound,
@@ -92,6 +93,15 @@ export function setHolePar({ id, setup }: Round, holeNumber: number, par: number
   };
 }
 
+/** Repeating the call with the same `roundId` adds no score. */
+export function addPastScore(roundId: string, setup: NewRoundSetup): RoundAction {
+  return addRound(createPastScore(roundId, setup, Date.now()));
+}
+
+export function updateRoundSetup(roundId: string, changes: Partial<NewRoundSetup>): RoundAction {
+  return editRound(roundId, (round, now) => updateSetup(round, changes, now));
+}
+
 /** Also becomes the default of the next round. */
 export function setPuttAndFairwayTracking(
   roundId: string,
@@ -99,9 +109,7 @@ export function setPuttAndFairwayTracking(
 ): RoundAction {
   return (dispatch) => {
     dispatch(updatePreferences({ isTrackingPuttsAndFairways }));
-    return dispatch(
-      editRound(roundId, (round, now) => updateSetup(round, { isTrackingPuttsAndFairways }, now)),
-    );
+    return dispatch(updateRoundSetup(roundId, { isTrackingPuttsAndFairways }));
   };
 }
 

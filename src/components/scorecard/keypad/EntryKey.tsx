@@ -1,13 +1,11 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useRef, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { DOUBLE_TAP_INTERVAL_MS, Icon, Text, Touchable, type IconName } from '@/components/common';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { createThemedStyles, radii, sizes, spacing, type TextVariant } from '@/theme';
 
-/** In a shorter window the keys shrink to their minimum, which leaves room for the distances. */
-const TALL_WINDOW_HEIGHT = 760;
-
+/** In a short window the keys shrink to their minimum, which leaves room for the distances. */
 const KEY_VARIANTS = {
   score: { textVariant: 'figure', shortHeight: sizes.button, tallHeight: 72 },
   number: { textVariant: 'figureSmall', shortHeight: sizes.touchTarget, tallHeight: 52 },
@@ -17,7 +15,7 @@ const KEY_VARIANTS = {
 
 export function useKeyHeight(variant: keyof typeof KEY_VARIANTS): number {
   const { shortHeight, tallHeight } = KEY_VARIANTS[variant];
-  return useWindowDimensions().height >= TALL_WINDOW_HEIGHT ? tallHeight : shortHeight;
+  return useIsTallWindow() ? tallHeight : shortHeight;
 }
 
 interface EntryKeyProps {

@@ -1,7 +1,9 @@
 import type { NumberRange } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Column } from '@/components/common';
+import { TapGuard } from '@/components/common';
+import { spacing } from '@/theme';
 
 import { KeyRow } from './KeyRow';
 
@@ -17,16 +19,20 @@ interface NumberGridProps {
   renderKey: (value: number) => ReactElement;
 }
 
-/** A key for each integer in `range`. */
+/** A key for each integer in `range`. Its sheet opens under the thumb, hence the guard. */
 export function NumberGrid({ label, range, renderKey }: NumberGridProps): ReactElement {
   const rowStarts = listIntegers(range).filter((_, index) => index % COLUMN_COUNT === 0);
   return (
-    <Column gap="sm">
+    <TapGuard style={styles.grid}>
       {rowStarts.map((min) => (
         <KeyRow key={min} label={`${label} from ${min}`}>
           {listIntegers({ min, max: Math.min(min + COLUMN_COUNT - 1, range.max) }).map(renderKey)}
         </KeyRow>
       ))}
-    </Column>
+    </TapGuard>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { gap: spacing.sm },
+});

@@ -2,11 +2,11 @@ import type { HandicapEntry, RoundSummary } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Column, Text, Touchable } from '@/components/common';
+import { Badge, Column, FigureChip, Text, Touchable } from '@/components/common';
 import { EXCLUSION_TEXT, getEntryTitle } from '@/components/handicap/handicapText';
 import { formatHolesPlayed } from '@/components/rounds/roundLabels';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { sizes, spacing } from '@/theme';
+import { spacing } from '@/theme';
 import { formatShortDate } from '@/utils/formatDates';
 import { formatRatingAndSlope } from '@/utils/formatGolf';
 import { formatDecimal, formatInteger } from '@/utils/formatNumbers';
@@ -19,6 +19,7 @@ interface RecordRowProps {
   badge?: ReactElement | false;
   remark?: string | false;
   differential?: number | null;
+  isCounted?: boolean;
 }
 
 function RecordRow({
@@ -28,6 +29,7 @@ function RecordRow({
   badge,
   remark,
   differential = null,
+  isCounted,
 }: RecordRowProps): ReactElement {
   const navigation = useAppNavigation();
   return (
@@ -47,9 +49,11 @@ function RecordRow({
       </Column>
       {badge}
       {differential !== null && (
-        <Text variant="figureSmall" align="right" style={styles.differential}>
-          {formatDecimal(differential)}
-        </Text>
+        <FigureChip
+          figure={formatDecimal(differential)}
+          caption={isCounted ? 'Counts' : undefined}
+          isPlain={!isCounted}
+        />
       )}
     </Touchable>
   );
@@ -82,7 +86,7 @@ export function EntryRow({ entry, isNextToDropOut }: EntryRowProps): ReactElemen
       roundId={(secondNine ?? firstRound).id}
       title={getEntryTitle(entry)}
       details={details}
-      badge={entry.isCounted && <Badge icon="check" label="Counts" />}
+      isCounted={entry.isCounted}
       remark={isNextToDropOut && 'Drops out with your next score'}
       differential={entry.differential}
     />
@@ -129,11 +133,10 @@ export function ExcludedRoundRow({ round }: { round: RoundSummary }): ReactEleme
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: sizes.button,
+    minHeight: 64,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingVertical: 10,
+    paddingVertical: 6,
   },
-  differential: { minWidth: 40 },
 });

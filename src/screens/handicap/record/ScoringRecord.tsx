@@ -1,12 +1,11 @@
 import { HANDICAP_WINDOW_SIZE } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 
-import { Badge, RowGroup, SectionHeader } from '@/components/common';
+import { Badge, PagedRowGroup, RowGroup, SectionHeader } from '@/components/common';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppSelector } from '@/store/hooks';
 import { selectHandicapRecord, selectRoundSummaries } from '@/store/rounds/roundSelectors';
 
-import { PagedSection } from './PagedSection';
 import { EntryRow, ExcludedRoundRow, NineRow } from './RecordRows';
 
 /** Every finished round, newest first: in the window, left out, or older than the window. */
@@ -48,12 +47,12 @@ export function ScoringRecord(): ReactElement {
           </RowGroup>
         </>
       )}
-      <PagedSection
+      <PagedRowGroup
         title="Left out"
         items={summaries.filter(({ exclusionReason }) => exclusionReason !== null)}
         renderRow={(round) => <ExcludedRoundRow key={round.id} round={round} />}
       />
-      <PagedSection
+      <PagedRowGroup
         title="Earlier scores"
         items={entries.slice(0, -HANDICAP_WINDOW_SIZE).reverse()}
         renderRow={(entry) => <EntryRow key={entry.rounds[0].id} entry={entry} />}

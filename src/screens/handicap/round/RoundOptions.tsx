@@ -1,23 +1,17 @@
 import type { Round, RoundSummary } from '@tap-in/golf-rules';
 import { useState, type ReactElement } from 'react';
 
-import { ConfirmSheet, ListRow, RowGroup, SwitchRow } from '@/components/common';
+import { ListRow, RowGroup, SwitchRow } from '@/components/common';
 import { RoundRatingSheet } from '@/components/handicap/RoundRatingSheet';
+import { DeleteRoundSheet } from '@/components/rounds/DeleteRoundSheet';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppDispatch } from '@/store/hooks';
-import { deleteRound } from '@/store/rounds/roundActions';
-import { updateRoundSetup } from '@/store/rounds/setupActions';
+import { updateRoundSetup } from '@/store/rounds/roundActions';
 import { formatRatingAndSlope } from '@/utils/formatGolf';
 
 function PastScoreOptions({ roundId }: { roundId: string }): ReactElement {
-  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-
-  function deleteScore(): void {
-    navigation.goBack();
-    void dispatch(deleteRound(roundId));
-  }
 
   return (
     <>
@@ -29,7 +23,7 @@ function PastScoreOptions({ roundId }: { roundId: string }): ReactElement {
           onPress={() => navigation.push('AddPastScore', { roundId })}
         />
         <ListRow
-          icon="delete-outline"
+          icon="trash-can-outline"
           title="Delete score"
           titleColor="error"
           trailing={null}
@@ -37,12 +31,10 @@ function PastScoreOptions({ roundId }: { roundId: string }): ReactElement {
         />
       </RowGroup>
       {isConfirmingDeletion && (
-        <ConfirmSheet
-          title="Delete this score?"
-          message="Your index will be worked out again without it. This can't be undone."
-          confirmLabel="Delete"
-          isDestructive
-          onConfirm={deleteScore}
+        <DeleteRoundSheet
+          roundId={roundId}
+          stage="finished"
+          onBeforeDelete={navigation.goBack}
           onClose={() => setIsConfirmingDeletion(false)}
         />
       )}

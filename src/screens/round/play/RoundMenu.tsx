@@ -1,12 +1,13 @@
 import { getCardHole, getHoleScore, type Round } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 
-import { ActionSheet, Button, ConfirmSheet, Sheet } from '@/components/common';
+import { ActionSheet, Button, Sheet } from '@/components/common';
+import { DeleteRoundSheet } from '@/components/rounds/DeleteRoundSheet';
 import { FinishRoundSheet } from '@/components/scorecard/FinishRoundSheet';
 import { ParKeys } from '@/components/scorecard/keypad/ParKeys';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppDispatch } from '@/store/hooks';
-import { deleteRound, saveRoundForLater, setHolePar } from '@/store/rounds/roundActions';
+import { saveRoundForLater, setHolePar } from '@/store/rounds/roundActions';
 import { formatRatingAndSlope, formatTeeName } from '@/utils/formatGolf';
 import { joinDetails } from '@/utils/formatText';
 
@@ -72,19 +73,19 @@ export function RoundMenu({ round, page, onPageChange }: RoundMenuProps): ReactE
     onPageChange(null);
   }
 
-  function leaveRound(createAction: typeof saveRoundForLater): void {
+  function openPlayTab(): void {
     navigation.popTo('Tabs', { screen: 'Play' });
-    void dispatch(createAction(round.id));
+  }
+
+  function saveForLater(): void {
+    openPlayTab();
+    void dispatch(saveRoundForLater(round.id));
   }
 
   switch (page) {
     case 'actions':
       return (
-        <RoundActionSheet
-          round={round}
-          onPageChange={onPageChange}
-          onSaveForLater={() => leaveRound(saveRoundForLater)}
-        />
+        <RoundActionSheet round={round} onPageChange={onPageChange} onSaveForLater={saveForLater} />
       );
     case 'note':
       return (
@@ -118,13 +119,10 @@ export function RoundMenu({ round, page, onPageChange }: RoundMenuProps): ReactE
       return <FinishRoundSheet round={round} onClose={closeMenu} />;
     case 'discard':
       return (
-        <ConfirmSheet
-          title="Discard this round?"
-          message="Its scores, shots and notes will be deleted. This can't be undone."
-          confirmLabel="Discard round"
-          cancelLabel="Keep playing"
-          isDestructive
-          onConfirm={() => leaveRound(deleteRound)}
+        <DeleteRoundSheet
+          roundId={round.id}
+          stage="open"
+          onBeforeDelete={openPlayTab}
           onClose={closeMenu}
         />
       );

@@ -2,10 +2,11 @@ import type { RoundSummary } from '@tap-in/golf-rules';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, ConfirmSheet, TapGuard, type ButtonProps } from '@/components/common';
+import { Button, TapGuard, type ButtonProps } from '@/components/common';
+import { DeleteRoundSheet } from '@/components/rounds/DeleteRoundSheet';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { deleteRound, postRoundToFeed } from '@/store/rounds/roundActions';
+import { postRoundToFeed } from '@/store/rounds/roundActions';
 import { showSnackbar } from '@/store/snackbarSlice';
 import { selectIsOnline } from '@/store/sync/connectivity';
 import { spacing } from '@/theme';
@@ -23,11 +24,6 @@ export function SummaryActions({ summary }: { summary: RoundSummary }): ReactEle
     if (await dispatch(postRoundToFeed(roundId))) dispatch(showSnackbar(message));
   }
 
-  async function handleDelete(): Promise<void> {
-    navigation.goBack();
-    if (await dispatch(deleteRound(roundId))) dispatch(showSnackbar('Round deleted.'));
-  }
-
   function getNextStep(): ButtonProps {
     if (summary.isPastScore) {
       return {
@@ -38,27 +34,24 @@ export function SummaryActions({ summary }: { summary: RoundSummary }): ReactEle
     if (summary.isPosted || summary.visibility === 'private') {
       return { label: 'Done', onPress: navigation.goBack };
     }
-    const icon = summary.visibility === 'public' ? 'earth' : 'account-group';
-    return { label: 'Post round', icon, onPress: handlePost };
+
+    return { label: 'Post round', onPress: handlePost };
   }
 
-  const nextStep = getNextStep();
   return (
-    <TapGuard resetKey={nextStep.label} style={styles.row}>
+    <TapGuard resetKey={String(summary.isPosted)} style={styles.row}>
       <Button
         label="Delete"
         variant="dangerText"
         onPress={() => setIsConfirmingDeletion(true)}
         style={styles.deleteButton}
       />
-      <Button {...nextStep} style={styles.nextStepButton} />
+      <Button {...getNextStep()} style={styles.nextStepButton} />
       {isConfirmingDeletion && (
-        <ConfirmSheet
-          title="Delete this round?"
-          message="It will be removed from your index, stats, feeds and leaderboards. This can't be undone."
-          confirmLabel="Delete round"
-          isDestructive
-          onConfirm={handleDelete}
+        <DeleteRoundSheet
+          roundId={roundId}
+          stage="finished"
+          onBeforeDelete={navigation.goBack}
           onClose={() => setIsConfirmingDeletion(false)}
         />
       )}

@@ -1,30 +1,33 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button, RowGroup, SectionHeader } from '@/components/common';
+import { Button } from './Button';
+import { RowGroup } from './RowGroup';
+import { SectionHeader } from './SectionHeader';
 
-const INITIAL_ROW_COUNT = 3;
 const PAGE_SIZE = 20;
 
-interface PagedSectionProps<Item> {
-  title: string;
+interface PagedRowGroupProps<Item> {
+  title?: string;
+  initialRowCount?: number;
   items: readonly Item[];
   /** The element needs a `key`. */
   renderRow: (item: Item) => ReactElement;
 }
 
-/** A titled card of rows that grows a page at a time. It renders nothing without items. */
-export function PagedSection<Item>({
+/** A card of rows that grows a page at a time. It renders nothing without items. */
+export function PagedRowGroup<Item>({
   title,
+  initialRowCount = 3,
   items,
   renderRow,
-}: PagedSectionProps<Item>): ReactElement | null {
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+}: PagedRowGroupProps<Item>): ReactElement | null {
+  const [rowCount, setRowCount] = useState(initialRowCount);
   const nextPageSize = Math.min(items.length - rowCount, PAGE_SIZE);
   if (items.length === 0) return null;
 
   return (
     <>
-      <SectionHeader title={title} />
+      {title ? <SectionHeader title={title} /> : null}
       <RowGroup>
         {items.slice(0, rowCount).map(renderRow)}
         {nextPageSize > 0 && (

@@ -4,9 +4,7 @@ import type { ReactElement } from 'react';
 import { Column, SegmentedControl, Text, type Choice } from '@/components/common';
 import { selectAccount } from '@/store/account/accountSlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { setRoundNote, setRoundVisibility } from '@/store/rounds/roundActions';
-
-import { NoteField } from '../NoteField';
+import { setRoundVisibility } from '@/store/rounds/roundActions';
 
 const VISIBILITY_CHOICES: Choice<Visibility>[] = [
   { value: 'public', label: 'Public' },
@@ -23,28 +21,21 @@ function describeAudience({ sharing }: Round, isAccountPrivate: boolean): string
     : `Posted for ${audience} to see.`;
 }
 
-export function SharingSection({ round }: { round: Round }): ReactElement {
+export function VisibilityControl({ round }: { round: Round }): ReactElement {
   const dispatch = useAppDispatch();
   const isAccountPrivate = useAppSelector((state) => selectAccount(state).isPrivate);
 
   return (
-    <>
-      <NoteField
-        label="Add a note"
-        note={round.sharing.note}
-        onSave={(note) => dispatch(setRoundNote(round.id, note))}
+    <Column gap="xs">
+      <SegmentedControl
+        label="Who can see this round"
+        choices={VISIBILITY_CHOICES}
+        value={round.sharing.visibility}
+        onChange={(visibility) => void dispatch(setRoundVisibility(round.id, visibility))}
       />
-      <Column gap="xs">
-        <SegmentedControl
-          label="Who can see this round"
-          choices={VISIBILITY_CHOICES}
-          value={round.sharing.visibility}
-          onChange={(visibility) => void dispatch(setRoundVisibility(round.id, visibility))}
-        />
-        <Text variant="caption" color="onSurfaceVariant" align="center" aria-live="polite">
-          {describeAudience(round, isAccountPrivate)}
-        </Text>
-      </Column>
-    </>
+      <Text variant="caption" color="onSurfaceVariant" align="center" aria-live="polite">
+        {describeAudience(round, isAccountPrivate)}
+      </Text>
+    </Column>
   );
 }
