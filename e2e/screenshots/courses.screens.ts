@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
-import { DAY_MS } from '@tap-in/golf-rules';
+import { DAY_MS, getCourseEditId } from '@tap-in/golf-rules';
 import { buildRound } from '@tap-in/golf-rules/test';
 
-import { createSession, uploadRounds } from '../support/api';
+import { callApi, createSession, uploadRounds } from '../support/api';
 import { captureState } from '../support/captureState';
-import { buildCatalogRound } from '../support/catalogRounds';
+import { buildCatalogRound, findCatalogCourse } from '../support/catalogRounds';
 import { grantLocation, openCourse, PEBBLE_BEACH } from '../support/courses';
 import { expect, openScreen, test } from '../support/fixtures';
 
@@ -145,4 +145,49 @@ test('Play for a returning golfer', async ({ openPhone }) => {
   await pressButton(page, 'Start round');
   await pressButton(page, 'Tee off');
   await captureState(page, 'courses-setup-active-round');
+});
+
+test('two nines of a club, from different tees', async ({ openPhone }) => {
+  const session = await createSession();
+  for (const query of ['Torrey Pines North', 'Torrey Pines South']) {
+    const { id: courseId, name, town } = await findCatalogCourse(query);
+    const change = { kind: 'course', name, town, position: null, holeCount: 9 } as const;
+    const id = getCourseEditId(courseId, change);
+    await callApi(session, 'PUT', '/course-edits', {
+      id,
+      courseId,
+      change,
+      isDeleted: false,
+      updatedAt: 1,
+    });
+  }
+  const page = await openPhone(session);
+  await openCourse(page, 'Torrey Pines (North)');
+  await pressButton(page, 'Start round');
+  await pressButton(page, 'Add a tee');
+  await page.getByRole('textbox', { name: 'Tee name' }).fill('Members');
+  await pressButton(page, 'Add tee');
+  await expect(page.getByText('9-hole rating')).toBeVisible();
+  await captureState(page, 'courses-rating-nine');
+
+  await pressButton(page, 'Close');
+  await expect(page.getByText("Second nine's tee")).toBeVisible();
+  await captureState(page, 'courses-setup-two-nines');
+});
+
+test('a catalog that is slow to open, then fails', async ({ openPhone }) => {
+  const page = await openPhone(await createSession());
+  const catalogOpening = await page.evaluateHandle(() => {
+    const opening = Promise.withResolvers<never>();
+    tapInDev.services.databaseService.openCatalogDatabase = () => opening.promise;
+    return opening;
+  });
+  await pressButton(page, 'Search courses or towns');
+  await page.getByRole('textbox').fill('pinehurst');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureState(page, 'courses-search-loading');
+
+  await catalogOpening.evaluate(({ reject }) => reject(new Error('no space left on device')));
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureState(page, 'courses-search-error');
 });

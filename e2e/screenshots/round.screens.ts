@@ -5,7 +5,7 @@ import { buildCard, buildRound } from '@tap-in/golf-rules/test';
 import { createSession, uploadRounds } from '../support/api';
 import { captureState } from '../support/captureState';
 import { buildCatalogRound, findCatalogCourse } from '../support/catalogRounds';
-import { expect, openScreen, test, waitForCatalog } from '../support/fixtures';
+import { expect, openScreen, setOffline, test, waitForCatalog } from '../support/fixtures';
 
 const COURSE_NAME = 'Pebble Beach Golf Links';
 const LONG_COURSE_NAME = 'The Honourable Company of Whispering Pines Golf and Country Club';
@@ -77,6 +77,11 @@ test('hole play', async ({ openPhone }) => {
 
   await pressButton(page, 'Round menu');
   await captureState(page, 'round-play-menu');
+  await pressButton(page, 'Change tees');
+  await captureState(page, 'round-play-tees');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Round menu');
   await pressButton(page, 'Scoring options');
   await page.getByRole('switch', { name: 'first-putt' }).click();
   await captureState(page, 'round-play-options');
@@ -155,9 +160,10 @@ test('summary and archive', async ({ openPhone }) => {
   await pressButton(page, 'Share round');
   await captureState(page, 'round-summary-share');
   await pressButton(page, 'Close');
+  await setOffline(page, true);
   await pressButton(page, 'Post round');
   await page.getByText('Never washing').scrollIntoViewIfNeeded();
-  await captureState(page, 'round-summary-posted');
+  await captureState(page, 'round-summary-posted-offline');
   await pressButton(page, 'Full scorecard');
   await captureState(page, 'round-scorecard-finished');
 

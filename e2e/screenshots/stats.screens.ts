@@ -40,6 +40,7 @@ test('a new golfer adds past scores', async ({ openPhone }) => {
   await pressButton(page, 'Add past scores');
   await captureState(page, 'handicap-past-score-start');
   await pressButton(page, 'Find your course');
+  await captureState(page, 'handicap-past-score-course');
   await page.getByRole('dialog').getByRole('textbox').fill('pebble beach golf links');
   await pressButton(page, /Pebble Beach Golf Links/);
   await page.getByRole('textbox', { name: 'Adjusted total' }).fill('45');

@@ -2,11 +2,10 @@ import { useState, type ReactElement } from 'react';
 
 import { Button, Column, ListRow, Sheet, TapGuard, Text } from '@/components/common';
 import { CourseThumbnail } from '@/components/map/CourseThumbnail';
+import { describeRoundProgress } from '@/components/rounds/roundLabels';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { deleteRound } from '@/store/rounds/roundActions';
 import { selectActiveRound } from '@/store/rounds/roundSelectors';
-
-import { describeRoundProgress } from './describeRoundProgress';
 
 /** Dispatches `startRound`, which saves the active round for later. Resolves to whether it started. */
 type StartCallback = () => Promise<boolean>;

@@ -65,7 +65,7 @@ export function ScoreEntry({ round, isPaused = false }: ScoreEntryProps): ReactE
   }
 
   const { countdownId, registerEntry, cancelCountdown } = useAutoAdvance({
-    turnKey: currentHole,
+    holeNumber: currentHole,
     isScored: isHoleScored(holeScore) && !groupTurn?.hasBlankScore,
     canAdvance:
       isHoleComplete(holeScore, cardHole.par, entryLevel) &&

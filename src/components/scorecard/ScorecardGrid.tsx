@@ -145,7 +145,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: {
     flexGrow: 1,
     // A shared basis keeps blank rows as tall as scored ones.
-    flexBasis: 24,
+    flexBasis: 23,
     flexDirection: 'row',
     borderTopWidth: sizes.hairline,
     borderColor: colors.outlineVariant,

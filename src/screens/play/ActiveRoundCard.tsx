@@ -1,7 +1,7 @@
 import type { Round } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 
-import { describeRoundProgress } from '@/components/courses/describeRoundProgress';
+import { describeRoundProgress } from '@/components/rounds/roundLabels';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatTeeName } from '@/utils/formatGolf';
 import { joinDetails } from '@/utils/formatText';

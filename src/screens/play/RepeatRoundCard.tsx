@@ -2,6 +2,7 @@ import { buildLayoutSnapshot, getLayoutSelection, resolveStartingHole } from '@t
 import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/common';
+import { useRoundLayout } from '@/components/courses/useRoundLayout';
 import { useRoundStart } from '@/components/courses/useRoundStart';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRound } from '@/hooks/useRound';
@@ -11,7 +12,6 @@ import { joinDetails } from '@/utils/formatText';
 
 import { FeatureButton } from './FeatureButton';
 import { FeatureCard, FeatureCardSkeleton } from './FeatureCard';
-import { useRepeatChoices } from './useRepeatChoices';
 
 /** Names every choice that differs from an ordinary round, since one tap accepts them all. */
 function describeChoices(choices: RoundChoices): string {
@@ -29,12 +29,12 @@ function describeChoices(choices: RoundChoices): string {
 export function RepeatRoundCard({ roundId }: { roundId: string }): ReactElement {
   const navigation = useAppNavigation();
   const setup = useRound(roundId)?.setup;
-  const choices = useRepeatChoices(setup);
+  const layout = useRoundLayout(setup);
   const { requestStart } = useRoundStart();
-  if (!setup || choices === undefined) return <FeatureCardSkeleton />;
+  if (!setup || layout === undefined) return <FeatureCardSkeleton />;
 
   const { courseId } = setup;
-  if (choices === null) {
+  if (layout === null) {
     return (
       <FeatureCard
         courseId={courseId}
@@ -50,6 +50,14 @@ export function RepeatRoundCard({ roundId }: { roundId: string }): ReactElement 
       </FeatureCard>
     );
   }
+
+  const choices: RoundChoices = {
+    ...layout,
+    startingHole: setup.startingHole,
+    countsForHandicap: setup.countsForHandicap,
+    manualCourseHandicap: setup.manualCourseHandicap,
+    isTrackingPuttsAndFairways: setup.isTrackingPuttsAndFairways,
+  };
 
   return (
     <FeatureCard

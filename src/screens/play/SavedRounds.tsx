@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Card, Column, IconButton, Row, Text } from '@/components/common';
-import { describeRoundProgress } from '@/components/courses/describeRoundProgress';
 import { CourseThumbnail } from '@/components/map/CourseThumbnail';
 import { DeleteRoundSheet } from '@/components/rounds/DeleteRoundSheet';
+import { describeRoundProgress } from '@/components/rounds/roundLabels';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { resumeRound } from '@/store/rounds/roundActions';

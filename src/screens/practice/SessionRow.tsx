@@ -1,4 +1,4 @@
-import { calculatePracticeRate, type PracticeSession } from '@tap-in/golf-rules';
+import type { PracticeSession } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 
 import { IconTile, ListRow, Text } from '@/components/common';
@@ -19,7 +19,7 @@ export function SessionRow({ session, onPress }: SessionRowProps): ReactElement 
       title={session.drill}
       subtitle={describeSession(session)}
       trailing={
-        <Text variant="figureSmall">{formatPercent(calculatePracticeRate([session]))}</Text>
+        <Text variant="figureSmall">{formatPercent(session.successes / session.attempts)}</Text>
       }
       onPress={onPress}
     />

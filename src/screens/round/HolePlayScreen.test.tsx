@@ -1,6 +1,7 @@
 import { buildCard, buildRound, PARS, type RoundOptions } from '@tap-in/golf-rules/test';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { buildHeronCreekRound } from '@test/courses';
 import {
   installFakeClock,
   pressButton,
@@ -79,6 +80,24 @@ describe('scoring a hole', () => {
     await waitFor(() =>
       expect(user.courseEdits.listItems()).toMatchObject([
         { courseId: 'test-course', change: { teeId: null, holeNumber: 1, par: 5 } },
+      ]),
+    );
+  });
+
+  it('changes the tee and keeps the scores', async () => {
+    const { user } = await renderRoundScreen(
+      'HolePlay',
+      buildHeronCreekRound({ status: 'active', scores: [5] }),
+    );
+    await pressButton('Round menu');
+    await pressButton('Change tees');
+
+    await pressKey(/Blue/);
+    await pressButton('Use these tees');
+
+    await waitFor(() =>
+      expect(user.rounds.listItems()).toMatchObject([
+        { setup: { teeName: 'Blue', rating: 73.7 }, holes: [{ strokes: 5 }] },
       ]),
     );
   });

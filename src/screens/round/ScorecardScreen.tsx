@@ -2,13 +2,13 @@ import { findHoleToScore, type Round } from '@tap-in/golf-rules';
 import { useState, type ReactElement } from 'react';
 
 import { Button, DetailLayout } from '@/components/common';
+import { formatSetupDetails } from '@/components/rounds/roundLabels';
 import { RoundLoader } from '@/components/rounds/RoundLoader';
 import { NextStepButton, useHoleNavigation } from '@/components/scorecard/NextStepButton';
 import { ScorecardGrid } from '@/components/scorecard/ScorecardGrid';
 import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import type { ScreenProps } from '@/navigation/routes';
 import { isRoundOpen } from '@/store/rounds/roundsSlice';
-import { joinDetails } from '@/utils/formatText';
 
 import { HoleEditSheet } from './HoleEditSheet';
 import { createRoundColumns } from './scorecard/createRoundColumns';
@@ -31,7 +31,7 @@ function RoundScorecard({ round }: { round: Round }): ReactElement {
   return (
     <DetailLayout
       title="Scorecard"
-      subtitle={joinDetails(round.setup.courseName, round.setup.teeName)}
+      subtitle={formatSetupDetails(round.setup)}
       // In a short window a footer would cover the last holes and the totals.
       actions={!isTallWindow && nextStepButton}
       footer={isTallWindow && nextStepButton}

@@ -10,11 +10,13 @@ import {
   updateHolePar,
   updateHoleScore,
   updateProgress,
+  updateRoundTee,
   updateSetup,
   updateSharing,
   type HoleChanges,
   type NewRoundSetup,
   type Round,
+  type RoundLayout,
   type RoundStatus,
   type Visibility,
 } from '@tap-in/golf-rules';
@@ -100,6 +102,10 @@ export function addPastScore(roundId: string, setup: NewRoundSetup): RoundAction
 
 export function updateRoundSetup(roundId: string, changes: Partial<NewRoundSetup>): RoundAction {
   return editRound(roundId, (round, now) => updateSetup(round, changes, now));
+}
+
+export function setRoundTee(roundId: string, layout: RoundLayout): RoundAction {
+  return editRound(roundId, (round, now) => updateRoundTee(round, layout, now));
 }
 
 /** Also becomes the default of the next round. */

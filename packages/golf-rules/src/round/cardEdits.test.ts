@@ -1,6 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
-import { findCompleteNine, truncateToCompleteNine, updateHolePar } from './cardEdits';
+import {
+  findCompleteNine,
+  truncateToCompleteNine,
+  updateHolePar,
+  updateRoundTee,
+} from './cardEdits';
 import { summarizeRound } from './summary';
 import { buildCard, buildRound, buildStrokes, PARS } from '../../test/builders';
 import { buildCourse, buildTee } from '../../test/courseBuilders';
@@ -115,5 +120,31 @@ describe('updateHolePar', () => {
     expect(() => updateHolePar(buildRound(), 1, 7, NOW)).toThrow(
       'par must be between 3 and 6, received 7',
     );
+  });
+});
+
+describe('updateRoundTee', () => {
+  const tee = buildTee({ name: 'Blue', rating: 74, slope: 113 });
+
+  it('rates the same scores from the new tee', () => {
+    const round = updateRoundTee(
+      buildRound({ gross: 85 }),
+      { course: buildCourse(), tee, holesPlayed: '18' },
+      NOW,
+    );
+
+    expect(summarizeRound(round)).toMatchObject({ teeName: 'Blue', gross: 85, differential: 11 });
+  });
+
+  it('keeps the scores of a nine that was played as holes 10 to 18', () => {
+    const nine = buildRound({ card: buildCard().slice(9), gross: 45 });
+
+    const round = updateRoundTee(
+      nine,
+      { course: buildCourse({ holeCount: 9 }), tee, holesPlayed: '9' },
+      NOW,
+    );
+
+    expect(summarizeRound(round)).toMatchObject({ gross: 45, differential: 8 });
   });
 });

@@ -1,6 +1,7 @@
 import { divideRoundingHalfUp } from '../arithmetic';
 import { getNineTee } from '../course/layoutSelection';
 import { scaleRating } from '../course/ratings';
+import { buildLayoutSnapshot, type RoundLayout } from '../course/roundSetup';
 import { resolveTee } from '../course/tees';
 import type { CourseCard } from '../course/types';
 import { assertIntegerInRange, LIMITS } from '../limits';
@@ -109,4 +110,15 @@ export function updateHolePar(
       : hole,
   );
   return updateSetup(round, { card }, now);
+}
+
+/** Moves `round` to the tee of `layout`. Its holes keep their numbers, and with them their scores. */
+export function updateRoundTee(round: Round, layout: RoundLayout, now: Timestamp): Round {
+  const { teeName, rating, slope, card: teeCard } = buildLayoutSnapshot(layout);
+  const { id: teeId, gender } = layout.tee;
+  const card = round.setup.card.map((hole, index) => {
+    const { par, strokeIndex, yards } = teeCard[index] ?? hole;
+    return { ...hole, par: par ?? hole.par, strokeIndex, yards };
+  });
+  return updateSetup(round, { teeId, teeName, gender, rating, slope, card }, now);
 }

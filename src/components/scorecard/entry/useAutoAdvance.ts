@@ -4,10 +4,9 @@ import { useEffect, useEffectEvent, useState } from 'react';
 export const ADVANCE_DELAY_MS = 1200;
 
 interface AutoAdvanceOptions {
-  /** Identifies what is being scored: a hole, or one player's turn on a hole. */
-  turnKey: string | number;
+  holeNumber: number;
   isScored: boolean;
-  /** The entry is complete, and there is a next turn. */
+  /** The entry is complete, and there is a next hole. */
   canAdvance: boolean;
   /** Cancels the countdown, so that play never moves on while or after the golfer looks elsewhere. */
   isPaused: boolean;
@@ -17,33 +16,34 @@ interface AutoAdvanceOptions {
 export interface AutoAdvance {
   /** Changes whenever the delay restarts, and is `null` while no delay is running. */
   countdownId: number | null;
-  /** Call after each entry. It restarts the delay, so a quick second tap corrects the same turn. */
+  /** Call after each entry. It restarts the delay, so a quick second tap corrects the same hole. */
   registerEntry: () => void;
   cancelCountdown: () => void;
 }
 
-/** Calls `onAdvance` shortly after an entry completes a turn, unless the golfer came back to correct it. */
+/** Calls `onAdvance` shortly after an entry completes a hole, unless the golfer came back to correct it. */
 export function useAutoAdvance({
-  turnKey,
+  holeNumber,
   isScored,
   canAdvance,
   isPaused,
   onAdvance,
 }: AutoAdvanceOptions): AutoAdvance {
-  // A turn that is half entered on mount was interrupted, so completing it is no correction.
-  const [turn, setTurn] = useState({ key: turnKey, isCorrection: canAdvance, entryCount: 0 });
-  if (turn.key !== turnKey) setTurn({ key: turnKey, isCorrection: isScored, entryCount: 0 });
-  else if (isPaused && turn.entryCount > 0) setTurn({ ...turn, entryCount: 0 });
+  // A hole that is half entered on mount was interrupted, so completing it is no correction.
+  const [visit, setVisit] = useState({ holeNumber, isCorrection: canAdvance, entryCount: 0 });
+  if (visit.holeNumber !== holeNumber)
+    setVisit({ holeNumber, isCorrection: isScored, entryCount: 0 });
+  else if (isPaused && visit.entryCount > 0) setVisit({ ...visit, entryCount: 0 });
 
-  const isCountingDown = turn.entryCount > 0 && !turn.isCorrection && canAdvance;
-  const countdownId = isCountingDown ? turn.entryCount : null;
+  const isCountingDown = visit.entryCount > 0 && !visit.isCorrection && canAdvance;
+  const countdownId = isCountingDown ? visit.entryCount : null;
 
   function cancelCountdown(): void {
-    setTurn((current) => ({ ...current, entryCount: 0 }));
+    setVisit((current) => ({ ...current, entryCount: 0 }));
   }
 
   function registerEntry(): void {
-    setTurn((current) => ({ ...current, entryCount: current.entryCount + 1 }));
+    setVisit((current) => ({ ...current, entryCount: current.entryCount + 1 }));
   }
 
   const handleTimeout = useEffectEvent(() => {

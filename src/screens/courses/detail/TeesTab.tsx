@@ -11,15 +11,14 @@ import { Button, Row, RowGroup, Text } from '@/components/common';
 import { AddTeeSheet } from '@/components/courses/AddTeeSheet';
 import { GenderControl } from '@/components/courses/GenderControl';
 import { MissingRatingNotice } from '@/components/courses/MissingRatingNotice';
-import { TeeRatingSheet } from '@/components/courses/TeeRatingSheet';
 
-import { TeeActionsSheet } from './TeeActionsSheet';
+import { TeeMenu, type TeeMenuPage } from './TeeMenu';
 import { TeeRow } from './TeeRow';
 import type { TeeTabProps } from './teeTabProps';
 
 export function TeesTab({ course, tee, onTeeChange }: TeeTabProps): ReactElement {
-  const [sheetName, setSheetName] = useState<'actions' | 'rating' | 'add' | null>(null);
-  const closeSheet = (): void => setSheetName(null);
+  const [menuPage, setMenuPage] = useState<TeeMenuPage | null>(null);
+  const [isAddingTee, setIsAddingTee] = useState(false);
   const tees = listPlayableTees(course, tee.gender);
   const hasDoubleLoopRating =
     isNineHoleCourse(course) &&
@@ -27,13 +26,13 @@ export function TeesTab({ course, tee, onTeeChange }: TeeTabProps): ReactElement
 
   function openActions(pressedTee: Tee): void {
     onTeeChange(pressedTee);
-    setSheetName('actions');
+    setMenuPage('actions');
   }
 
   return (
     <>
       {!hasRating(tee) && (
-        <MissingRatingNotice teeName={tee.name} onPress={() => setSheetName('rating')} />
+        <MissingRatingNotice teeName={tee.name} onPress={() => setMenuPage('rating')} />
       )}
       <RowGroup>
         {tees.map((rowTee) => (
@@ -55,18 +54,15 @@ export function TeesTab({ course, tee, onTeeChange }: TeeTabProps): ReactElement
           value={tee.gender}
           onChange={(gender) => onTeeChange(getTeeForGender(course, tee, gender))}
         />
-        <Button label="Add a tee" icon="plus" variant="text" onPress={() => setSheetName('add')} />
+        <Button label="Add a tee" icon="plus" variant="text" onPress={() => setIsAddingTee(true)} />
       </Row>
-      {sheetName === 'actions' && (
-        <TeeActionsSheet course={course} tee={tee} onClose={closeSheet} />
-      )}
-      {sheetName === 'rating' && <TeeRatingSheet course={course} tee={tee} onClose={closeSheet} />}
-      {sheetName === 'add' && (
+      {menuPage && <TeeMenu course={course} tee={tee} page={menuPage} onPageChange={setMenuPage} />}
+      {isAddingTee && (
         <AddTeeSheet
           course={course}
           initialGender={tee.gender}
           onAdded={onTeeChange}
-          onClose={closeSheet}
+          onClose={() => setIsAddingTee(false)}
         />
       )}
     </>

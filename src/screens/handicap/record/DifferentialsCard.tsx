@@ -8,6 +8,7 @@ import {
 import type { ReactElement } from 'react';
 
 import { BarChart } from '@/components/charts/BarChart';
+import { Legend } from '@/components/charts/Legend';
 import { Card, Column, Divider, Text } from '@/components/common';
 import { describeAdjustment, getEntryTitle } from '@/components/handicap/handicapText';
 import { useAppTheme } from '@/theme';
@@ -17,7 +18,6 @@ import { formatDecimal } from '@/utils/formatNumbers';
 import { joinDetails } from '@/utils/formatText';
 
 import { describeIndexArithmetic } from './describeIndexArithmetic';
-import { DifferentialsLegend } from './DifferentialsLegend';
 
 /** Up to this many bars have room for a date under each. */
 const MAX_DATED_BAR_COUNT = 3;
@@ -32,7 +32,7 @@ function describeBasis(rule: IndexRule, differentialCount: number): string {
 
 /** The index, and the differentials that it comes from. It renders nothing without an index. */
 export function DifferentialsCard({ record }: { record: HandicapRecord }): ReactElement | null {
-  const { colors } = useAppTheme();
+  const { colors, scoreColors } = useAppTheme();
   const { handicapIndex } = record;
   const entries = record.entries.slice(-HANDICAP_WINDOW_SIZE);
   const rule = findIndexRule(entries.length);
@@ -64,7 +64,13 @@ export function DifferentialsCard({ record }: { record: HandicapRecord }): React
           referenceValue={handicapIndex}
           summary={`Your last ${entries.length} differentials. Counting: ${countedText}`}
         />
-        <DifferentialsLegend />
+        <Legend
+          items={[
+            { label: 'Counts', fill: colors.primary },
+            { label: "Doesn't count", fill: colors.chartMuted },
+            { label: 'Your index', fill: scoreColors.eagle, isLine: true },
+          ]}
+        />
         {arithmetic !== null && (
           <>
             <Divider />

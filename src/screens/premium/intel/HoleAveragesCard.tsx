@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 
 import { BarChart } from '@/components/charts/BarChart';
 import { ChartCard } from '@/components/charts/ChartCard';
+import { Legend } from '@/components/charts/Legend';
 import { formatCount, formatSigned } from '@/utils/formatNumbers';
 import { joinDetails } from '@/utils/formatText';
 
 import { useHoleColors } from './useHoleColors';
-import { Legend } from '../Legend';
 
 export function HoleAveragesCard({
   intel,

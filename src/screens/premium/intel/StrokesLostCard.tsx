@@ -2,12 +2,12 @@ import type { CourseIntel } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 
 import { ChartCard } from '@/components/charts/ChartCard';
+import { Legend } from '@/components/charts/Legend';
 import { FigureRow } from '@/components/common';
 import { Footnote } from '@/components/premium/Footnote';
 import { useAppTheme } from '@/theme';
 import { formatCount, formatSigned } from '@/utils/formatNumbers';
 
-import { Legend } from '../Legend';
 import { StackedBar } from '../StackedBar';
 
 export function StrokesLostCard({ strokesLost }: Pick<CourseIntel, 'strokesLost'>): ReactElement {

@@ -2,14 +2,14 @@ import type { PuttingBand } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 
 import { ChartCard } from '@/components/charts/ChartCard';
+import { Legend } from '@/components/charts/Legend';
 import { Column, Row, Text } from '@/components/common';
 import { Footnote } from '@/components/premium/Footnote';
 import { useAppTheme } from '@/theme';
 import { formatInteger, formatPercent } from '@/utils/formatNumbers';
 
-import { formatBand, formatHoleTotal } from './bandText';
-import { Legend } from '../Legend';
 import { StackedBar } from '../StackedBar';
+import { formatBand, formatHoleTotal } from './bandText';
 
 interface RateBarProps {
   label: string;

@@ -8,13 +8,13 @@ import {
 import type { ReactElement } from 'react';
 
 import { ChartCard } from '@/components/charts/ChartCard';
+import { Legend } from '@/components/charts/Legend';
 import { SHOT_QUALITY_LABELS } from '@/components/map/shots/shotLabels';
 import { useAppTheme } from '@/theme';
 import { formatCount, formatPercent } from '@/utils/formatNumbers';
 
-import { ClubRow } from './ClubRow';
-import { Legend } from '../Legend';
 import { StackedBar } from '../StackedBar';
+import { ClubRow } from './ClubRow';
 
 export function ClubQualityCard({ clubs }: { clubs: ClubQuality[] }): ReactElement {
   const { colors, scoreColors } = useAppTheme();

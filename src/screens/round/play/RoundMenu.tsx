@@ -3,18 +3,18 @@ import type { ReactElement } from 'react';
 
 import { ActionSheet, Button, Sheet } from '@/components/common';
 import { DeleteRoundSheet } from '@/components/rounds/DeleteRoundSheet';
+import { formatSetupDetails } from '@/components/rounds/roundLabels';
+import { RoundTeeSheet } from '@/components/rounds/RoundTeeSheet';
 import { FinishRoundSheet } from '@/components/scorecard/FinishRoundSheet';
 import { ParKeys } from '@/components/scorecard/keypad/ParKeys';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppDispatch } from '@/store/hooks';
 import { saveRoundForLater, setHolePar } from '@/store/rounds/roundActions';
-import { formatRatingAndSlope, formatTeeName } from '@/utils/formatGolf';
-import { joinDetails } from '@/utils/formatText';
 
 import { HoleNoteField } from '../HoleNoteField';
 import { ScoringOptionsSheet } from './ScoringOptionsSheet';
 
-export type RoundMenuPage = 'actions' | 'note' | 'par' | 'options' | 'finish' | 'discard';
+export type RoundMenuPage = 'actions' | 'note' | 'par' | 'tee' | 'options' | 'finish' | 'discard';
 
 interface RoundMenuProps {
   round: Round;
@@ -33,7 +33,7 @@ function RoundActionSheet({
   return (
     <ActionSheet
       title={round.setup.courseName}
-      subtitle={joinDetails(formatTeeName(round.setup.teeName), formatRatingAndSlope(round.setup))}
+      subtitle={formatSetupDetails(round.setup)}
       onClose={() => onPageChange(null)}
       actions={[
         {
@@ -49,6 +49,7 @@ function RoundActionSheet({
           onPress: () => navigation.navigate('Scorecard', { roundId: round.id }),
         },
         { label: 'Change par', icon: 'flag-outline', onPress: () => onPageChange('par') },
+        { label: 'Change tees', icon: 'golf-tee', onPress: () => onPageChange('tee') },
         { label: 'Scoring options', icon: 'tune-variant', onPress: () => onPageChange('options') },
         { label: 'Save for later', icon: 'pause-circle-outline', onPress: onSaveForLater },
         { label: 'Finish round', icon: 'flag-checkered', onPress: () => onPageChange('finish') },
@@ -113,6 +114,8 @@ export function RoundMenu({ round, page, onPageChange }: RoundMenuProps): ReactE
           />
         </Sheet>
       );
+    case 'tee':
+      return <RoundTeeSheet round={round} onClose={closeMenu} />;
     case 'options':
       return <ScoringOptionsSheet round={round} onClose={closeMenu} />;
     case 'finish':
