@@ -6,11 +6,13 @@ import {
   updateSharing,
   type Round,
 } from '@tap-in/golf-rules';
+import { eq } from 'drizzle-orm';
 
 import type { DemoContext, DemoGolfer, SeedEnvironment } from './context';
 import { GOLFERS, type GolferDefinition } from './golfers';
-import { roundCollection } from '../../src/modules/rounds/collection';
-import { putItem } from '../../src/modules/sync/queries';
+import type { Database } from '../../src/db/client';
+import { rounds as roundsTable, users, type User } from '../../src/db/schema';
+import { buildRoundRow } from '../../src/modules/rounds/collection';
 import { HOUR_MS } from '../../src/time';
 import { generateSeason } from '../generator';
 import { upsertTestUser } from '../testUsers';
@@ -55,6 +57,19 @@ function annotateAndPostRound(round: Round, golfer: GolferDefinition, isLastRoun
   return postRound(updateSharing(annotatedRound, { note, visibility }, postedAt), postedAt);
 }
 
+/** One statement, because pushing each round would dominate the first start. */
+async function insertRounds(db: Database, user: User, rounds: Round[]): Promise<void> {
+  const rows = rounds.map((document, index) => {
+    const revision = user.syncRevision + index + 1;
+    return buildRoundRow({ id: document.id, userId: user.id, revision, document, clampLog: {} });
+  });
+  await db.insert(roundsTable).values(rows);
+  await db
+    .update(users)
+    .set({ syncRevision: user.syncRevision + rows.length })
+    .where(eq(users.id, user.id));
+}
+
 async function seedGolfer(
   { db, now, courses }: SeedEnvironment,
   username: string,
@@ -79,7 +94,7 @@ async function seedGolfer(
   // The account dates from its first round, and a premium period from today.
   await upsertTestUser(db, { username }, rounds[0]?.startedAt ?? now);
   const user = await upsertTestUser(db, { ...login, username, homeCourseId }, now);
-  for (const round of rounds) await putItem(db, roundCollection, user.id, round, now);
+  await insertRounds(db, user, rounds);
   return { ...user, rounds };
 }
 

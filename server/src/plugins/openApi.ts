@@ -14,8 +14,12 @@ export function registerOpenApi(app: FastifyInstance): void {
   app.setValidatorCompiler(validatorCompiler);
   // The type provider's serializer encodes, which zod can't compile and is ten times slower.
   app.setSerializerCompiler<z.ZodType>(({ schema }) => {
-    const compiledSchema = z.compile(schema);
-    return (payload) => JSON.stringify(compiledSchema.parse(payload));
+    // Compiling every schema in advance would delay the start.
+    let compiledSchema: z.ZodType | undefined;
+    return (payload) => {
+      compiledSchema ??= z.compile(schema);
+      return JSON.stringify(compiledSchema.parse(payload));
+    };
   });
   app.addHook('onRoute', ({ schema }) => {
     if (schema?.response) Object.assign(schema.response, { '4xx': errorSchema });
