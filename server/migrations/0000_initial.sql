@@ -34,7 +34,7 @@ CREATE TABLE "groups" (
 	"user_id" uuid NOT NULL,
 	"revision" bigint NOT NULL,
 	"clamp_log" jsonb DEFAULT '{}'::jsonb NOT NULL,
-	"document" jsonb NOT NULL
+	"document" json NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "league_members" (
@@ -120,7 +120,7 @@ CREATE TABLE "course_edits" (
 	"user_id" uuid NOT NULL,
 	"revision" bigint NOT NULL,
 	"clamp_log" jsonb DEFAULT '{}'::jsonb NOT NULL,
-	"document" jsonb NOT NULL,
+	"document" json NOT NULL,
 	CONSTRAINT "course_edits_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
@@ -129,7 +129,7 @@ CREATE TABLE "practice_sessions" (
 	"user_id" uuid NOT NULL,
 	"revision" bigint NOT NULL,
 	"clamp_log" jsonb DEFAULT '{}'::jsonb NOT NULL,
-	"document" jsonb NOT NULL,
+	"document" json NOT NULL,
 	CONSTRAINT "practice_sessions_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
@@ -138,7 +138,7 @@ CREATE TABLE "rounds" (
 	"user_id" uuid NOT NULL,
 	"revision" bigint NOT NULL,
 	"clamp_log" jsonb DEFAULT '{}'::jsonb NOT NULL,
-	"document" jsonb NOT NULL,
+	"document" json NOT NULL,
 	"summary" jsonb NOT NULL,
 	"status" text NOT NULL,
 	"visibility" text NOT NULL,
@@ -147,8 +147,7 @@ CREATE TABLE "rounds" (
 	"posted_at" bigint,
 	"league_gross" integer,
 	"league_to_par" integer,
-	"league_net_to_par" integer,
-	"group_id" uuid
+	"league_net_to_par" integer
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -211,7 +210,7 @@ CREATE INDEX "course_edits_revision_index" ON "course_edits" USING btree ("user_
 CREATE INDEX "practice_sessions_revision_index" ON "practice_sessions" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "rounds_revision_index" ON "rounds" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "rounds_archive_index" ON "rounds" USING btree ("user_id","local_date","started_at","id") WHERE status = 'finished';--> statement-breakpoint
-CREATE INDEX "rounds_posted_index" ON "rounds" USING btree ("user_id","posted_at","id") WHERE posted_at is not null;--> statement-breakpoint
-CREATE INDEX "rounds_league_recent_index" ON "rounds" USING btree ("user_id","started_at") WHERE league_gross is not null;--> statement-breakpoint
+CREATE INDEX "rounds_posted_index" ON "rounds" USING btree ("user_id","posted_at","id","visibility") WHERE posted_at is not null;--> statement-breakpoint
+CREATE INDEX "rounds_league_recent_index" ON "rounds" USING btree ("user_id","started_at","league_gross","posted_at","visibility") WHERE league_gross is not null;--> statement-breakpoint
 CREATE INDEX "rounds_league_gross_index" ON "rounds" USING btree ("user_id","league_to_par","started_at") WHERE league_to_par is not null;--> statement-breakpoint
 CREATE INDEX "rounds_league_net_index" ON "rounds" USING btree ("user_id","league_net_to_par","started_at") WHERE league_net_to_par is not null;

@@ -4,8 +4,11 @@ import { blocks, follows, rounds, users } from './db/schema';
 
 // Who may see what, as SQL conditions. Each brings its own subqueries, so it needs no join.
 
+/** The id of the viewing user, or its placeholder in a prepared statement. */
+export type ViewerId = string | Placeholder;
+
 /** Neither user has blocked the other. */
-export function isNotBlocked(viewerId: string | Placeholder, userId: Column): SQL {
+export function isNotBlocked(viewerId: ViewerId, userId: Column): SQL {
   return sql`${userId} not in (
     select ${blocks.blockedId} from ${blocks} where ${blocks.blockerId} = ${viewerId}
     union all
@@ -14,18 +17,25 @@ export function isNotBlocked(viewerId: string | Placeholder, userId: Column): SQ
 }
 
 /** The viewer is an accepted follower of the user. */
-export function isFollowing(viewerId: string, userId: Column): SQL {
+export function isFollowing(viewerId: ViewerId, userId: Column): SQL {
   return sql`${userId} in (
     select ${follows.followeeId} from ${follows}
     where ${follows.followerId} = ${viewerId} and ${follows.status} = 'accepted'
   )`;
 }
 
-/** The visibility predicate. Every query that reads another user's `rounds` row must use it. */
-export function canViewRound(viewerId: string): SQL<boolean> {
-  const isOwnerPublic = sql`(
-    select not ${users.isPrivate} from ${users} where ${users.id} = ${rounds.userId}
-  )`;
+const IS_OWNER_PRIVATE = sql`(
+  select ${users.isPrivate} from ${users} where ${users.id} = ${rounds.userId}
+)`;
+
+/**
+ * The visibility predicate. Every query that reads another user's `rounds` row must use it. A query
+ * that joins the round's owner passes `isOwnerPrivate`, which saves a lookup per round.
+ */
+export function canViewRound(
+  viewerId: ViewerId,
+  isOwnerPrivate: Column | SQL = IS_OWNER_PRIVATE,
+): SQL<boolean> {
   return sql`(
     ${rounds.userId} = ${viewerId}
     or (
@@ -34,7 +44,7 @@ export function canViewRound(viewerId: string): SQL<boolean> {
       and ${isNotBlocked(viewerId, rounds.userId)}
       and (
         ${isFollowing(viewerId, rounds.userId)}
-        or (${rounds.visibility} = 'public' and ${isOwnerPublic})
+        or (${rounds.visibility} = 'public' and not ${isOwnerPrivate})
       )
     )
   )`;

@@ -1,4 +1,5 @@
 import closeWithGrace from 'close-with-grace';
+import { LogController } from 'fastify';
 
 import { buildApp } from './app';
 import { parseConfig } from './config';
@@ -29,6 +30,10 @@ const app = buildApp(
     trustProxy: config.TRUSTED_PROXIES,
     // PostgreSQL quotes row values in these fields of an error.
     logger: { level: config.LOG_LEVEL, redact: ['err.detail', 'err.where'] },
+    // Conditional requests are the polls of group cards. Their errors are still logged.
+    logController: new LogController({
+      disableRequestLogging: (request) => 'if-none-match' in request.headers,
+    }),
   },
 );
 

@@ -1,5 +1,5 @@
 import { DAY_MS, updateProgress } from '@tap-in/golf-rules';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 
 import { pushPostedRound, pushRound } from './actions';
 import {
@@ -124,4 +124,17 @@ it('hides a blocked member from the leaderboard in both directions', async () =>
 
   expect(await getMemberScores(owner, league, golfer)).toBeUndefined();
   expect(await getMemberScores(golfer, league, owner)).toBeUndefined();
+});
+
+describe('a round dated in the future', () => {
+  it('leaves the average 30 days after it was posted', async () => {
+    const league = await createLeague(owner);
+    const futureTime = clock.now() + 365 * DAY_MS;
+    await pushPostedRound(owner, { startedAt: futureTime });
+
+    clock.advance(31 * DAY_MS);
+    onTestFinished(() => void clock.advance(-31 * DAY_MS));
+
+    expect(await getMemberScores(owner, league, owner)).toMatchObject({ recentAverage: null });
+  });
 });

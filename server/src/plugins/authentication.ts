@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Database } from '../db/client';
 import type { User } from '../db/schema';
 import { ApiError } from '../errors';
-import { prepareSessionLookup } from '../modules/auth/sessions';
+import { findSessionUser } from '../modules/auth/sessions';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -18,14 +18,12 @@ export function getBearerToken(request: FastifyRequest): string {
 
 /** Answers 401 on every route of `scope` unless the request has a valid session token. */
 export function requireSession(scope: FastifyInstance, db: Database): void {
-  const findSessionUser = prepareSessionLookup(db);
-
   scope.decorateRequest('user');
   scope.addHook('onRoute', (route) => {
     route.schema = { ...route.schema, security: [{ session: [] }] };
   });
   scope.addHook('onRequest', async (request) => {
-    const user = await findSessionUser(getBearerToken(request));
+    const user = await findSessionUser(db, getBearerToken(request));
     if (!user) throw new ApiError(401, 'unauthorized', 'the bearer token is missing or revoked');
     request.user = user;
   });

@@ -4,6 +4,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { getOnlyRow } from '../db/client';
 import { rateLimitCounters } from '../db/schema';
+import { defineStatement } from '../db/statements';
 import type { AppDependencies } from '../dependencies';
 import { ApiError } from '../errors';
 import { HOUR_MS, MINUTE_MS } from '../time';
@@ -36,14 +37,10 @@ declare module 'fastify' {
   }
 }
 
-/** Counts one request by `subject`, and throws 429 when that exceeds the limit. */
-type RateLimiter = (name: RateLimitName, subject: string) => Promise<void>;
-
-/** The counters are in PostgreSQL, so every server process enforces the same totals. */
-export function createRateLimiter({ db, clock }: AppDependencies): RateLimiter {
+const incrementCounter = defineStatement('increment_rate_limit_counter', (db) => {
   const { key, requestCount, expiresAt } = rateLimitCounters;
   const isExpired = sql`${expiresAt} <= ${sql.placeholder('now')}`;
-  const incrementCounter = db
+  return db
     .insert(rateLimitCounters)
     .values({
       key: sql.placeholder('key'),
@@ -57,26 +54,28 @@ export function createRateLimiter({ db, clock }: AppDependencies): RateLimiter {
         expiresAt: sql`case when ${isExpired} then excluded.expires_at else ${expiresAt} end`,
       },
     })
-    .returning({ requestCount, expiresAt })
-    .prepare('increment_rate_limit_counter');
+    .returning({ requestCount, expiresAt });
+});
 
-  return async (name, subject) => {
-    const { maxCount, windowMs } = RATE_LIMITS[name];
-    const now = clock.now();
-    const counter = getOnlyRow(
-      await incrementCounter.execute({ key: `${name}:${subject}`, now, expiresAt: now + windowMs }),
-    );
-    if (counter.requestCount <= maxCount) return;
+/**
+ * Counts one request by `subject`, and throws 429 when that exceeds the limit. The counters are in
+ * PostgreSQL, so every server process enforces the same totals.
+ */
+export async function enforceRateLimit(
+  { db, clock }: AppDependencies,
+  name: RateLimitName,
+  subject: string,
+): Promise<void> {
+  const { maxCount, windowMs } = RATE_LIMITS[name];
+  const now = clock.now();
+  const counter = getOnlyRow(
+    await incrementCounter(db, { key: `${name}:${subject}`, now, expiresAt: now + windowMs }),
+  );
+  if (counter.requestCount <= maxCount) return;
 
-    throw new ApiError(
-      429,
-      'rate_limited',
-      `${name} is limited to ${maxCount} per ${windowMs / 1000} s`,
-      {
-        'retry-after': String(Math.ceil((counter.expiresAt - now) / 1000)),
-      },
-    );
-  };
+  const message = `${name} is limited to ${maxCount} per ${windowMs / 1000} s`;
+  const retryAfterSeconds = Math.ceil((counter.expiresAt - now) / 1000);
+  throw new ApiError(429, 'rate_limited', message, { 'retry-after': String(retryAfterSeconds) });
 }
 
 /** Applies `defaultLimit`, and each route's own `config.rateLimit`, to the routes of `scope`. */
@@ -86,11 +85,10 @@ export function limitRequests(
   defaultLimit: RateLimitName,
   getSubject: (request: FastifyRequest) => string,
 ): void {
-  const enforceRateLimit = createRateLimiter(dependencies);
-
   scope.addHook('onRequest', async (request) => {
     const { rateLimit: routeLimit, isDefaultRateLimitDeferred } = request.routeOptions.config;
-    if (!isDefaultRateLimitDeferred) await enforceRateLimit(defaultLimit, getSubject(request));
-    if (routeLimit) await enforceRateLimit(routeLimit, getSubject(request));
+    const subject = getSubject(request);
+    if (!isDefaultRateLimitDeferred) await enforceRateLimit(dependencies, defaultLimit, subject);
+    if (routeLimit) await enforceRateLimit(dependencies, routeLimit, subject);
   });
 }

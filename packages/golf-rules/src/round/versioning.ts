@@ -26,5 +26,7 @@ export function selectNewer<Version extends Versioned>(first: Version, second: V
   if (first.updatedAt !== second.updatedAt) {
     return first.updatedAt > second.updatedAt ? first : second;
   }
+  // Most ties are two copies of one version, which need no sorting of keys.
+  if (JSON.stringify(first) === JSON.stringify(second)) return first;
   return serializeCanonically(first) >= serializeCanonically(second) ? first : second;
 }

@@ -1,6 +1,7 @@
 import type { Group, TeeSnapshot } from '@tap-in/golf-rules';
 import {
   index,
+  json,
   jsonb,
   pgTable,
   primaryKey,
@@ -18,7 +19,7 @@ export const GROUP_MEMBER_STATUSES = ['invited', 'declined', 'joined', 'left'] a
 /** `userId` is the owner, and `document` holds the guests. */
 export const groups = pgTable(
   'groups',
-  { id: uuid().primaryKey(), ...syncColumns, document: jsonb().$type<Group>().notNull() },
+  { id: uuid().primaryKey(), ...syncColumns, document: json().$type<Group>().notNull() },
   (table) => [index('groups_revision_index').on(table.userId, table.revision)],
 );
 

@@ -13,6 +13,7 @@ import {
   date,
   index,
   integer,
+  json,
   jsonb,
   pgTable,
   primaryKey,
@@ -32,13 +33,16 @@ export const syncColumns = {
   clampLog: jsonb().$type<ClampLog>().notNull().default({}),
 };
 
-/** `document` is the source of truth. The columns after it are derived from it on every write. */
+/**
+ * `document` is the source of truth. The columns after it are derived from it on every write.
+ * No query looks inside a document, so documents are `json`, which needs no conversion to text.
+ */
 export const rounds = pgTable(
   'rounds',
   {
     id: uuid().primaryKey(),
     ...syncColumns,
-    document: jsonb().$type<Round>().notNull(),
+    document: json().$type<Round>().notNull(),
     summary: jsonb().$type<RoundSummary>().notNull(),
     status: text().$type<RoundStatus>().notNull(),
     visibility: text().$type<Visibility>().notNull(),
@@ -50,19 +54,18 @@ export const rounds = pgTable(
     leagueGross: integer(),
     leagueToPar: integer(),
     leagueNetToPar: integer(),
-    /** As claimed by the client. It is no proof of membership. */
-    groupId: uuid(),
   },
   (table) => [
     index('rounds_revision_index').on(table.userId, table.revision),
     index('rounds_archive_index')
       .on(table.userId, table.localDate, table.startedAt, table.id)
       .where(sql`status = 'finished'`),
+    // The next two also hold the columns of `canViewRound`, which allows index-only scans.
     index('rounds_posted_index')
-      .on(table.userId, table.postedAt, table.id)
+      .on(table.userId, table.postedAt, table.id, table.visibility)
       .where(sql`posted_at is not null`),
     index('rounds_league_recent_index')
-      .on(table.userId, table.startedAt)
+      .on(table.userId, table.startedAt, table.leagueGross, table.postedAt, table.visibility)
       .where(sql`league_gross is not null`),
     index('rounds_league_gross_index')
       .on(table.userId, table.leagueToPar, table.startedAt)
@@ -78,7 +81,7 @@ export const practiceSessions = pgTable(
   {
     id: uuid().notNull(),
     ...syncColumns,
-    document: jsonb().$type<PracticeSession>().notNull(),
+    document: json().$type<PracticeSession>().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),
@@ -91,7 +94,7 @@ export const courseEdits = pgTable(
   {
     id: text().notNull(),
     ...syncColumns,
-    document: jsonb().$type<CourseEdit>().notNull(),
+    document: json().$type<CourseEdit>().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),

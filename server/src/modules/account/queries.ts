@@ -1,5 +1,5 @@
 import type { Timestamp } from '@tap-in/golf-rules';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 
 import type { Account, AccountChanges } from './schemas';
 import { getOnlyRow, isUniqueViolation, type Database } from '../../db/client';
@@ -42,12 +42,15 @@ export async function updateAccount(
   changes: AccountChanges,
   now: Timestamp,
 ): Promise<User> {
-  const { username, displayName } = { ...user, ...changes };
+  // Unchanged values come from the row, because `user` predates any concurrent update.
+  const displayName = sql`coalesce(
+    nullif(${changes.displayName ?? users.displayName}, ''), ${changes.username ?? users.username}, ''
+  )`;
   try {
     return await db.transaction(async (tx) => {
       const updatedUsers = await tx
         .update(users)
-        .set({ ...changes, displayName: displayName || (username ?? '') })
+        .set({ ...changes, displayName })
         .where(eq(users.id, user.id))
         .returning();
       if (changes.isPrivate === false) await acceptAllRequests(tx, user.id, now);
@@ -55,13 +58,19 @@ export async function updateAccount(
     });
   } catch (error) {
     if (!isUniqueViolation(error)) throw error;
-    throw new ApiError(409, 'username_taken', `username ${username} belongs to another account`);
+    throw new ApiError(
+      409,
+      'username_taken',
+      `username ${changes.username} belongs to another account`,
+    );
   }
 }
 
 /** Foreign keys cascade to every row of the user, sessions included. */
-export function deleteAccount(db: Database, user: User): Promise<void> {
+export function deleteAccount(db: Database, user: Pick<User, 'id' | 'email'>): Promise<void> {
   return db.transaction(async (tx) => {
+    // Waits for a league that is being transferred to this user, which the cascade would delete.
+    await tx.select().from(users).where(eq(users.id, user.id)).for('update');
     await transferOwnedLeagues(tx, user.id);
     await tx.delete(emailCodes).where(eq(emailCodes.email, user.email));
     await tx.delete(users).where(eq(users.id, user.id));

@@ -6,13 +6,12 @@ import { createSession, deleteSession, hashSecret } from './sessions';
 import type { RoutePlugin } from '../../dependencies';
 import { ApiError } from '../../errors';
 import { getBearerToken } from '../../plugins/authentication';
-import { createRateLimiter } from '../../plugins/rateLimit';
+import { enforceRateLimit } from '../../plugins/rateLimit';
 import { noContentSchema } from '../../schemas';
 import { findOrCreateUser } from '../account/queries';
 
 export const signInRoutes: RoutePlugin = async (app, dependencies) => {
   const { db, mailer, clock } = dependencies;
-  const enforceRateLimit = createRateLimiter(dependencies);
 
   app.post(
     '/auth/email/code',
@@ -26,8 +25,8 @@ export const signInRoutes: RoutePlugin = async (app, dependencies) => {
     },
     async ({ body: { email }, log }, reply) => {
       // Hashed, because a counter can outlive the account that the address belongs to.
-      await enforceRateLimit('emailCodesPerAddress', hashSecret(email));
-      await enforceRateLimit('dailyEmailCodesPerAddress', hashSecret(email));
+      await enforceRateLimit(dependencies, 'emailCodesPerAddress', hashSecret(email));
+      await enforceRateLimit(dependencies, 'dailyEmailCodesPerAddress', hashSecret(email));
 
       const code = await createEmailCode(dependencies, email);
       await mailer.sendMail(composeCodeEmail(email, code)).catch((error: unknown) => {

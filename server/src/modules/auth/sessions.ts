@@ -5,6 +5,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import type { Session } from './schemas';
 import type { Database } from '../../db/client';
 import { sessions, users, type User } from '../../db/schema';
+import { defineStatement } from '../../db/statements';
 import { convertToAccount } from '../account/queries';
 
 const TOKEN_BYTE_COUNT = 32;
@@ -22,19 +23,17 @@ export async function createSession(db: Database, user: User, now: Timestamp): P
   return { token, account: convertToAccount(user, now) };
 }
 
-/** A prepared statement, because it runs for every authenticated request. */
-export function prepareSessionLookup(db: Database): (token: string) => Promise<User | undefined> {
-  const statement = db
+const selectSessionUser = defineStatement('select_session_user', (db) =>
+  db
     .select(getTableColumns(users))
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_session_user');
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
+);
 
-  return async (token) => {
-    const [user] = await statement.execute({ tokenHash: hashSecret(token) });
-    return user;
-  };
+export async function findSessionUser(db: Database, token: string): Promise<User | undefined> {
+  const [user] = await selectSessionUser(db, { tokenHash: hashSecret(token) });
+  return user;
 }
 
 export async function deleteSession(db: Database, token: string): Promise<void> {

@@ -56,7 +56,7 @@ export function putComment(
   now: Timestamp,
 ): Promise<Comment> {
   return db.transaction(async (tx) => {
-    const post = await getPostReference(tx, userId, comment.roundId);
+    const post = await getPostReference(tx, userId, comment.roundId, { isLocking: true });
     const { rowCount } = await tx
       .insert(comments)
       .values({ ...comment, userId, createdAt: now })

@@ -12,6 +12,7 @@ import { hash } from 'node:crypto';
 import { isNotBlocked } from '../../access';
 import type { Database } from '../../db/client';
 import { groupMembers, groups, rounds, users } from '../../db/schema';
+import { defineStatement } from '../../db/statements';
 import { NotFoundError } from '../../errors';
 
 // A member shares a round with the group by joining with it, so `canViewRound` does not apply here.
@@ -28,15 +29,13 @@ const IS_OWNED_GROUP = and(
   eq(groups.userId, groupMembers.userId),
 );
 
-/** Resolves to the ETag of the viewer's card. Throws 404 unless the viewer has joined the group. */
-type EtagLookup = (viewerId: string, groupId: string) => Promise<string>;
+const IS_VISIBLE_MEMBER = and(
+  eq(groupMembers.groupId, sql.placeholder('groupId')),
+  isNotBlocked(sql.placeholder('viewerId'), groupMembers.userId),
+);
 
-/**
- * One prepared statement that reads no document, because every player calls it every 2 s. The ETag
- * is derived from the card's inputs, so no write has to remember to invalidate it.
- */
-export function prepareEtagLookup(db: Database): EtagLookup {
-  const statement = db
+const selectCardRevisions = defineStatement('select_card_revisions', (db) =>
+  db
     .select({
       userId: groupMembers.userId,
       slot: groupMembers.slot,
@@ -49,23 +48,40 @@ export function prepareEtagLookup(db: Database): EtagLookup {
     .innerJoin(users, eq(users.id, groupMembers.userId))
     .leftJoin(rounds, IS_MEMBER_ROUND)
     .leftJoin(groups, IS_OWNED_GROUP)
-    .where(
-      and(
-        eq(groupMembers.groupId, sql.placeholder('groupId')),
-        isNotBlocked(sql.placeholder('viewerId'), groupMembers.userId),
-      ),
-    )
-    .orderBy(groupMembers.slot)
-    .prepare('list_group_revisions');
+    .where(IS_VISIBLE_MEMBER)
+    .orderBy(groupMembers.slot),
+);
 
-  return async (viewerId, groupId) => {
-    const rows = await statement.execute({ viewerId, groupId });
-    if (!rows.some(({ userId, status }) => userId === viewerId && status === 'joined')) {
-      throw new NotFoundError('group', groupId);
-    }
-    return `"${hash('sha256', JSON.stringify(rows), 'base64url')}"`;
-  };
+/**
+ * Throws 404 unless the viewer has joined the group. It reads no document, because every player calls
+ * it every 2 s. The ETag is derived from the card's inputs, so no write has to invalidate it.
+ */
+export async function getCardEtag(
+  db: Database,
+  viewerId: string,
+  groupId: string,
+): Promise<string> {
+  const rows = await selectCardRevisions(db, { viewerId, groupId });
+  if (!rows.some(({ userId, status }) => userId === viewerId && status === 'joined')) {
+    throw new NotFoundError('group', groupId);
+  }
+  return `"${hash('sha256', JSON.stringify(rows), 'base64url')}"`;
 }
+
+const selectCardDocuments = defineStatement('select_card_documents', (db) =>
+  db
+    .select({
+      member: groupMembers,
+      name: users.displayName,
+      round: rounds.document,
+      group: groups.document,
+    })
+    .from(groupMembers)
+    .innerJoin(users, eq(users.id, groupMembers.userId))
+    .leftJoin(rounds, IS_MEMBER_ROUND)
+    .leftJoin(groups, IS_OWNED_GROUP)
+    .where(IS_VISIBLE_MEMBER),
+);
 
 interface MemberRow {
   member: typeof groupMembers.$inferSelect;
@@ -93,19 +109,7 @@ export async function listPlayers(
   viewerId: string,
   groupId: string,
 ): Promise<GroupPlayer[]> {
-  const rows = await db
-    .select({
-      member: groupMembers,
-      name: users.displayName,
-      round: rounds.document,
-      group: groups.document,
-    })
-    .from(groupMembers)
-    .innerJoin(users, eq(users.id, groupMembers.userId))
-    .leftJoin(rounds, IS_MEMBER_ROUND)
-    .leftJoin(groups, IS_OWNED_GROUP)
-    .where(and(eq(groupMembers.groupId, groupId), isNotBlocked(viewerId, groupMembers.userId)));
-
+  const rows = await selectCardDocuments(db, { viewerId, groupId });
   return sortBySlot([
     ...rows.flatMap((row) => convertToPlayer(row) ?? []),
     ...rows.flatMap(({ group, round }) => (group ? listGuestPlayers(group, round) : [])),

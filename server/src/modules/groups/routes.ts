@@ -1,16 +1,14 @@
-import { listPlayers, prepareEtagLookup } from './cardQueries';
+import { getCardEtag, listPlayers } from './cardQueries';
 import { groupCollection } from './collection';
 import { groupCardSchema, groupChangesSchema, groupSchema } from './schemas';
 import type { RoutePlugin } from '../../dependencies';
-import { createRateLimiter } from '../../plugins/rateLimit';
+import { enforceRateLimit } from '../../plugins/rateLimit';
 import { idParamsSchema, noContentSchema } from '../../schemas';
 import { listChanges, putItem } from '../sync/queries';
 import { assertMatchingIds, changesQuerySchema } from '../sync/schemas';
 
 export const groupRoutes: RoutePlugin = async (app, dependencies) => {
   const { db, clock } = dependencies;
-  const findCardEtag = prepareEtagLookup(db);
-  const enforceRateLimit = createRateLimiter(dependencies);
 
   app.put(
     '/groups/:id/scores',
@@ -57,12 +55,12 @@ export const groupRoutes: RoutePlugin = async (app, dependencies) => {
     },
     async ({ user, params, headers }, reply) => {
       // The ETag is read first, so a write between the two queries only causes one more 200.
-      const etag = await findCardEtag(user.id, params.id);
+      const etag = await getCardEtag(db, user.id, params.id);
       reply.headers({ etag, 'cache-control': 'no-store' });
       // A proxy that compresses the response prefixes the ETag with `W/`.
       if (headers['if-none-match']?.includes(etag)) return reply.code(304).send();
 
-      await enforceRateLimit('requestsPerUser', user.id);
+      await enforceRateLimit(dependencies, 'requestsPerUser', user.id);
       return { etag, players: await listPlayers(db, user.id, params.id) };
     },
   );

@@ -18,7 +18,7 @@ export function giveKudos(
   now: Timestamp,
 ): Promise<void> {
   return db.transaction(async (tx) => {
-    const post = await getPostReference(tx, userId, roundId);
+    const post = await getPostReference(tx, userId, roundId, { isLocking: true });
     const { rowCount } = await tx
       .insert(kudos)
       .values({ roundId, userId, createdAt: now })

@@ -74,9 +74,11 @@ export function joinLeague(
   league: League,
   now: Timestamp,
 ): Promise<League> {
-  const { id: leagueId, isPrivate } = league;
+  const leagueId = league.id;
   return db.transaction(async (tx) => {
-    await lockLeague(tx, leagueId);
+    const { isPrivate } = await lockLeague(tx, leagueId);
+    // Joining a league that was public until this moment is no consent.
+    const isSharingFollowerScores = isPrivate && league.isPrivate;
     const hasJoined = (await tx.$count(leagueMembers, isMembership(leagueId, userId))) > 0;
     const rowCount = await tx.$count(leagueMembers, eq(leagueMembers.leagueId, leagueId));
     if (!hasJoined && rowCount >= LIMITS.leagueMemberCount.max) {
@@ -93,12 +95,12 @@ export function joinLeague(
         leagueId,
         userId,
         status: isPrivate ? 'pending' : 'member',
-        isSharingFollowerScores: isPrivate,
+        isSharingFollowerScores,
         createdAt: now,
       })
       .onConflictDoUpdate({
         target: [leagueMembers.leagueId, leagueMembers.userId],
-        set: { isSharingFollowerScores: isPrivate },
+        set: { isSharingFollowerScores },
       });
     if (isPrivate && !hasJoined) await notifyAdmins(tx, league, userId, now);
     return getLeague(tx, userId, leagueId);

@@ -105,7 +105,13 @@ export async function getLeague(
   return league;
 }
 
-/** Serializes the changes to one league and its members until commit. */
-export async function lockLeague(tx: Database, leagueId: string): Promise<void> {
-  await tx.select({ id: leagues.id }).from(leagues).where(eq(leagues.id, leagueId)).for('update');
+/** Serializes the changes to one league and its members until commit. Throws 404 if it is missing. */
+export async function lockLeague(tx: Database, leagueId: string): Promise<{ isPrivate: boolean }> {
+  const [league] = await tx
+    .select({ isPrivate: leagues.isPrivate })
+    .from(leagues)
+    .where(eq(leagues.id, leagueId))
+    .for('update');
+  if (!league) throw new NotFoundError('league', leagueId);
+  return league;
 }

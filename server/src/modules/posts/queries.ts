@@ -2,11 +2,12 @@ import type { Round, Timestamp } from '@tap-in/golf-rules';
 import { and, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 
 import type { Post } from './schemas';
-import { canViewRound, isFollowing, isNotBlocked } from '../../access';
+import { canViewRound, isFollowing, isNotBlocked, type ViewerId } from '../../access';
 import type { Database } from '../../db/client';
 import { comments, kudos, rounds, users, type User } from '../../db/schema';
+import { defineStatement, type Query } from '../../db/statements';
 import { NotFoundError } from '../../errors';
-import { buildPage, createKeyset, type Page, type PageQuery } from '../../pagination';
+import { buildPage, createKeyset, PAGE_SIZE, type Page, type PageQuery } from '../../pagination';
 import { getOwnRound, isRoundUnlocked } from '../rounds/queries';
 import { getVisibleUser } from '../users/queries';
 import { userSummarySelection } from '../users/selections';
@@ -16,16 +17,16 @@ interface PostReference {
   courseName: string;
 }
 
-function canViewPost(viewerId: string): SQL | undefined {
+type SharedFields = Pick<Post, 'note' | 'setup' | 'holes'>;
+
+type PostRow = Omit<Post, keyof SharedFields> & { document: Round; cursor: string };
+
+function canViewPost(viewerId: ViewerId): SQL | undefined {
   return and(isNotNull(rounds.postedAt), canViewRound(viewerId));
 }
 
 /** An allowlist: shots, hole notes and the group never reach another user. */
-function pickSharedFields({
-  setup,
-  sharing,
-  holes,
-}: Round): Pick<Post, 'note' | 'setup' | 'holes'> {
+function pickSharedFields({ setup, sharing, holes }: Round): SharedFields {
   const { card, rating, slope, handicapIndex, manualCourseHandicap } = setup;
   return {
     note: sharing.note,
@@ -42,12 +43,12 @@ function pickSharedFields({
   };
 }
 
-async function listPosts(
+function selectPosts(
   db: Database,
-  viewerId: string,
+  viewerId: ViewerId,
   filter: SQL | undefined,
   pageQuery: PageQuery,
-): Promise<Page<Post>> {
+): Query<PostRow[]> {
   const keyset = createKeyset([rounds.postedAt, rounds.id], pageQuery);
   // The page is chosen first, so that documents, authors and counts are read only for its rows.
   const pageIds = db
@@ -62,7 +63,7 @@ async function listPosts(
     .select({ id: comments.id })
     .from(comments)
     .where(and(isRoundComment, eq(comments.userId, viewerId)));
-  const rows = await db
+  return db
     .select({
       id: rounds.id,
       author: userSummarySelection,
@@ -82,16 +83,30 @@ async function listPosts(
     .innerJoin(users, eq(users.id, rounds.userId))
     .where(inArray(rounds.id, pageIds))
     .orderBy(...keyset.order);
-  const posts = rows.map(({ document, ...row }) => ({ ...row, ...pickSharedFields(document) }));
-  return buildPage(posts, pageQuery.limit);
 }
 
-export function listFeed(
+function convertToPost({ document, ...row }: PostRow): Post & { cursor: string } {
+  return { ...row, ...pickSharedFields(document) };
+}
+
+function selectFeed(db: Database, viewerId: ViewerId, pageQuery: PageQuery): Query<PostRow[]> {
+  return selectPosts(db, viewerId, isFollowing(viewerId, rounds.userId), pageQuery);
+}
+
+const selectFirstFeedPage = defineStatement('select_first_feed_page', (db) =>
+  selectFeed(db, sql.placeholder('viewerId'), { limit: PAGE_SIZE.default }),
+);
+
+export async function listFeed(
   db: Database,
   viewerId: string,
   pageQuery: PageQuery,
 ): Promise<Page<Post>> {
-  return listPosts(db, viewerId, isFollowing(viewerId, rounds.userId), pageQuery);
+  const isFirstPage = !pageQuery.cursor && pageQuery.limit === PAGE_SIZE.default;
+  const rows = isFirstPage
+    ? await selectFirstFeedPage(db, { viewerId })
+    : await selectFeed(db, viewerId, pageQuery);
+  return buildPage(rows.map(convertToPost), pageQuery.limit);
 }
 
 export async function listUserPosts(
@@ -103,7 +118,8 @@ export async function listUserPosts(
 ): Promise<Page<Post>> {
   await getVisibleUser(db, viewer.id, authorId);
   const filter = and(eq(rounds.userId, authorId), isRoundUnlocked(viewer, now));
-  return listPosts(db, viewer.id, filter, pageQuery);
+  const rows = await selectPosts(db, viewer.id, filter, pageQuery);
+  return buildPage(rows.map(convertToPost), pageQuery.limit);
 }
 
 export async function getPost(
@@ -112,26 +128,31 @@ export async function getPost(
   roundId: string,
   now: Timestamp,
 ): Promise<Post> {
-  const [post] = (await listPosts(db, viewer.id, eq(rounds.id, roundId), { limit: 1 })).items;
-  if (!post) throw new NotFoundError('post', roundId);
+  const [row] = await selectPosts(db, viewer.id, eq(rounds.id, roundId), { limit: 1 });
+  if (!row) throw new NotFoundError('post', roundId);
   // Throws 402 past the free archive, which applies to the author's own posts too.
-  if (post.author.id === viewer.id) await getOwnRound(db, viewer, roundId, now);
-  return post;
+  if (row.author.id === viewer.id) await getOwnRound(db, viewer, roundId, now);
+  return convertToPost(row);
 }
 
-/** The access check of kudos and comments. Throws 404 unless the viewer may see the post. */
+/**
+ * The access check of kudos and comments. Throws 404 unless the viewer may see the post. A write
+ * passes `isLocking`, so that the round's deletion can't miss its reaction.
+ */
 export async function getPostReference(
   db: Database,
   viewerId: string,
   roundId: string,
+  { isLocking = false } = {},
 ): Promise<PostReference> {
-  const [post] = await db
+  const query = db
     .select({
       authorId: rounds.userId,
       courseName: sql<string>`${rounds.summary} ->> 'courseName'`,
     })
     .from(rounds)
     .where(and(eq(rounds.id, roundId), canViewPost(viewerId)));
+  const [post] = await (isLocking ? query.for('share') : query);
   if (!post) throw new NotFoundError('post', roundId);
   return post;
 }

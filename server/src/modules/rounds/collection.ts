@@ -54,7 +54,6 @@ export function buildRoundRow(row: SyncedRow<Round>): typeof rounds.$inferSelect
     leagueGross: leagueScores?.gross ?? null,
     leagueToPar: leagueScores?.toPar ?? null,
     leagueNetToPar: leagueScores?.netToPar ?? null,
-    groupId: round.setup.groupId,
   };
 }
 

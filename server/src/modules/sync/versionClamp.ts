@@ -7,6 +7,9 @@ import {
 
 import type { ClampLog } from '../../db/schema';
 
+/** About 25 edits of every hole. Without a maximum, each write could enlarge the item's row. */
+export const MAX_CLAMP_LOG_SIZE = 500;
+
 /** Limits the timestamps of a device whose clock is ahead, for one write of one item. */
 export interface VersionClamp {
   /** `partName` identifies the separately merged part within the item. */
@@ -29,7 +32,10 @@ export interface VersionClamp {
  * their order. A resent version gets its logged timestamp again, so it can't override a later edit.
  */
 export function createVersionClamp(now: Timestamp, storedLog: ClampLog = {}): VersionClamp {
-  const clampLog = { ...storedLog };
+  const newestEntries = Object.entries(storedLog)
+    .sort(([, first], [, second]) => second - first)
+    .slice(0, MAX_CLAMP_LOG_SIZE);
+  const clampLog = Object.fromEntries(newestEntries);
 
   const clampPart: VersionClamp['clampPart'] = (partName, incoming, stored) => {
     const logKey = `${partName}@${incoming.updatedAt}`;
