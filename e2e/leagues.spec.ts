@@ -40,10 +40,49 @@ test("a golfer who joins by code reaches the leaderboard after the owner's appro
   await expect(golferPage.getByText('Request sent')).toBeVisible();
 
   const ownerPage = await openPhone(owner);
-  await openScreen(ownerPage, 'League', { leagueId: league.id });
-  await ownerPage.getByRole('button', { name: '1 request to join' }).click();
+  await ownerPage.getByRole('button', { name: 'Notifications, 1 unread' }).click();
+  await ownerPage.getByRole('button', { name: /asked to join Dawn Patrol/ }).click();
   await ownerPage.getByRole('button', { name: 'Approve Casey Park' }).click();
-  await ownerPage.getByRole('button', { name: 'Back' }).click();
+  await expect(ownerPage.getByRole('heading', { name: '2 members' })).toBeVisible();
 
-  await expect(ownerPage.getByRole('button', { name: /^1 Casey Park .* 81 \+9$/ })).toBeVisible();
+  await openScreen(golferPage, 'Inbox');
+  await golferPage.getByRole('button', { name: /approved your request to join/ }).click();
+  await expect(golferPage.getByRole('button', { name: /^1 You .* 81 \+9$/ })).toBeVisible();
+});
+
+test('an owner creates, renames and deletes a league', async ({ openPhone }) => {
+  const page = await openPhone(await createSession());
+  await page.getByRole('tab', { name: 'Leagues' }).click();
+  await page.getByRole('button', { name: 'Create a league' }).click();
+  await page.getByLabel('League name').fill('Early Birds');
+  await page.getByRole('button', { name: 'Create league' }).click();
+
+  await page.getByRole('button', { name: 'League settings' }).click();
+  await page.getByRole('button', { name: 'Name and privacy' }).click();
+  await page.getByLabel('League name').fill('Night Owls');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('heading', { name: 'Night Owls' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'League settings' }).click();
+  await page.getByRole('button', { name: 'Delete league' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(page.getByText('Play for something')).toBeVisible();
+});
+
+test('a golfer finds, joins and leaves a public league', async ({ openPhone }) => {
+  const name = `Open ${randomUUID().slice(0, 8)}`;
+  await callApi(await createSession(), 'PUT', `/leagues/${randomUUID()}`, { name, isPrivate: false });
+  const page = await openPhone(await createSession());
+  await page.getByRole('tab', { name: 'Leagues' }).click();
+  await page.getByRole('button', { name: 'Find a public league' }).click();
+  await page.getByLabel('League or club name').fill(name);
+  await page.getByRole('button', { name }).click();
+
+  await page.getByRole('button', { name: 'Join league' }).click();
+  await expect(page.getByRole('button', { name: /You No rounds yet/ })).toBeVisible();
+
+  await page.getByRole('button', { name: 'League settings' }).click();
+  await page.getByRole('button', { name: 'Leave league' }).click();
+  await page.getByRole('button', { name: 'Leave', exact: true }).click();
+  await expect(page.getByRole('button', { name: `${name} Public · 1 member` })).toBeVisible();
 });

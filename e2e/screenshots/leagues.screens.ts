@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { callApi, createSession } from '../support/api';
 import { captureState } from '../support/captureState';
-import { expect, setOffline, test } from '../support/fixtures';
+import { expect, openScreen, setOffline, test } from '../support/fixtures';
 
 test('leagues of an owner', async ({ openPhone }) => {
   const page = await openPhone(await createSession({ username: 'alex' }));
   await page.getByRole('tab', { name: 'Leagues' }).click();
-  await expect(page.getByRole('img', { name: 'Leader' }).first()).toBeVisible();
+  await expect(page.getByText('You', { exact: true }).first()).toBeVisible();
   await captureState(page, 'leagues-list');
 
   await page.getByRole('button', { name: /Saturday Dawn Patrol/ }).click();
@@ -25,6 +25,9 @@ test('leagues of an owner', async ({ openPhone }) => {
   await page.getByRole('button', { name: '1 request to join' }).click();
   await expect(page.getByRole('button', { name: 'Approve Noah Chen' })).toBeVisible();
   await captureState(page, 'leagues-members');
+  await page.getByRole('button', { name: 'Manage Grace Whitfield' }).click();
+  await captureState(page, 'leagues-member-menu');
+  await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
 
@@ -42,6 +45,11 @@ test('leagues of a new golfer', async ({ openPhone }) => {
   await captureState(page, 'leagues-empty');
 
   await page.getByRole('button', { name: 'Join with a code' }).click();
+  await page.getByLabel('Invite code').fill('k7m');
+  await captureState(page, 'leagues-join-typing');
+  await page.getByLabel('Invite code').fill('000000');
+  await expect(page.getByText('No league has that code')).toBeVisible();
+  await captureState(page, 'leagues-join-unknown');
   await page.getByLabel('Invite code').fill(league.inviteCode);
   await expect(page.getByText('What members see')).toBeVisible();
   await captureState(page, 'leagues-join');
@@ -53,10 +61,32 @@ test('leagues of a new golfer', async ({ openPhone }) => {
   await page.getByRole('button', { name: 'Find a public league' }).click();
   await expect(page.getByText('Twilight Walkers')).toBeVisible();
   await captureState(page, 'leagues-search');
+  await page.getByText('Twilight Walkers').click();
+  await expect(page.getByText('Join to see the leaderboards')).toBeVisible();
+  await captureState(page, 'leagues-visitor');
+  await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
 
   await page.getByRole('button', { name: 'New league' }).click();
   await page.getByRole('radio', { name: 'Private' }).click();
   await page.getByRole('button', { name: 'Create league' }).click();
   await captureState(page, 'leagues-form-invalid');
+});
+
+test('a league that turns private and is then deleted', async ({ openPhone }) => {
+  const [owner, member] = [await createSession({ displayName: 'Casey Park' }), await createSession()];
+  const leagueId = randomUUID();
+  const path = `/leagues/${leagueId}`;
+  await callApi(owner, 'PUT', path, { name: 'Sunday Skins', isPrivate: false });
+  await callApi(member, 'PUT', `${path}/membership`);
+  await callApi(owner, 'PATCH', path, { name: 'Sunday Skins', isPrivate: true });
+  const page = await openPhone(member);
+  await openScreen(page, 'League', { leagueId });
+  await expect(page.getByText('This league is private now')).toBeVisible();
+  await captureState(page, 'leagues-consent');
+
+  await callApi(owner, 'DELETE', path);
+  await page.getByRole('button', { name: 'Show those scores' }).click();
+  await expect(page.getByText("This league isn't available")).toBeVisible();
+  await captureState(page, 'leagues-unavailable');
 });

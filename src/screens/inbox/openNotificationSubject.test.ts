@@ -11,7 +11,7 @@ it.each([
   ['kudos', 'round', ['Post', { roundId: 'round', section: 'comments' }]],
   ['comment', 'round', ['Post', { roundId: 'round', section: 'comments' }]],
   ['group_invitation', 'group', ['GroupInvitation', { groupId: 'group' }]],
-  ['league_request', 'league', ['League', { leagueId: 'league' }]],
+  ['league_request', 'league', ['LeagueMembers', { leagueId: 'league' }]],
   ['league_approval', 'league', ['League', { leagueId: 'league' }]],
 ] as const)('opens the subject of a %s notification', (kind, subjectId, expectedRoute) => {
   const navigate = jest.fn();
