@@ -73,17 +73,22 @@ for (const providerName of ['Apple', 'Google']) {
   });
 }
 
-test('a golfer signs in again after their session expired', async ({ openPhone }) => {
+test('a session that expires during a round leads to sign-in and back to the round', async ({ openPhone }) => {
   const session = await createSession();
-  await callApi(session, 'DELETE', '/auth/session');
+  await uploadRounds(session, [buildRound({ status: 'active' })]);
   const page = await openPhone(session);
-  await expect(page.getByRole('textbox', { name: 'Email address' })).toHaveValue(
-    session.account.email,
-  );
+  await page.getByRole('button', { name: 'Resume' }).click();
+  await page.getByRole('radio', { name: /^5 strokes/ }).waitFor();
 
+  await page.route('**/rounds/*', async (route) => {
+    await callApi(session, 'DELETE', '/auth/session');
+    await route.continue();
+  }, { times: 1 });
+  await page.getByRole('radio', { name: /^5 strokes/ }).click();
+  await expect(page.getByLabel('Email address')).toHaveValue(session.account.email);
   await signInWithEmail(page, session.account.email);
 
-  await expect(page.getByRole('tab', { name: 'Play' })).toBeVisible();
+  await expect(page.getByRole('radio', { name: /^5 strokes/ })).toBeChecked();
 });
 
 test('a golfer edits their profile and unblocks another', async ({ openPhone }) => {

@@ -22,11 +22,13 @@ const emailedCodeSchema = z.object({ to: z.string(), code: z.string() });
 interface AccountSectionProps {
   services: Services;
   onSignIn: (session: Session) => void;
+  onExpired: () => void;
 }
 
 export function AccountSection({
   services: { apiUrl, tokenStore },
   onSignIn,
+  onExpired,
 }: AccountSectionProps): ReactElement {
   const [emailedCode, setEmailedCode] = useState<z.infer<typeof emailedCodeSchema> | null>(null);
   const [error, setError] = useState<unknown>(null);
@@ -49,7 +51,8 @@ export function AccountSection({
   async function revokeSessions(): Promise<void> {
     const token = (await tokenStore.loadSession())?.token ?? null;
     const result = await sendRequest({ apiUrl, token }, { url: '/dev/sessions', method: 'DELETE' });
-    setError(result.error);
+    if (result.error) setError(result.error);
+ else onExpired();
   }
 
   return (

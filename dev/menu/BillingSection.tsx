@@ -2,9 +2,8 @@ import { StackActions } from '@react-navigation/native';
 import { DAY_MS } from '@tap-in/golf-rules';
 import { useState, type ReactElement } from 'react';
 
-import { ListRow, Notice, RowGroup, SectionHeader, SwitchRow } from '@/components/common';
+import { ErrorNotice, ListRow, RowGroup, SectionHeader, SwitchRow } from '@/components/common';
 import { navigationRef } from '@/navigation/NavigationRoot';
-import { describeError } from '@/services/api/apiError';
 
 import type { FakeBilling } from '../services/FakeBilling';
 
@@ -33,7 +32,7 @@ export function BillingSection({ billing, onChanged }: BillingSectionProps): Rea
   return (
     <>
       <SectionHeader title="Billing" />
-      {error ? <Notice icon="crown" tone="error" message={describeError(error)} /> : null}
+      <ErrorNotice error={error} />
       <RowGroup>
         {EXPIRY_CHOICES.map(({ delayMs, ...rowProps }) => (
           <ListRow

@@ -21,6 +21,7 @@ interface DevMenuProps {
 /** A handle on the right edge of the screen that opens the test logins and the stand-ins' controls. */
 export function DevMenu({ services, onSignIn }: DevMenuProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const closeMenu = (): void => setIsOpen(false);
 
   if (!isOpen)
     return (
@@ -34,16 +35,16 @@ export function DevMenu({ services, onSignIn }: DevMenuProps): ReactElement {
   return (
     <View style={StyleSheet.absoluteFill}>
       <ThemeProvider>
-        <Sheet title="Dev menu" subtitle={services.apiUrl} onClose={() => setIsOpen(false)}>
-          <AccountSection services={services} onSignIn={onSignIn} />
+        <Sheet title="Dev menu" subtitle={services.apiUrl} onClose={closeMenu}>
+          <AccountSection services={services} onSignIn={onSignIn} onExpired={closeMenu} />
           <GolferSection
             services={services}
 
-            onClose={() => setIsOpen(false)}
+            onClose={closeMenu}
           />
-          <BillingSection billing={services.billingService} onChanged={() => setIsOpen(false)} />
+          <BillingSection billing={services.billingService} onChanged={closeMenu} />
           <IdentitySection provider={services.identityProvider} />
-          <PushSection services={services} onEmitted={() => setIsOpen(false)} />
+          <PushSection services={services} onEmitted={closeMenu} />
         </Sheet>
       </ThemeProvider>
     </View>

@@ -119,3 +119,13 @@ test('export and deletion', async ({ openPhone }) => {
   await page.getByRole('button', { name: 'Delete forever' }).click();
   await captureState(page, 'accounts-delete-offline');
 });
+
+test('crash', async ({ openPhone }) => {
+  const page = await openPhone();
+  await page.evaluate(() => {
+    tapInDev.services.databaseService.openAccountDatabase = () => Promise.reject(new Error('disk I/O error'));
+  });
+  await page.getByRole('button', { name: 'Continue with Apple' }).click();
+  await expect(page.getByRole('button', { name: 'Restart Tap-In' })).toBeVisible();
+  await captureState(page, 'accounts-crash');
+});

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-/** Calls `refetch` when the screen regains focus. A tab stays mounted, so no query does so itself. */
+/** Calls `refetch` when the screen regains focus. A covered screen stays mounted, so no query does so itself. */
 export function useRefetchOnReturn(refetch: () => unknown): void {
   const isFocused = useIsFocused();
   const hasBlurredRef = useRef(false);

@@ -6,6 +6,7 @@ import { createErrorResponse, defineRoute } from '@test/server/routing';
 import { defineListRoute } from '@test/server/socialHandlers';
 import { createTestUser } from '@test/server/users';
 import { buildPost } from '@test/socialBuilders';
+import { buildCard, buildRound, PARS } from '@tap-in/golf-rules/test';
 
 const route = { name: 'Tabs', params: { screen: 'Feed' } } as const;
 
@@ -24,6 +25,17 @@ it('shows no statistics for a round with strokes only', async () => {
 
   expect(await screen.findByText('84')).toBeOnTheScreen();
   expect(screen.queryByText(/fairways|GIR|putts|NaN/)).toBeNull();
+});
+
+it.each([
+  ['a nine', { gross: 45, card: buildCard(PARS.slice(0, 9)) }, /shot 45 .* \+9 to par · Front 9$/],
+  ['an incomplete round', { scores: [4, 6, 5] }, /shot 15 .* \+2 to par · 3 of 18 holes$/],
+])('scores %s against the par of the holes played', async (_name, options, expectedLabel) => {
+  mockServer.use(defineListRoute('/feed', [buildPost({}, buildRound(options))]));
+
+  await renderApp({ route });
+
+  expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
 });
 
 it('shows the stored feed and queued kudos after a restart offline', async () => {

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import type { Post } from '@/services/api/api';
 import { useAppDispatch } from '@/store/hooks';
 import { setKudos } from '@/store/social/reactionActions';
-import { formatInteger } from '@/utils/formatNumbers';
+import { formatCount } from '@/utils/formatNumbers';
 
 import { ReactionPill } from './ReactionPill';
 
 export function KudosButton({ post }: { post: Post }): ReactElement {
   const dispatch = useAppDispatch();
   const { kudosCount, hasGivenKudos } = post;
-  const countLabel = `${formatInteger(kudosCount)} kudos`;
+  const countLabel = formatCount(kudosCount, 'kudos', 'kudos');
 
   return (
     <ReactionPill

@@ -7,7 +7,7 @@ import type { Post } from '@/services/api/api';
 import { selectAccount } from '@/store/account/accountSlice';
 import { useAppSelector } from '@/store/hooks';
 import { createThemedStyles, radii, sizes, spacing } from '@/theme';
-import { formatInteger } from '@/utils/formatNumbers';
+import { formatCount } from '@/utils/formatNumbers';
 
 import { KudosButton } from './KudosButton';
 import { ReactionPill } from './ReactionPill';
@@ -21,7 +21,6 @@ export function KudosRow({ post }: { post: Post }): ReactElement {
   const navigation = useAppNavigation();
   const isOwnPost = useAppSelector((state) => selectAccount(state).id === post.author.id);
   const golfers = useKudosList(post.id).data ?? [];
-  const countLabel = `${formatInteger(post.kudosCount)} kudos`;
 
   function openKudosList(): void {
     navigation.navigate('Kudos', { roundId: post.id });
@@ -32,8 +31,7 @@ export function KudosRow({ post }: { post: Post }): ReactElement {
       {isOwnPost ? (
         <ReactionPill
           icon="hand-clap"
-          label={countLabel}
-          spokenLabel={countLabel}
+          label={formatCount(post.kudosCount, 'kudos', 'kudos')}
           variant="tonal"
           onPress={openKudosList}
         />

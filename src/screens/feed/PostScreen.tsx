@@ -16,6 +16,7 @@ import { CommentForm } from './CommentForm';
 import { PostDetails } from './PostDetails';
 import { ReactionsCard } from './ReactionsCard';
 import { useCommentThread } from './useCommentThread';
+import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn';
 
 export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
   const { roundId, section } = route.params;
@@ -24,6 +25,11 @@ export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
   const scrollRef = useRef<Animated.ScrollView>(null);
   const isScrollPendingRef = useRef(section === 'comments');
   const post = query.data;
+
+  function refetch(): Promise<unknown> {
+return Promise.all([query.refetch(), thread.refetch()]);
+}
+useRefetchOnReturn(refetch);
 
   function requestScroll(): void {
     isScrollPendingRef.current = true;
@@ -56,7 +62,7 @@ export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
       artwork={<CourseArtwork courseId={post.summary.courseId} variant="backdrop" />}
       hero={<ScoreHeadline summary={post.summary} />}
       query={query}
-      onRefresh={() => Promise.all([query.refetch(), thread.refetch()])}
+      onRefresh={refetch}
       scrollRef={scrollRef}
       footer={<CommentForm post={post} onSubmit={requestScroll} />}
     >

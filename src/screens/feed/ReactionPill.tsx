@@ -12,7 +12,7 @@ const CONTENT_COLORS = {
 interface ReactionPillProps {
   icon: IconName;
   label: string;
-  spokenLabel: string;
+  spokenLabel?: string;
   variant?: keyof typeof CONTENT_COLORS;
   onPress: () => void;
 }

@@ -16,6 +16,7 @@ import { PostedRounds } from './PostedRounds';
 import { ProfileArtwork, ProfileHero } from './ProfileHero';
 import { useGolferPosts, useProfile } from './profileQueries';
 import { ProfileTotals } from './ProfileTotals';
+import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn';
 
 export function GolferProfileScreen({ route }: ScreenProps<'GolferProfile'>): ReactElement {
   const { userId } = route.params;
@@ -29,6 +30,8 @@ export function GolferProfileScreen({ route }: ScreenProps<'GolferProfile'>): Re
   function refetch(): Promise<unknown> {
     return Promise.all([listing.refetch(), profile.refetch(), posts.refetch()]);
   }
+  useRefetchOnReturn(refetch);
+
   const query = { data: golfer, error: isHidden ? listing.error : profile.error, refetch };
 
   if (hasErrorStatus(query.error, 404)) {

@@ -6,7 +6,7 @@ import { followApi } from './followQueries';
 import type { AppThunk, RootState } from '../createStore';
 import { showSnackbar } from '../snackbarSlice';
 import { queueMutation } from '../sync/outboxThunks';
-import { selectPendingEntries } from '../sync/syncSlice';
+import { selectHasPendingKey } from '../sync/syncSlice';
 import { waitForQueries } from '../waitForQueries';
 
 /** Operations on the same `relation` undo each other, so they share an outbox key. */
@@ -47,7 +47,7 @@ export function selectIsRelationQueued(
   relation: Relation,
   userId: string,
 ): boolean {
-  return selectPendingEntries(state).some(({ key }) => key === getOutboxKey(relation, userId));
+  return selectHasPendingKey(state, getOutboxKey(relation, userId));
 }
 
 function queueChange(

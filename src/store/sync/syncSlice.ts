@@ -31,6 +31,8 @@ export const syncSlice = createSlice({
     selectPendingEntries: createSelector(selectOutbox, (outbox) =>
       outbox.filter((entry) => entry.rejection === null),
     ),
+    selectHasPendingKey: (state, keyPrefix: string) =>
+ state.outbox.some(({ key, rejection }) => rejection === null && key.startsWith(keyPrefix)),
     selectRejectedEntries: createSelector(selectOutbox, (outbox) =>
       outbox.filter((entry) => entry.rejection !== null),
     ),
@@ -39,6 +41,7 @@ export const syncSlice = createSlice({
 
 export const { updateSyncState } = syncSlice.actions;
 export const {
+  selectHasPendingKey,
   selectHasPulled,
   selectIsSyncFailing,
   selectIsRestoring,

@@ -15,6 +15,7 @@ import { LeagueMenuButton } from './LeagueMenuButton';
 import { LeagueNotices } from './LeagueNotices';
 import { Podium } from './Podium';
 import { LeagueLoader } from '../LeagueLoader';
+import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn';
 
 const LEADERBOARD_CHOICES = [
   { value: 'gross', label: 'Gross' },
@@ -26,6 +27,7 @@ function LeaguePage({ league }: { league: League }): ReactElement {
   const dispatch = useAppDispatch();
   const [kind, setKind] = useState<LeaderboardKind>('gross');
   const standings = useStandings(league, kind);
+  useRefetchOnReturn(() => dispatch(refreshLeagues()));
 
   return (
     <HeroLayout
