@@ -73,17 +73,23 @@ for (const providerName of ['Apple', 'Google']) {
   });
 }
 
-test('a session that expires during a round leads to sign-in and back to the round', async ({ openPhone }) => {
+test('a session that expires during a round leads to sign-in and back to the round', async ({
+  openPhone,
+}) => {
   const session = await createSession();
   await uploadRounds(session, [buildRound({ status: 'active' })]);
   const page = await openPhone(session);
   await page.getByRole('button', { name: 'Resume' }).click();
   await page.getByRole('radio', { name: /^5 strokes/ }).waitFor();
 
-  await page.route('**/rounds/*', async (route) => {
-    await callApi(session, 'DELETE', '/auth/session');
-    await route.continue();
-  }, { times: 1 });
+  await page.route(
+    '**/rounds/*',
+    async (route) => {
+      await callApi(session, 'DELETE', '/auth/session');
+      await route.continue();
+    },
+    { times: 1 },
+  );
   await page.getByRole('radio', { name: /^5 strokes/ }).click();
   await expect(page.getByLabel('Email address')).toHaveValue(session.account.email);
   await signInWithEmail(page, session.account.email);

@@ -71,7 +71,10 @@ test('an owner creates, renames and deletes a league', async ({ openPhone }) => 
 
 test('a golfer finds, joins and leaves a public league', async ({ openPhone }) => {
   const name = `Open ${randomUUID().slice(0, 8)}`;
-  await callApi(await createSession(), 'PUT', `/leagues/${randomUUID()}`, { name, isPrivate: false });
+  await callApi(await createSession(), 'PUT', `/leagues/${randomUUID()}`, {
+    name,
+    isPrivate: false,
+  });
   const page = await openPhone(await createSession());
   await page.getByRole('tab', { name: 'Leagues' }).click();
   await page.getByRole('button', { name: 'Find a public league' }).click();

@@ -52,7 +52,7 @@ export function AccountSection({
     const token = (await tokenStore.loadSession())?.token ?? null;
     const result = await sendRequest({ apiUrl, token }, { url: '/dev/sessions', method: 'DELETE' });
     if (result.error) setError(result.error);
- else onExpired();
+    else onExpired();
   }
 
   return (

@@ -123,7 +123,8 @@ test('export and deletion', async ({ openPhone }) => {
 test('crash', async ({ openPhone }) => {
   const page = await openPhone();
   await page.evaluate(() => {
-    tapInDev.services.databaseService.openAccountDatabase = () => Promise.reject(new Error('disk I/O error'));
+    tapInDev.services.databaseService.openAccountDatabase = () =>
+      Promise.reject(new Error('disk I/O error'));
   });
   await page.getByRole('button', { name: 'Continue with Apple' }).click();
   await expect(page.getByRole('button', { name: 'Restart Tap-In' })).toBeVisible();

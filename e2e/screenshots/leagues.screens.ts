@@ -62,7 +62,7 @@ test('leagues of a new golfer', async ({ openPhone }) => {
   await expect(page.getByText('Twilight Walkers')).toBeVisible();
   await captureState(page, 'leagues-search');
   await page.getByText('Twilight Walkers').click();
-  await expect(page.getByText('Join to see the leaderboards')).toBeVisible();
+  await expect(page.getByText('Members compete on')).toBeVisible();
   await captureState(page, 'leagues-visitor');
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
@@ -74,7 +74,10 @@ test('leagues of a new golfer', async ({ openPhone }) => {
 });
 
 test('a league that turns private and is then deleted', async ({ openPhone }) => {
-  const [owner, member] = [await createSession({ displayName: 'Casey Park' }), await createSession()];
+  const [owner, member] = [
+    await createSession({ displayName: 'Casey Park' }),
+    await createSession(),
+  ];
   const leagueId = randomUUID();
   const path = `/leagues/${leagueId}`;
   await callApi(owner, 'PUT', path, { name: 'Sunday Skins', isPrivate: false });

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardSheet } from './DiscardSheet';
 
 /** Asks before the golfer leaves a screen with input that is not saved. */
 export function DiscardGuard({
@@ -15,13 +15,8 @@ export function DiscardGuard({
 
   if (!blockedAction) return null;
   return (
-    <ConfirmSheet
-      title="Leave without saving?"
-      message="What you entered here hasn't been saved yet."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      isDestructive
-      onConfirm={() => navigation.dispatch(blockedAction)}
+    <DiscardSheet
+      onDiscard={() => navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}
     />
   );

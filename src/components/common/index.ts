@@ -17,6 +17,7 @@ export * from './ErrorNotice';
 export * from './ErrorState';
 export * from './FigureChip';
 export * from './FigureRow';
+export * from './FormSheet';
 export * from './FormTextField';
 export * from './HeroLayout';
 export * from './HillsIllustration';

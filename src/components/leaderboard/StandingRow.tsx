@@ -81,5 +81,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.pill,
   },
   leadingPosition: { backgroundColor: colors.gold },
-  score: { minWidth: spacing.xxl },
+  score: { minWidth: 38 },
 }));

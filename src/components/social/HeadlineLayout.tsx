@@ -1,17 +1,24 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Column, HeroLayout, Text, type LayoutProps } from '@/components/common';
 import { CourseArtwork } from '@/components/map/CourseArtwork';
 import { HillsBackdrop } from '@/components/map/HillsBackdrop';
 
-interface HeadlineLayoutProps extends Pick<LayoutProps, 'children' | 'footer' | 'onBack'> {
+/** A longer title is set smaller. */
+const LONG_TITLE_LENGTH = 16;
+
+interface HeadlineLayoutProps extends Pick<
+  LayoutProps,
+  'children' | 'footer' | 'onBack' | 'onRefresh'
+> {
   title: string;
   subtitle: string;
   /** The course to draw behind the title. */
   courseId?: string | null;
 }
 
-/** A short form under a large title, over the hills or a course. */
+/** A page under a large title, over the hills or a course. */
 export function HeadlineLayout({
   title,
   subtitle,
@@ -24,8 +31,12 @@ export function HeadlineLayout({
         courseId ? <CourseArtwork courseId={courseId} variant="backdrop" /> : <HillsBackdrop />
       }
       hero={
-        <Column>
-          <Text role="heading" variant="titleLarge" color="onBrand">
+        <Column style={styles.headline}>
+          <Text
+            role="heading"
+            variant={title.length > LONG_TITLE_LENGTH ? 'title' : 'titleLarge'}
+            color="onBrand"
+          >
             {title}
           </Text>
           <Text variant="bodyLarge" color="onBrand">
@@ -37,3 +48,8 @@ export function HeadlineLayout({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the text clear of the flag.
+  headline: { maxWidth: '76%' },
+});

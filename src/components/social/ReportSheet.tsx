@@ -2,14 +2,7 @@ import { LIMITS } from '@tap-in/golf-rules';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 
-import {
-  Button,
-  ChoiceChips,
-  ConfirmSheet,
-  Sheet,
-  TextField,
-  type Choice,
-} from '@/components/common';
+import { Button, ChoiceChips, FormSheet, TextField, type Choice } from '@/components/common';
 import { useAppDispatch } from '@/store/hooks';
 import { sendReport, type Report } from '@/store/social/reportActions';
 
@@ -31,32 +24,18 @@ export function ReportSheet({ title, subject, onClose }: ReportSheetProps): Reac
   const [reportId] = useState(() => randomUUID());
   const [reason, setReason] = useState<Report['reason'] | null>(null);
   const [details, setDetails] = useState('');
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   async function submitReport(): Promise<void> {
     if (reason && (await dispatch(sendReport(reportId, { ...subject, reason, details }))))
       onClose();
   }
 
-  if (isConfirmingDiscard) {
-    return (
-      <ConfirmSheet
-        title="Discard this report?"
-        message="What you wrote hasn't been sent."
-        confirmLabel="Discard"
-        cancelLabel="Keep writing"
-        isDestructive
-        onConfirm={onClose}
-        onClose={() => setIsConfirmingDiscard(false)}
-      />
-    );
-  }
-
   return (
-    <Sheet
+    <FormSheet
       title={title}
       subtitle="They won't know who sent it."
-      onClose={details.trim() === '' ? onClose : () => setIsConfirmingDiscard(true)}
+      hasUnsavedInput={details.trim() !== ''}
+      onClose={onClose}
       footer={<Button label="Send report" isDisabled={reason === null} onPress={submitReport} />}
     >
       <ChoiceChips label="Reason" choices={REASONS} value={reason} onChange={setReason} />
@@ -67,6 +46,6 @@ export function ReportSheet({ title, subject, onClose }: ReportSheetProps): Reac
         value={details}
         onChangeText={setDetails}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

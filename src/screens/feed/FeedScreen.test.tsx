@@ -1,3 +1,4 @@
+import { buildCard, buildRound, PARS } from '@tap-in/golf-rules/test';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '@test/renderApp';
@@ -6,7 +7,6 @@ import { createErrorResponse, defineRoute } from '@test/server/routing';
 import { defineListRoute } from '@test/server/socialHandlers';
 import { createTestUser } from '@test/server/users';
 import { buildPost } from '@test/socialBuilders';
-import { buildCard, buildRound, PARS } from '@tap-in/golf-rules/test';
 
 const route = { name: 'Tabs', params: { screen: 'Feed' } } as const;
 

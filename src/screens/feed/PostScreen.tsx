@@ -9,6 +9,7 @@ import { ScoreHeadline } from '@/components/rounds/ScoreHeadline';
 import { formatRoundDetails } from '@/components/rounds/summaryText';
 import { UnavailableScreen } from '@/components/social/UnavailableScreen';
 import { usePost } from '@/hooks/usePost';
+import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn';
 import type { ScreenProps } from '@/navigation/routes';
 import { hasErrorStatus } from '@/services/api/apiError';
 
@@ -16,7 +17,6 @@ import { CommentForm } from './CommentForm';
 import { PostDetails } from './PostDetails';
 import { ReactionsCard } from './ReactionsCard';
 import { useCommentThread } from './useCommentThread';
-import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn';
 
 export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
   const { roundId, section } = route.params;
@@ -27,9 +27,9 @@ export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
   const post = query.data;
 
   function refetch(): Promise<unknown> {
-return Promise.all([query.refetch(), thread.refetch()]);
-}
-useRefetchOnReturn(refetch);
+    return Promise.all([query.refetch(), thread.refetch()]);
+  }
+  useRefetchOnReturn(refetch);
 
   function requestScroll(): void {
     isScrollPendingRef.current = true;

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/common';
 
-import { PRIVATE_LEAGUE_DISCLOSURE } from './leagueText';
-
+const PRIVATE_LEAGUE_DISCLOSURE =
+  'Your scores from public and followers-only rounds, even if your account is private. The course, date and card stay with the people you shared them with.';
 const PUBLIC_LEAGUE_DISCLOSURE = 'Only the posted rounds that you already share with them.';
 
 /** Which of the golfer's scores the other members of a league see. */

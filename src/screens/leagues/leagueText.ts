@@ -3,9 +3,6 @@ import type { League } from '@/services/api/api';
 import { formatCount } from '@/utils/formatNumbers';
 import { joinDetails } from '@/utils/formatText';
 
-export const PRIVATE_LEAGUE_DISCLOSURE =
-  'Members see your scores from public and followers-only rounds, even if your account is private. The course, date and card stay with the people you shared them with.';
-
 export const LEAGUE_ERROR_MESSAGES = {
   league_full: 'This league is full.',
   member_not_found: 'That golfer has already left.',

@@ -101,7 +101,7 @@ describe('joining with a code', () => {
 
     await userEvent.paste(screen.getByLabelText('Invite code'), ' k7m 2qx');
 
-    expect(await screen.findByText(/scores of your followers-only rounds/)).toBeVisible();
+    expect(await screen.findByText(/scores from public and followers-only rounds/)).toBeVisible();
   });
 
   it('names the cause for an unknown code', async () => {

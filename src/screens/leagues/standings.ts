@@ -37,7 +37,7 @@ function describeResult(scores: LeagueMemberScores, kind: LeaderboardKind): Resu
   return {
     scoreText: formatToPar(toPar),
     detail: round
-      ? joinDetails(formatShortDate(round.localDate), round.courseName)
+      ? joinDetails(round.courseName, formatShortDate(round.localDate))
       : 'Shared with followers',
     scoreCaption: String(strokes),
     isUnderPar: toPar < 0,

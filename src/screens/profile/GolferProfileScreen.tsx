@@ -4,6 +4,7 @@ import { DetailLayout, HeroLayout } from '@/components/common';
 import { FollowButton } from '@/components/social/FollowButton';
 import { GolferMenuButton } from '@/components/social/GolferMenuButton';
 import { UnavailableScreen } from '@/components/social/UnavailableScreen';
+import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn';
 import type { ScreenProps } from '@/navigation/routes';
 import { hasErrorStatus } from '@/services/api/apiError';
 import { selectAccount } from '@/store/account/accountSlice';
@@ -16,7 +17,6 @@ import { PostedRounds } from './PostedRounds';
 import { ProfileArtwork, ProfileHero } from './ProfileHero';
 import { useGolferPosts, useProfile } from './profileQueries';
 import { ProfileTotals } from './ProfileTotals';
-import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn';
 
 export function GolferProfileScreen({ route }: ScreenProps<'GolferProfile'>): ReactElement {
   const { userId } = route.params;

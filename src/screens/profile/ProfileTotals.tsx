@@ -43,8 +43,14 @@ export function ProfileTotals({ userId, totals, counts }: ProfileTotalsProps): R
       <View style={styles.figures}>
         <FigureRow
           figures={[
-            { label: totals.roundCount === 1 ? 'Round' : 'Rounds', value: formatInteger(totals.roundCount) },
-            { label: totals.courseCount === 1 ? 'Course' : 'Courses', value: formatInteger(totals.courseCount) },
+            {
+              label: totals.roundCount === 1 ? 'Round' : 'Rounds',
+              value: formatInteger(totals.roundCount),
+            },
+            {
+              label: totals.courseCount === 1 ? 'Course' : 'Courses',
+              value: formatInteger(totals.courseCount),
+            },
             { label: 'Best 18', value: formatInteger(totals.bestGross) },
             { label: 'Average', value: formatDecimal(totals.averageGross) },
           ]}

@@ -10,7 +10,8 @@ import { groupCollection } from '@/services/sync/collections';
 import type { AppDispatch, AppThunk } from '../createStore';
 import { setOfflineCopy } from '../offlineCopies';
 import { getCardCopyKey, readCardCopy, type CardCopy } from './cardCopy';
-import { getMemberOutboxKey, selectHasPendingKey } from './outboxKeys';
+import { getMemberOutboxKey } from './outboxKeys';
+import { selectHasPendingKey } from '../sync/syncSlice';
 
 /** When the server last confirmed the card's copy. `null` while the server doesn't know the player. */
 type CheckTime = Timestamp | null;

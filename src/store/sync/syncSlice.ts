@@ -32,7 +32,7 @@ export const syncSlice = createSlice({
       outbox.filter((entry) => entry.rejection === null),
     ),
     selectHasPendingKey: (state, keyPrefix: string) =>
- state.outbox.some(({ key, rejection }) => rejection === null && key.startsWith(keyPrefix)),
+      state.outbox.some(({ key, rejection }) => rejection === null && key.startsWith(keyPrefix)),
     selectRejectedEntries: createSelector(selectOutbox, (outbox) =>
       outbox.filter((entry) => entry.rejection !== null),
     ),

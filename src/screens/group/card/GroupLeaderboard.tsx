@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Column, Icon, Row, Text } from '@/components/common';
-import { describeLead, getShortName } from '@/components/group/groupText';
+import { describeLead } from '@/components/group/groupText';
 import type { PlayerList } from '@/components/group/useGroupPlayers';
 import { CourseArtwork } from '@/components/map/CourseArtwork';
 
-import { StandingHeadings, StandingRow } from './StandingRow';
+import { GroupStandingRow } from './GroupStandingRow';
 
 const EXPLANATIONS: Record<ScoreBasis, string> = {
   gross: 'Ranked by score to par over the holes each player has scored.',
@@ -44,20 +44,18 @@ export function GroupLeaderboard({
         </Column>
       </Card>
       <Card isFlush>
-        <StandingHeadings />
         <View role="list" aria-label="Leaderboard">
           {leaderboard.map((standing) => (
-            <StandingRow
+            <GroupStandingRow
               key={standing.entry.player.slot}
               standing={standing}
-              name={getShortName(standing.entry.player, players)}
+              players={players}
               basis={basis}
-              isViewer={standing.entry.player === players[0]}
             />
           ))}
         </View>
       </Card>
-      <Text variant="caption" color="onSurfaceVariant" align="center">
+      <Text variant="caption" color="onSurfaceVariant">
         {EXPLANATIONS[basis]}
       </Text>
     </>

@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { LIMITS } from '@tap-in/golf-rules';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button, FormTextField, Sheet } from '@/components/common';
+import { Button, FormSheet, FormTextField } from '@/components/common';
 import { getCourseHandicapInputProps } from '@/components/courses/courseHandicapInput';
 import type { PlayerInput } from '@/store/groups/ownerActions';
 import { formatCourseHandicap } from '@/utils/formatGolf';
@@ -45,6 +45,7 @@ export function PlayerSheet({
         player.courseHandicap === null ? '' : formatCourseHandicap(player.courseHandicap),
     },
   });
+  const { isDirty } = useFormState({ control });
   const submitForm = handleSubmit((values) => {
     onClose();
     onSave({ ...player, ...values, tee });
@@ -52,9 +53,10 @@ export function PlayerSheet({
   const isGuest = player.userId === null;
 
   return (
-    <Sheet
+    <FormSheet
       title={isGuest ? 'Guest' : player.name}
       subtitle={isGuest ? 'You keep their score.' : 'They can pick another tee when they accept.'}
+      hasUnsavedInput={isDirty}
       onClose={onClose}
       footer={<Button label={onRemove ? 'Save' : 'Add to group'} onPress={submitForm} />}
     >
@@ -82,6 +84,6 @@ export function PlayerSheet({
       )}
       <TeeField layout={layout} value={tee} onChange={setTee} />
       {onRemove && <Button label="Remove from group" variant="dangerText" onPress={onRemove} />}
-    </Sheet>
+    </FormSheet>
   );
 }

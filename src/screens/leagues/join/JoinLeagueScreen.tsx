@@ -39,6 +39,12 @@ export function JoinLeagueScreen({ navigation, route }: ScreenProps<'JoinLeague'
     void previewInvitation({ body: { inviteCode } });
   }, [previewInvitation, isComplete, inviteCode]);
 
+  function enterText(text: string): void {
+    // The field is full after a failure, so further input replaces the code.
+    const isReplacing = error && text.startsWith(inviteCode);
+    setInviteCode(extractInviteCode(isReplacing ? text.slice(INVITE_CODE_LENGTH) : text));
+  }
+
   function submitCode(): void {
     if (!league) return void previewInvitation({ body: { inviteCode } });
 
@@ -67,7 +73,7 @@ export function JoinLeagueScreen({ navigation, route }: ScreenProps<'JoinLeague'
         length={INVITE_CODE_LENGTH}
         value={inviteCode}
         isInvalid={Boolean(error)}
-        onChangeText={(text) => setInviteCode(extractInviteCode(text))}
+        onChangeText={enterText}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -5,21 +5,11 @@ import { StandingRow } from '@/components/leaderboard/StandingRow';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { CachedQuery } from '@/hooks/useOfflineCopy';
 import type { League } from '@/services/api/api';
-import { formatShortDate } from '@/utils/formatDates';
 
 import type { LeaderboardKind, LeagueStanding } from '../standings';
+import { describeMethod } from './leaderboardKinds';
 
 const PAGE_ROW_COUNT = 25;
-
-function describeMethod(kind: LeaderboardKind, league: League): string {
-  const startDate = formatShortDate(league.createdAt);
-  const methods = {
-    gross: `Each member's best round to par since the league began on ${startDate}.`,
-    net: `Each member's best round to par after their course handicap, since ${startDate}. It takes an established index.`,
-    average: "Each member's average gross score over the last 30 days.",
-  };
-  return `${methods[kind]} A round counts when it's posted, isn't private, and has all 18 holes holed out.`;
-}
 
 interface LeaderboardProps {
   league: League;
@@ -59,7 +49,8 @@ export function Leaderboard({ league, kind, standings }: LeaderboardProps): Reac
         />
       )}
       <Text variant="caption" color="onSurfaceVariant">
-        {describeMethod(kind, league)}
+        {describeMethod(kind, league)} A round counts when it&apos;s posted, isn&apos;t private, and
+        has all 18 holes holed out.
       </Text>
     </>
   );

@@ -1,37 +1,19 @@
 import type { ReactElement } from 'react';
 
-import { Button, EmptyState, Notice } from '@/components/common';
+import { Button, Notice } from '@/components/common';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { League } from '@/services/api/api';
 import { useJoinLeagueMutation } from '@/store/leagues/leagueQueries';
 
-import { describeRequests, PRIVATE_LEAGUE_DISCLOSURE } from '../leagueText';
+import { describeRequests } from '../leagueText';
 import { useLeagueRequest } from '../useLeagueRequest';
 
-/** Why the golfer sees no leaderboard, or what in the league waits for their answer. */
+/** What in the league waits for a member's answer. */
 export function LeagueNotices({ league }: { league: League }): ReactElement {
   const navigation = useAppNavigation();
   const awaitRequest = useLeagueRequest();
   const [joinLeague, { isLoading }] = useJoinLeagueMutation();
 
-  if (league.role === 'none') {
-    return (
-      <EmptyState
-        icon="podium"
-        title="Join to see the leaderboards"
-        message="Members compete on gross, net and their 30-day average."
-      />
-    );
-  }
-  if (league.role === 'pending') {
-    return (
-      <EmptyState
-        icon="account-clock-outline"
-        title="Request sent"
-        message="You'll hear in your inbox when an admin approves it."
-      />
-    );
-  }
   return (
     <>
       {league.requestCount > 0 && (
@@ -47,7 +29,7 @@ export function LeagueNotices({ league }: { league: League }): ReactElement {
           <Notice
             icon="lock-outline"
             title="This league is private now"
-            message={`Nothing more of yours shows until you agree to this: ${PRIVATE_LEAGUE_DISCLOSURE}`}
+            message="If you agree, members also see the scores that you share only with followers, without the course, date or card."
           />
           <Button
             label="Show those scores"

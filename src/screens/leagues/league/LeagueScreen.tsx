@@ -1,55 +1,58 @@
 import { useState, type ReactElement } from 'react';
 
-import { HeroLayout, SegmentedControl } from '@/components/common';
+import { Button, HeroLayout, SegmentedControl } from '@/components/common';
+import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn';
+import { useTextShare } from '@/hooks/useTextShare';
 import type { ScreenProps } from '@/navigation/routes';
 import type { League } from '@/services/api/api';
 import { useAppDispatch } from '@/store/hooks';
 import { refreshLeagues } from '@/store/leagues/leagueQueries';
 
-import { describeLeague } from '../leagueText';
+import { describeLeague, formatInvitation } from '../leagueText';
 import type { LeaderboardKind } from '../standings';
 import { useStandings } from '../useStandings';
 import { Leaderboard } from './Leaderboard';
-import { LeagueActionButton } from './LeagueActionButton';
 import { LeagueMenuButton } from './LeagueMenuButton';
 import { LeagueNotices } from './LeagueNotices';
 import { Podium } from './Podium';
 import { LeagueLoader } from '../LeagueLoader';
-import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn';
-
-const LEADERBOARD_CHOICES = [
-  { value: 'gross', label: 'Gross' },
-  { value: 'net', label: 'Net' },
-  { value: 'average', label: '30-day average' },
-] as const;
+import { LEADERBOARD_CHOICES } from './leaderboardKinds';
+import { LeaguePreview } from './LeaguePreview';
 
 function LeaguePage({ league }: { league: League }): ReactElement {
   const dispatch = useAppDispatch();
+  const shareText = useTextShare();
   const [kind, setKind] = useState<LeaderboardKind>('gross');
   const standings = useStandings(league, kind);
   useRefetchOnReturn(() => dispatch(refreshLeagues()));
 
+  const { name, inviteCode } = league;
+  if (!standings || !inviteCode) return <LeaguePreview league={league} />;
   return (
     <HeroLayout
-      title={league.name}
+      title={name}
       subtitle={describeLeague(league)}
-      actions={standings && <LeagueMenuButton league={league} />}
-      hero={<Podium standings={standings?.data ?? []} />}
-      footer={<LeagueActionButton league={league} />}
+      actions={<LeagueMenuButton league={league} />}
+      hero={<Podium standings={standings.data ?? []} />}
+      footer={
+        <Button
+          label={`Invite with code ${inviteCode}`}
+          icon="share-variant"
+          variant="outlined"
+          onPress={() => shareText(formatInvitation(name, inviteCode))}
+        />
+      }
       onRefresh={() => dispatch(refreshLeagues())}
     >
       <LeagueNotices league={league} />
-      {standings && (
-        <>
-          <SegmentedControl
-            label="Leaderboard"
-            choices={LEADERBOARD_CHOICES}
-            value={kind}
-            onChange={setKind}
-          />
-          <Leaderboard league={league} kind={kind} standings={standings} />
-        </>
-      )}
+
+      <SegmentedControl
+        label="Leaderboard"
+        choices={LEADERBOARD_CHOICES}
+        value={kind}
+        onChange={setKind}
+      />
+      <Leaderboard league={league} kind={kind} standings={standings} />
     </HeroLayout>
   );
 }
