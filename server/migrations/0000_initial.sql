@@ -192,6 +192,7 @@ ALTER TABLE "rounds" ADD CONSTRAINT "rounds_user_id_users_id_fk" FOREIGN KEY ("u
 CREATE INDEX "identities_user_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "groups_revision_index" ON "groups" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "league_members_status_index" ON "league_members" USING btree ("league_id","status","user_id");--> statement-breakpoint
 CREATE INDEX "league_members_user_index" ON "league_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "leagues_owner_index" ON "leagues" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "notifications_inbox_index" ON "notifications" USING btree ("recipient_id","created_at","id");--> statement-breakpoint

@@ -30,6 +30,7 @@ export const leagueMembers = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.leagueId, table.userId] }),
+    index('league_members_status_index').on(table.leagueId, table.status, table.userId),
     index('league_members_user_index').on(table.userId),
   ],
 );
