@@ -4,8 +4,8 @@ import { blocks, follows, rounds, users } from './db/schema';
 
 // Who may see what, as SQL conditions. Each brings its own subqueries, so it needs no join.
 
-/** The id of the viewing user, or its placeholder in a prepared statement. */
-export type ViewerId = string | Placeholder;
+/** The id of the viewing user: a value, a prepared statement's placeholder, or a subquery. */
+export type ViewerId = string | Placeholder | SQL;
 
 /** Neither user has blocked the other. */
 export function isNotBlocked(viewerId: ViewerId, userId: Column): SQL {

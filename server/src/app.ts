@@ -11,6 +11,7 @@ import { exportRoutes } from './modules/export/routes';
 import { followRoutes } from './modules/follows/routes';
 import { groupMemberRoutes } from './modules/groups/memberRoutes';
 import { groupRoutes } from './modules/groups/routes';
+import { answerUnchangedCards } from './modules/groups/unchangedCards';
 import { healthRoutes } from './modules/health/routes';
 import { identityRoutes } from './modules/identity/routes';
 import { kudosRoutes } from './modules/kudos/routes';
@@ -85,6 +86,7 @@ export function buildApp(
   });
 
   app.register(async (accountScope) => {
+    answerUnchangedCards(accountScope, dependencies.db);
     requireSession(accountScope, dependencies.db);
     limitRequests(accountScope, dependencies, 'requestsPerUser', (request) => request.user.id);
     registerRoutes(accountScope, ACCOUNT_ROUTES);

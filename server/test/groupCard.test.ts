@@ -100,7 +100,7 @@ describe('the card', () => {
 });
 
 describe('polling', () => {
-  it('answers an unchanged card with 304, for one query after the session lookup', async () => {
+  it('answers an unchanged card with 304, for one query', async () => {
     const { headers } = await member.get(`/groups/${group.id}`);
     const querySpy = vi.spyOn(db.$client, 'query');
     onTestFinished(() => querySpy.mockRestore());
@@ -108,7 +108,31 @@ describe('polling', () => {
     const response = await member.get(`/groups/${group.id}`, { 'if-none-match': headers.etag! });
 
     expect(response).toMatchObject({ status: 304, body: undefined });
-    expect(querySpy).toHaveBeenCalledTimes(2);
+    expect(querySpy).toHaveBeenCalledTimes(1);
+  });
+
+  it('answers 401 to the current ETag from a revoked session', async () => {
+    const { body } = await member.get(`/groups/${group.id}`);
+    await member.delete('/auth/session');
+
+    const response = await member.get(`/groups/${group.id}`, { 'if-none-match': body.etag });
+
+    expect(response.status).toBe(401);
+  });
+
+  it('answers 404 to the current ETag from a golfer outside the group', async () => {
+    const { body } = await member.get(`/groups/${group.id}`);
+    const otherUser = await createTestUser();
+
+    const response = await otherUser.get(`/groups/${group.id}`, { 'if-none-match': body.etag });
+
+    expect(response.status).toBe(404);
+  });
+
+  it('answers 400 to an ETag with a malformed group id', async () => {
+    const response = await member.get('/groups/123', { 'if-none-match': '"etag"' });
+
+    expect(response.status).toBe(400);
   });
 
   it.each([

@@ -32,8 +32,6 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** An additional limit: per user, or per IP on a public route. */
     rateLimit?: RateLimitName;
-    /** Leaves the default limit to the route's handler, which applies it to some requests only. */
-    isDefaultRateLimitDeferred?: boolean;
   }
 }
 
@@ -86,9 +84,9 @@ export function limitRequests(
   getSubject: (request: FastifyRequest) => string,
 ): void {
   scope.addHook('onRequest', async (request) => {
-    const { rateLimit: routeLimit, isDefaultRateLimitDeferred } = request.routeOptions.config;
+    const { rateLimit: routeLimit } = request.routeOptions.config;
     const subject = getSubject(request);
-    if (!isDefaultRateLimitDeferred) await enforceRateLimit(dependencies, defaultLimit, subject);
+    await enforceRateLimit(dependencies, defaultLimit, subject);
     if (routeLimit) await enforceRateLimit(dependencies, routeLimit, subject);
   });
 }

@@ -1,6 +1,6 @@
 import type { Timestamp } from '@tap-in/golf-rules';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 
 import type { Session } from './schemas';
 import type { Database } from '../../db/client';
@@ -12,7 +12,7 @@ const TOKEN_BYTE_COUNT = 32;
 
 /** The SHA-256 of `secret` in lowercase hexadecimal. */
 export function hashSecret(secret: string): string {
-  return createHash('sha256').update(secret).digest('hex');
+  return hash('sha256', secret);
 }
 
 export async function createSession(db: Database, user: User, now: Timestamp): Promise<Session> {

@@ -6,14 +6,14 @@ import {
   type GroupPlayer,
   type Round,
 } from '@tap-in/golf-rules';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { hash } from 'node:crypto';
 
-import { isNotBlocked } from '../../access';
+import { isNotBlocked, type ViewerId } from '../../access';
 import type { Database } from '../../db/client';
-import { groupMembers, groups, rounds, users } from '../../db/schema';
+import { groupMembers, groups, rounds, sessions, users } from '../../db/schema';
 import { defineStatement } from '../../db/statements';
-import { NotFoundError } from '../../errors';
+import { hashSecret } from '../auth/sessions';
 
 // A member shares a round with the group by joining with it, so `canViewRound` does not apply here.
 
@@ -29,14 +29,21 @@ const IS_OWNED_GROUP = and(
   eq(groups.userId, groupMembers.userId),
 );
 
-const IS_VISIBLE_MEMBER = and(
-  eq(groupMembers.groupId, sql.placeholder('groupId')),
-  isNotBlocked(sql.placeholder('viewerId'), groupMembers.userId),
-);
+function isVisibleMember(viewerId: ViewerId): SQL | undefined {
+  return and(
+    eq(groupMembers.groupId, sql.placeholder('groupId')),
+    isNotBlocked(viewerId, groupMembers.userId),
+  );
+}
+
+const SESSION_USER_ID = sql`(
+  select ${sessions.userId} from ${sessions} where ${sessions.tokenHash} = ${sql.placeholder('tokenHash')}
+)`;
 
 const selectCardRevisions = defineStatement('select_card_revisions', (db) =>
   db
     .select({
+      isViewer: sql<boolean | null>`${groupMembers.userId} = ${SESSION_USER_ID}`,
       userId: groupMembers.userId,
       slot: groupMembers.slot,
       status: groupMembers.status,
@@ -48,24 +55,22 @@ const selectCardRevisions = defineStatement('select_card_revisions', (db) =>
     .innerJoin(users, eq(users.id, groupMembers.userId))
     .leftJoin(rounds, IS_MEMBER_ROUND)
     .leftJoin(groups, IS_OWNED_GROUP)
-    .where(IS_VISIBLE_MEMBER)
+    .where(isVisibleMember(SESSION_USER_ID))
     .orderBy(groupMembers.slot),
 );
 
 /**
- * Throws 404 unless the viewer has joined the group. It reads no document, because every player calls
- * it every 2 s. The ETag is derived from the card's inputs, so no write has to invalidate it.
+ * Returns `null` unless the user of the session `token` has joined the group. It reads no document,
+ * because every player polls every 2 s. It hashes the card's inputs, so no write has to invalidate it.
  */
-export async function getCardEtag(
+export async function findCardEtag(
   db: Database,
-  viewerId: string,
+  token: string,
   groupId: string,
-): Promise<string> {
-  const rows = await selectCardRevisions(db, { viewerId, groupId });
-  if (!rows.some(({ userId, status }) => userId === viewerId && status === 'joined')) {
-    throw new NotFoundError('group', groupId);
-  }
-  return `"${hash('sha256', JSON.stringify(rows), 'base64url')}"`;
+): Promise<string | null> {
+  const rows = await selectCardRevisions(db, { tokenHash: hashSecret(token), groupId });
+  const hasJoined = rows.some(({ isViewer, status }) => isViewer && status === 'joined');
+  return hasJoined ? `"${hash('sha256', JSON.stringify(rows), 'base64url')}"` : null;
 }
 
 const selectCardDocuments = defineStatement('select_card_documents', (db) =>
@@ -80,7 +85,7 @@ const selectCardDocuments = defineStatement('select_card_documents', (db) =>
     .innerJoin(users, eq(users.id, groupMembers.userId))
     .leftJoin(rounds, IS_MEMBER_ROUND)
     .leftJoin(groups, IS_OWNED_GROUP)
-    .where(IS_VISIBLE_MEMBER),
+    .where(isVisibleMember(sql.placeholder('viewerId'))),
 );
 
 interface MemberRow {

@@ -1,15 +1,15 @@
-import { getCardEtag, listPlayers } from './cardQueries';
+import { findCardEtag, listPlayers } from './cardQueries';
 import { groupCollection } from './collection';
 import { groupCardSchema, groupChangesSchema, groupSchema } from './schemas';
+import { buildCardHeaders, CARD_URL } from './unchangedCards';
 import type { RoutePlugin } from '../../dependencies';
-import { enforceRateLimit } from '../../plugins/rateLimit';
+import { NotFoundError } from '../../errors';
+import { getBearerToken } from '../../plugins/authentication';
 import { idParamsSchema, noContentSchema } from '../../schemas';
 import { listChanges, putItem } from '../sync/queries';
 import { assertMatchingIds, changesQuerySchema } from '../sync/schemas';
 
-export const groupRoutes: RoutePlugin = async (app, dependencies) => {
-  const { db, clock } = dependencies;
-
+export const groupRoutes: RoutePlugin = async (app, { db, clock }) => {
   app.put(
     '/groups/:id/scores',
     {
@@ -40,10 +40,8 @@ export const groupRoutes: RoutePlugin = async (app, dependencies) => {
   );
 
   app.get(
-    '/groups/:id',
+    CARD_URL,
     {
-      // Counting a 304 would cost a write, which is more than answering it does.
-      config: { isDefaultRateLimitDeferred: true },
       schema: {
         operationId: 'getGroupCard',
         params: idParamsSchema,
@@ -53,14 +51,13 @@ export const groupRoutes: RoutePlugin = async (app, dependencies) => {
         },
       },
     },
-    async ({ user, params, headers }, reply) => {
+    async (request, reply) => {
+      const { user, params } = request;
       // The ETag is read first, so a write between the two queries only causes one more 200.
-      const etag = await getCardEtag(db, user.id, params.id);
-      reply.headers({ etag, 'cache-control': 'no-store' });
-      // A proxy that compresses the response prefixes the ETag with `W/`.
-      if (headers['if-none-match']?.includes(etag)) return reply.code(304).send();
+      const etag = await findCardEtag(db, getBearerToken(request), params.id);
+      if (!etag) throw new NotFoundError('group', params.id);
 
-      await enforceRateLimit(dependencies, 'requestsPerUser', user.id);
+      reply.headers(buildCardHeaders(etag));
       return { etag, players: await listPlayers(db, user.id, params.id) };
     },
   );
