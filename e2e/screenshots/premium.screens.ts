@@ -96,7 +96,10 @@ test('locks', async ({ openPhone }) => {
 });
 
 test('not enough data', async ({ openPhone }) => {
-  const page = await openPhone(await createSession({ isPremium: true }));
+  const session = await createSession({ isPremium: true });
+  const round = buildRound({ status: 'active', startedAt: Date.now() });
+  await uploadRounds(session, [round]);
+  const page = await openPhone(session);
   for (const [route, name] of [
     ['HandicapOutlook', 'outlook'],
     ['CourseIntel', 'intel'],
@@ -106,6 +109,10 @@ test('not enough data', async ({ openPhone }) => {
     await openScreen(page, route);
     await captureState(page, `premium-${name}-empty`);
   }
+
+  await openScreen(page, 'HolePlay', { roundId: round.id });
+  await pressButton(page, /Hole memory/);
+  await captureState(page, 'premium-memory-empty');
 });
 
 test('analysis', async ({ openPhone }) => {

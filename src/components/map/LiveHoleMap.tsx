@@ -15,7 +15,7 @@ import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 import { fitHoleView } from './drawing/holeView';
 import { useLayoutSize } from './drawing/useLayoutSize';
 import { MapCredit } from './MapCredit';
-import { DISTANCE_CARD_SIZES } from './rangefinder/DistanceCard';
+import { ACCESSORY_SIZE, DISTANCE_CARD_SIZES } from './rangefinder/DistanceCard';
 import { Rangefinder } from './rangefinder/Rangefinder';
 import { useGpsTracking } from './rangefinder/useGpsTracking';
 import { MarkShotButton } from './shots/MarkShotButton';
@@ -25,7 +25,7 @@ import { useHoleState } from './useHoleState';
 import { VectorHoleMap } from './VectorHoleMap';
 
 /** The heights under the header that the tall distance card, and the labeled Mark shot button, need. */
-const MIN_HEIGHTS = { regularCard: 300, labeledButton: 190, accessory: 44 };
+const MIN_HEIGHTS = { regularCard: 300, labeledButton: 190 };
 
 interface LiveHoleMapProps {
   round: Round;
@@ -60,7 +60,7 @@ export function LiveHoleMap({
   useGpsTracking();
 
   const freeHeight = size
-    ? size.height - radii.sheet - topInset - (accessory ? MIN_HEIGHTS.accessory : 0)
+    ? size.height - radii.sheet - topInset - (accessory ? ACCESSORY_SIZE.height : 0)
     : Infinity;
   const isCompact = freeHeight < MIN_HEIGHTS.regularCard;
   const hasLabeledButton = freeHeight >= MIN_HEIGHTS.labeledButton;
@@ -84,7 +84,12 @@ export function LiveHoleMap({
           key={number}
           scene={{ layout, mode: 'play', shots, ghostShots, tappedPoint }}
           view={view}
-          coveredBoxes={[cardBox]}
+          coveredBoxes={[
+            cardBox,
+            ...(accessory
+              ? [{ x: cardBox.x, y: cardBox.y + cardBox.height, ...ACCESSORY_SIZE }]
+              : []),
+          ]}
           isEmbedded
           onTap={setTappedPoint}
         />

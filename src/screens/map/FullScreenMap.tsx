@@ -1,6 +1,6 @@
 import type { GeoPoint } from '@tap-in/golf-rules';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Column, IconButton } from '@/components/common';
 import type { Size } from '@/components/map/drawing/camera';
@@ -8,7 +8,7 @@ import { fitHoleView, getHoleAxis } from '@/components/map/drawing/holeView';
 import { useHoleHeaderInset } from '@/components/map/HoleHeader';
 import { MapCredit } from '@/components/map/MapCredit';
 import { isSceneLive, type HoleScene } from '@/components/map/overlay/useHoleOverlay';
-import { DISTANCE_CARD_SIZES } from '@/components/map/rangefinder/DistanceCard';
+import { ACCESSORY_SIZE, DISTANCE_CARD_SIZES } from '@/components/map/rangefinder/DistanceCard';
 import { SatelliteHoleMap } from '@/components/map/satellite/SatelliteHoleMap';
 import { UnmappedHole } from '@/components/map/UnmappedHole';
 import { VectorHoleMap } from '@/components/map/VectorHoleMap';
@@ -22,6 +22,8 @@ const BUTTONS_WIDTH = sizes.touchTarget + spacing.md;
 export interface MapContent {
   /** The distances, at the top left. */
   card?: ReactNode;
+  /** Shown under `card`. */
+  accessory?: ReactNode;
   /** Overlay buttons at the bottom right, under the zoom button. */
   buttons?: ReactNode;
   /** Receives `null` when the golfer clears the tapped point. */
@@ -42,6 +44,7 @@ export function FullScreenMap({
   size,
   SatelliteMap,
   card,
+  accessory,
   buttons,
   onTap,
 }: FullScreenMapProps): ReactElement {
@@ -74,6 +77,7 @@ export function FullScreenMap({
         height: buttonsHeight,
       },
       ...(card ? [cardBox] : []),
+      ...(accessory ? [{ x: cardBox.x, y: cardBox.y + cardBox.height, ...ACCESSORY_SIZE }] : []),
     ],
     onTap: (position: GeoPoint) => onTap?.(position),
     onGestureEnd: registerGesture,
@@ -92,7 +96,14 @@ export function FullScreenMap({
       )}
       {view && !SatelliteMap && <VectorHoleMap key={cameraKey} {...mapProps} view={view} />}
       {!view && <UnmappedHole size={size} />}
-      <View style={[styles.controls, { top: cardBox.y, left: cardBox.x }]}>{card}</View>
+      <Column
+        gap="sm"
+        align="flex-start"
+        style={[styles.controls, { top: cardBox.y, left: cardBox.x }]}
+      >
+        {card}
+        {accessory}
+      </Column>
       <Column gap="sm" align="flex-end" style={[styles.controls, styles.buttons]}>
         {scene.tappedPoint && (
           <IconButton

@@ -7,7 +7,6 @@ import {
 } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 
-import { Column } from '@/components/common';
 import { listHazards } from '@/components/map/holeLayout';
 import { Rangefinder } from '@/components/map/rangefinder/Rangefinder';
 import { useGpsTracking } from '@/components/map/rangefinder/useGpsTracking';
@@ -39,14 +38,8 @@ function HoleMap({ round }: { round: Round }): ReactElement {
     <MapScreenLayout
       hole={hole}
       scene={layout && { layout, mode: 'play', shots, ghostShots, tappedPoint, hazards }}
-      card={
-        layout && (
-          <Column gap="sm" align="flex-start" style={{ pointerEvents: 'box-none' }}>
-            <Rangefinder layout={layout} />
-            {memory && <HoleMemoryPill memory={memory} holeNumber={hole.number} />}
-          </Column>
-        )
-      }
+      card={layout && <Rangefinder layout={layout} />}
+      accessory={memory && <HoleMemoryPill memory={memory} holeNumber={hole.number} />}
       buttons={<MarkShotButton round={round} isIconOnly />}
       onTap={setTappedPoint}
       onHoleChange={(offset) =>

@@ -11,6 +11,9 @@ export const DISTANCE_CARD_SIZES = {
   compact: { width: 164, height: 92 },
 };
 
+/** The space that a pill under the card takes, with its gap. */
+export const ACCESSORY_SIZE = { width: 188, height: 44 };
+
 export interface DistanceStatus {
   icon: IconName;
   text: string;
