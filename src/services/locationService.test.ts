@@ -4,13 +4,16 @@ import { deviceLocationService } from './locationService';
 
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
+  getCurrentPositionAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
+  getLastKnownPositionAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
 }));
 
 const watchPosition = jest.mocked(Location.watchPositionAsync);
 const removeSubscription = jest.fn();
 
-function emitLocation({ ageMs = 0 } = {}) {
+function buildLocation(ageMs = 0) {
   const coords = {
     latitude: 36.5,
     longitude: -121.9,
@@ -20,7 +23,11 @@ function emitLocation({ ageMs = 0 } = {}) {
     heading: null,
     speed: null,
   };
-  watchPosition.mock.lastCall![1]({ coords, timestamp: Date.now() - ageMs });
+  return { coords, timestamp: Date.now() - ageMs };
+}
+
+function emitLocation({ ageMs = 0 } = {}) {
+  watchPosition.mock.lastCall![1](buildLocation(ageMs));
 }
 
 beforeEach(() => {
@@ -32,6 +39,43 @@ beforeEach(() => {
 afterEach(() => {
   jest.clearAllTimers();
   jest.useRealTimers();
+});
+
+describe('getPermission', () => {
+  it.each([
+    ['granted', { granted: true, android: { accuracy: 'fine' } }],
+    ['approximate', { granted: true, android: { accuracy: 'coarse' } }],
+    ['approximate', { granted: true, ios: { scope: 'whenInUse', accuracy: 'reduced' } }],
+    ['undetermined', { granted: false, canAskAgain: true }],
+    ['denied', { granted: false, canAskAgain: false }],
+  ])('returns %s for %j', async (expectedPermission, response) => {
+    jest
+      .mocked(Location.getForegroundPermissionsAsync)
+      .mockResolvedValue(response as Location.LocationPermissionResponse);
+
+    expect(await deviceLocationService.getPermission()).toBe(expectedPermission);
+  });
+});
+
+describe('getCurrentReading', () => {
+  it('returns a recent position without waiting for a new one', async () => {
+    jest.mocked(Location.getLastKnownPositionAsync).mockResolvedValue(buildLocation(30_000));
+
+    const reading = await deviceLocationService.getCurrentReading();
+
+    expect(reading.timestamp).toBe(Date.now() - 30_000);
+  });
+
+  it("requests a new position without Android's settings dialog", async () => {
+    jest.mocked(Location.getLastKnownPositionAsync).mockResolvedValue(null);
+    jest.mocked(Location.getCurrentPositionAsync).mockResolvedValue(buildLocation());
+
+    await deviceLocationService.getCurrentReading();
+
+    expect(Location.getCurrentPositionAsync).toHaveBeenLastCalledWith(
+      expect.objectContaining({ mayShowUserSettingsDialog: false }),
+    );
+  });
 });
 
 describe('watchReadings', () => {

@@ -1,13 +1,23 @@
 import type { GeoPoint, Timestamp } from '@tap-in/golf-rules';
 import * as Location from 'expo-location';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { watchWithRestart } from './locationWatch';
 
 export const LOCATION_INTERVAL_MS = 2_000;
 const MAX_CACHED_READING_AGE_MS = 15_000;
+const MAX_COARSE_READING_AGE_MS = 120_000;
+/** Android's dialog sends the app to the background, so each return would open it again. */
+const REQUEST_OPTIONS = { mayShowUserSettingsDialog: false };
+/** Below `High`, Android locates by Wi-Fi and cell towers, which fails without a signal. */
+const COARSE_ACCURACY =
+  Platform.OS === 'android' ? Location.Accuracy.High : Location.Accuracy.Balanced;
 
-export type LocationPermission = 'granted' | 'denied' | 'undetermined';
+/**
+ * `approximate` is accurate to a few kilometers, which finds courses but gives no distances.
+ * `undetermined` means that the system will show its prompt.
+ */
+export type LocationPermission = 'granted' | 'approximate' | 'denied' | 'undetermined';
 
 export interface LocationReading {
   position: GeoPoint;
@@ -40,11 +50,10 @@ function subscribeToReadings(
   let isFirstReading = true;
   return Location.watchPositionAsync(
     {
+      ...REQUEST_OPTIONS,
       accuracy: Location.Accuracy.Highest,
       timeInterval: LOCATION_INTERVAL_MS,
       distanceInterval: 0,
-      // Android's dialog sends the app to the background, so each return would open it again.
-      mayShowUserSettingsDialog: false,
     },
     (location) => {
       // A subscription can open with a cached position from several holes ago.
@@ -56,13 +65,31 @@ function subscribeToReadings(
   );
 }
 
+function convertToPermission({
+  granted,
+  canAskAgain,
+  ios,
+  android,
+}: Location.LocationPermissionResponse): LocationPermission {
+  // Android's `status` is also `denied` after "Only this time" has expired.
+  if (!granted) return canAskAgain ? 'undetermined' : 'denied';
+  return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : 'granted';
+}
+
+async function getCurrentReading(): Promise<LocationReading> {
+  return convertToReading(
+    (await Location.getLastKnownPositionAsync({ maxAge: MAX_COARSE_READING_AGE_MS })) ??
+      (await Location.getCurrentPositionAsync({
+        ...REQUEST_OPTIONS,
+        accuracy: COARSE_ACCURACY,
+      })),
+  );
+}
+
 export const deviceLocationService: LocationService = {
-  getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
-  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+  getPermission: () => Location.getForegroundPermissionsAsync().then(convertToPermission),
+  requestPermission: () => Location.requestForegroundPermissionsAsync().then(convertToPermission),
   openSettings: () => Linking.openSettings(),
-  getCurrentReading: async () =>
-    convertToReading(
-      await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }),
-    ),
+  getCurrentReading,
   watchReadings: (onReading) => watchWithRestart(subscribeToReadings, onReading),
 };

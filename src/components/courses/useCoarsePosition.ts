@@ -21,7 +21,7 @@ export interface CoarsePosition {
 export function useCoarsePosition(): CoarsePosition {
   const { permission, requestPermission, openSettings } = useLocationPermission();
   const { data, isFetching, refetch } = useGetCoarsePositionQuery(undefined, {
-    skip: permission !== 'granted',
+    skip: permission !== 'granted' && permission !== 'approximate',
     refetchOnFocus: true,
     refetchOnMountOrArgChange: MAX_POSITION_AGE_SECONDS,
   });

@@ -13,5 +13,7 @@ export function useGpsAccessRequest(): GpsAccessRequest | null {
     return { label: 'Turn on GPS', onPress: () => void requestPermission() };
   if (permission === 'denied')
     return { label: 'Allow GPS in Settings', onPress: () => void openSettings() };
+  if (permission === 'approximate')
+    return { label: 'Allow precise location', onPress: () => void openSettings() };
   return null;
 }
