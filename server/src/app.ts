@@ -79,6 +79,10 @@ export function buildApp(
 
   registerErrorHandler(app);
   registerOpenApi(app);
+  // The HTTP caches of iOS and Android would keep responses on disk after the account is deleted.
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
 
   app.register(async (publicScope) => {
     limitRequests(publicScope, dependencies, 'requestsPerIp', (request) => request.ip);
