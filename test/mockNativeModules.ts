@@ -18,3 +18,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 10 }),
 }));
+
+// The preset reports version 1000, for which React Navigation loads the deprecated InteractionManager.
+const { Platform, ReactNativeVersion } = jest.requireActual('react-native');
+Platform.constants.reactNativeVersion = ReactNativeVersion;

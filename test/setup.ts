@@ -1,4 +1,6 @@
-import { cleanup, configure } from '@testing-library/react-native';
+// The main entry registers an `afterEach` that yields before it unmounts. If that ran before the one
+// below, timers and responses would update the app outside `act`.
+import { cleanup, configure } from '@testing-library/react-native/pure';
 import { setUpTests } from 'react-native-reanimated';
 
 import { closeTestAccounts } from './openTestAccount';

@@ -6,6 +6,7 @@ import { useAppTheme } from '@/theme';
 /** A pull-to-refresh control that spins for the golfer's own pull only, never for a background fetch. */
 export function useRefreshControl(
   onRefresh: (() => unknown) | undefined,
+  topOffset = 0,
 ): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useAppTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -18,6 +19,7 @@ export function useRefreshControl(
         setIsRefreshing(true);
         void Promise.resolve(onRefresh()).finally(() => setIsRefreshing(false));
       }}
+      progressViewOffset={topOffset}
       tintColor={colors.hillBack}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surface}

@@ -6,8 +6,8 @@ import {
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
 
+import { SheetHost } from '@/components/common';
 import { useAppTheme } from '@/theme';
 
 import type { StackRoutes } from './routes';
@@ -40,7 +40,7 @@ export function NavigationRoot({ children, onReady }: NavigationRootProps): Reac
       }}
     >
       {/* Inside the container, so that the content of a sheet can navigate. */}
-      <Portal.Host>{children}</Portal.Host>
+      <SheetHost>{children}</SheetHost>
     </NavigationContainer>
   );
 }

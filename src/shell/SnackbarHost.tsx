@@ -4,6 +4,7 @@ import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/common';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { dismissSnackbar, selectSnackbarMessage } from '@/store/snackbarSlice';
 import { radii, sizes } from '@/theme';
@@ -13,12 +14,14 @@ export function SnackbarHost(): ReactElement | null {
   const dispatch = useAppDispatch();
   const message = useAppSelector(selectSnackbarMessage);
   const insets = useSafeAreaInsets();
+  useAnnouncement(message?.text);
   if (!message) return null;
 
   return (
     <Snackbar
       key={message.sequence}
       visible
+      accessibilityLiveRegion="none"
       duration={Snackbar.DURATION_SHORT}
       onDismiss={() => dispatch(dismissSnackbar())}
       pointerEvents="none"

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing, useAppTheme } from '@/theme';
 
 import { Card } from './Card';
@@ -27,6 +28,7 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { colors } = useAppTheme();
   const { fill, content } = TONE_COLORS[tone];
+  useAnnouncement(tone === 'error' ? message : undefined);
 
   return (
     <Card

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { createThemedStyles, spacing, useAppTheme } from '@/theme';
@@ -21,23 +21,19 @@ function FocusedStatusBar({
   return useIsFocused() ? <StatusBar style={hasDarkTop || theme.dark ? 'light' : 'dark'} /> : null;
 }
 
-/** The outermost view of every screen: background, status bar and keyboard avoidance. */
+/** The outermost view of every screen: background, status bar and footer. */
 export function ScreenFrame({ children, footer, hasDarkTop }: ScreenFrameProps): ReactElement {
   const styles = useStyles();
   const bottomInset = useBottomInset();
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={footer ? spacing.md - bottomInset : 0}
-      style={styles.frame}
-    >
+    <View style={styles.frame}>
       <FocusedStatusBar hasDarkTop={hasDarkTop} />
       {children}
       {footer ? (
         <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
       ) : null}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -1,15 +1,30 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { use, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '@/hooks/useBackButton';
 import { createThemedStyles, durations, radii, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
+import { SheetRegistryContext } from './SheetHost';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+
+// An `entering` animation restores the layout that it started with on every frame, which would undo
+// a move for the keyboard or for content that loads meanwhile.
+const BACKDROP_ANIMATION: CSSAnimationProperties = {
+  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
+  animationDuration: durations.fastMs,
+};
+const SHEET_ANIMATION: CSSAnimationProperties = {
+  animationName: {
+    from: { opacity: 0, transform: [{ translateY: spacing.xl }] },
+    to: { opacity: 1, transform: [{ translateY: 0 }] },
+  },
+  animationDuration: durations.normalMs,
+};
 
 export interface SheetProps {
   title: string;
@@ -24,7 +39,12 @@ export interface SheetProps {
 export function Sheet({ title, subtitle, onClose, children, footer }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const registerSheet = use(SheetRegistryContext);
   useBackButton(onClose);
+  useLayoutEffect(() => registerSheet?.(), [registerSheet]);
+  // Blurs a field behind the sheet. The portal mounts later, so `autoFocus` in it still applies.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal>
@@ -36,8 +56,7 @@ export function Sheet({ title, subtitle, onClose, children, footer }: SheetProps
         style={StyleSheet.absoluteFill}
       >
         <Animated.View
-          entering={FadeIn.duration(durations.fastMs)}
-          style={[StyleSheet.absoluteFill, styles.backdrop]}
+          style={[StyleSheet.absoluteFill, styles.backdrop, !isMotionReduced && BACKDROP_ANIMATION]}
         >
           <Pressable
             accessible={false}
@@ -46,13 +65,13 @@ export function Sheet({ title, subtitle, onClose, children, footer }: SheetProps
             style={StyleSheet.absoluteFill}
           />
         </Animated.View>
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.frame, { paddingTop: insets.top + spacing.lg }]}
-        >
+        <View style={[styles.frame, { paddingTop: insets.top + spacing.lg }]}>
           <Animated.View
-            entering={FadeInDown.duration(durations.normalMs)}
-            style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
+            style={[
+              styles.sheet,
+              { paddingBottom: Math.max(insets.bottom, spacing.lg) },
+              !isMotionReduced && SHEET_ANIMATION,
+            ]}
           >
             <Row style={styles.header}>
               <Column flex={1}>
@@ -76,7 +95,7 @@ export function Sheet({ title, subtitle, onClose, children, footer }: SheetProps
             </ScrollView>
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </Animated.View>
-        </KeyboardAvoidingView>
+        </View>
       </View>
     </Portal>
   );

@@ -1,7 +1,16 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
-import { createThemedStyles, fontFamilies, radii, sizes, spacing, useAppTheme } from '@/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import {
+  createThemedStyles,
+  fontFamilies,
+  getMaxFontScale,
+  radii,
+  sizes,
+  spacing,
+  useAppTheme,
+} from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
@@ -37,6 +46,7 @@ export function TextField({
   const theme = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   const message = error ?? hint;
+  useAnnouncement(error);
 
   return (
     <Column gap="xs" style={style}>
@@ -54,6 +64,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           placeholder={isLabelInline ? label : undefined}
+          maxFontSizeMultiplier={getMaxFontScale('bodyLarge')}
           placeholderTextColor={theme.colors.onSurfaceVariant}
           cursorColor={theme.colors.primary}
           keyboardAppearance={theme.dark ? 'dark' : 'light'}
@@ -75,7 +86,6 @@ export function TextField({
           variant="caption"
           color={error ? 'error' : 'onSurfaceVariant'}
           role={error ? 'alert' : undefined}
-          aria-live="polite"
         >
           {message}
         </Text>

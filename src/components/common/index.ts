@@ -40,6 +40,7 @@ export * from './SearchField';
 export * from './SectionHeader';
 export * from './SegmentedControl';
 export * from './Sheet';
+export { SheetHost } from './SheetHost';
 export * from './Stack';
 export * from './SwitchRow';
 export * from './TapGuard';

@@ -17,6 +17,7 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/common';
 import { TurnStrip } from '@/components/group/TurnStrip';
 import { useGroupTurn } from '@/components/group/useGroupTurn';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppDispatch } from '@/store/hooks';
 import {
@@ -57,6 +58,7 @@ export function ScoreEntry({ round, isPaused = false }: ScoreEntryProps): ReactE
   const previousHole = getCardHole(holes, findAdjacentHole(round.setup, currentHole, -1));
   const nextHole = findNextBlankHole(round);
   const groupTurn = useGroupTurn(round, currentHole);
+  useAnnouncement(isFocused ? `Hole ${currentHole}` : undefined);
 
   function advancePlay(): void {
     if (nextHole !== null) void dispatch(setCurrentHole(round.id, nextHole));

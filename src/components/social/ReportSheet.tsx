@@ -43,7 +43,8 @@ export function ReportSheet({ title, subject, onClose }: ReportSheetProps): Reac
         label="What happened? (optional)"
         multiline
         maxLength={LIMITS.noteLength.max}
-        value={details}
+        // A `value` reaches the sheet's portal one commit late, which resets the text and the cursor.
+        defaultValue={details}
         onChangeText={setDetails}
       />
     </FormSheet>
