@@ -28,10 +28,10 @@ function startServer(): Promise<void> {
   });
 }
 
-/** Expo gets the terminal, for its QR code and key commands. */
+/** Expo gets the terminal, for its key commands and the QR code that opens a development build. */
 function startExpo(): void {
   linkExit(
-    spawn(process.execPath, [EXPO_CLI, 'start', ...process.argv.slice(2), 'dev'], {
+    spawn(process.execPath, [EXPO_CLI, 'start', '--dev-client', ...process.argv.slice(2), 'dev'], {
       stdio: 'inherit',
     }),
   );

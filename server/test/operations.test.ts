@@ -13,6 +13,19 @@ import { RATE_LIMITS } from '../src/plugins/rateLimit';
 const { app, db, databaseUrl, clock, dependencies, anonymous, createTestUser } =
   await startTestServer();
 
+describe('caching', () => {
+  it("forbids a phone's HTTP cache to store a response", async () => {
+    const { token } = await createTestUser();
+
+    const response = await app.inject({
+      url: '/users/me',
+      headers: { authorization: `Bearer ${token}` },
+    });
+
+    expect(response.headers['cache-control']).toBe('no-store');
+  });
+});
+
 describe('errors', () => {
   it.each([
     [400, 'invalid_request', 'application/json', '{"email":'],
