@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { createThemedStyles, radii, sizes, useAppTheme } from '@/theme';
 
@@ -46,7 +46,8 @@ export function CodeField({
         {...inputProps}
         aria-label={label}
         value={value}
-        caretHidden
+        // Android shows no Paste menu without a caret.
+        caretHidden={Platform.OS !== 'android'}
         keyboardAppearance={theme.dark ? 'dark' : 'light'}
         style={[StyleSheet.absoluteFill, styles.input]}
       />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Button, CodeField, Text } from '@/components/common';
 import { HeadlineLayout } from '@/components/social/HeadlineLayout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { describeEmailSignInError } from './signInErrors';
@@ -12,6 +13,8 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactEleme
   const { email } = route.params;
   const entry = useCodeEntry(email);
   const { code, error, resendDelaySeconds } = entry;
+  const errorMessage = error ? describeEmailSignInError(error) : undefined;
+  useAnnouncement(errorMessage);
 
   return (
     <HeadlineLayout title="Check your email" subtitle="Your code is on its way.">
@@ -33,7 +36,7 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactEleme
       />
       {error ? (
         <Text role="alert" variant="label" color="error">
-          {describeEmailSignInError(error)}
+          {errorMessage}
         </Text>
       ) : (
         <Text variant="caption" color="onSurfaceVariant">
