@@ -21,7 +21,7 @@ export function Badge({ label, icon, tone = 'primary' }: BadgeProps): ReactEleme
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: colors[fill] }]}>
       {icon && <Icon name={icon} size={15} color={content} />}
-      <Text variant="captionStrong" color={content} numberOfLines={1}>
+      <Text variant="captionStrong" color={content} numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </Row>

@@ -39,7 +39,7 @@ export function ClubKeys({ value, isDisabled, onChange }: ClubKeysProps): ReactE
             variant="label"
             color={club === value ? 'onPrimary' : 'onSurface'}
             align="center"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={1.15}
           >
             {club ?? 'No club'}
           </Text>

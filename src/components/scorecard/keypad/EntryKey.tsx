@@ -5,6 +5,9 @@ import { DOUBLE_TAP_INTERVAL_MS, Icon, Text, Touchable, type IconName } from '@/
 import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { createThemedStyles, radii, sizes, spacing, type TextVariant } from '@/theme';
 
+/** Five or six characters fill a key that shares a 360-point window with five others. */
+const MAX_LONG_TEXT_FONT_SCALE = 1.1;
+
 /** In a short window the keys shrink to their minimum, which leaves room for the distances. */
 const KEY_VARIANTS = {
   score: { textVariant: 'figure', shortHeight: sizes.button, tallHeight: 72 },
@@ -71,7 +74,7 @@ export function EntryKey({
       ]}
     >
       {icon && <Icon name={icon} size={17} color={color} />}
-      <Text variant={textVariant} color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text variant={textVariant} color={color} numberOfLines={1} maxFontSizeMultiplier={variant === 'range' ? MAX_LONG_TEXT_FONT_SCALE : 1.3}>
         {label}
       </Text>
       {caption ? (
@@ -80,6 +83,7 @@ export function EntryKey({
           color={isSelected ? 'onPrimary' : 'onSurfaceVariant'}
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_LONG_TEXT_FONT_SCALE}
         >
           {caption}
         </Text>

@@ -9,7 +9,7 @@ interface KeypadTitleProps {
 
 export function KeypadTitle({ title, detail }: KeypadTitleProps): ReactElement {
   return (
-    <Text variant="button" numberOfLines={1}>
+    <Text variant="button" numberOfLines={1} maxFontSizeMultiplier={1.1}>
       {title}
       {detail ? <Text variant="caption" color="onSurfaceVariant">{` · ${detail}`}</Text> : null}
     </Text>

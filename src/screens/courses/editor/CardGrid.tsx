@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Controller, useFormState } from 'react-hook-form';
 import { TextInput } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Card, Column, Row, Text } from '@/components/common';
 import { createThemedStyles, fontFamilies, radii, sizes, spacing, useAppTheme } from '@/theme';
 import { BLANK } from '@/utils/formatNumbers';
@@ -67,6 +68,7 @@ function HoleErrors({ control, holeNumber }: HoleFieldsProps): ReactElement | nu
   const { errors } = useFormState({ control });
   const { par, strokeIndex, yards } = errors.holes?.[holeNumber - 1] ?? {};
   const message = (par ?? strokeIndex ?? yards)?.message;
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Text role="alert" variant="caption" color="error" align="right">
