@@ -3,6 +3,9 @@ import type { ReactElement } from 'react';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
+/** Beyond this, "100%" and "Differential" wrap in a quarter of a 360-point window. */
+const MAX_FONT_SCALE = 1.15;
+
 interface FigureRowProps {
   figures: readonly { label: string; value: string }[];
   isOnBrand?: boolean;
@@ -21,11 +24,11 @@ export function FigureRow({ figures, isOnBrand }: FigureRowProps): ReactElement 
           role="group"
           aria-label={`${label}: ${value}`}
         >
-          <Text variant="figure" color={isOnBrand ? 'onBrand' : 'onSurface'}>
+          <Text variant="figure" maxFontSizeMultiplier={MAX_FONT_SCALE} color={isOnBrand ? 'onBrand' : 'onSurface'}>
             {value}
           </Text>
           <Text
-            variant="caption"
+            variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}
             color={isOnBrand ? 'onBrandVariant' : 'onSurfaceVariant'}
             align="center"
           >
