@@ -1,6 +1,6 @@
 // The main entry registers an `afterEach` that yields before it unmounts. If that ran before the one
 // below, timers and responses would update the app outside `act`.
-import { cleanup, configure } from '@testing-library/react-native/pure';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { setUpTests } from 'react-native-reanimated';
 
 import { closeTestAccounts } from './openTestAccount';
@@ -12,7 +12,7 @@ configure({ asyncUtilTimeout: 20_000 });
 beforeAll(() => mockServer.listen({ onUnhandledRequest: 'error' }));
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   await closeTestAccounts();
   mockServer.resetHandlers();
 });

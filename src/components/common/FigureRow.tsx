@@ -24,11 +24,16 @@ export function FigureRow({ figures, isOnBrand }: FigureRowProps): ReactElement 
           role="group"
           aria-label={`${label}: ${value}`}
         >
-          <Text variant="figure" maxFontSizeMultiplier={MAX_FONT_SCALE} color={isOnBrand ? 'onBrand' : 'onSurface'}>
+          <Text
+            variant="figure"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            color={isOnBrand ? 'onBrand' : 'onSurface'}
+          >
             {value}
           </Text>
           <Text
-            variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}
+            variant="caption"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             color={isOnBrand ? 'onBrandVariant' : 'onSurfaceVariant'}
             align="center"
           >

@@ -74,7 +74,12 @@ export function EntryKey({
       ]}
     >
       {icon && <Icon name={icon} size={17} color={color} />}
-      <Text variant={textVariant} color={color} numberOfLines={1} maxFontSizeMultiplier={variant === 'range' ? MAX_LONG_TEXT_FONT_SCALE : 1.3}>
+      <Text
+        variant={textVariant}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={variant === 'range' ? MAX_LONG_TEXT_FONT_SCALE : 1.3}
+      >
         {label}
       </Text>
       {caption ? (

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Controller, useFormState } from 'react-hook-form';
 import { TextInput } from 'react-native';
 
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Card, Column, Row, Text } from '@/components/common';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles, fontFamilies, radii, sizes, spacing, useAppTheme } from '@/theme';
 import { BLANK } from '@/utils/formatNumbers';
 
