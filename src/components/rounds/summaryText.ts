@@ -28,7 +28,10 @@ export function listSummaryFigures(summary: RoundSummary): { label: string; valu
   const hasPartialPutts = puttHoleCount > 0 && puttHoleCount < summary.scoredHoleCount;
   return [
     summary.net === null
-      ? { label: 'Par or better', value: formatInteger(eagle + birdie + par) }
+      ? {
+          label: 'Par or better',
+          value: formatInteger(summary.toPar === null ? null : eagle + birdie + par),
+        }
       : { label: 'Net', value: formatInteger(summary.net) },
     { label: 'Fairways', value: formatPercent(calculateFairwayRate(summary.tallies.fairways)) },
     { label: 'GIR', value: formatPercent(calculateSuccessRate(summary.tallies.greens)) },

@@ -95,6 +95,17 @@ describe('GroupPlayersScreen', () => {
     );
   });
 
+  it("asks before discarding a guest's typed name", async () => {
+    await renderAsOwner('GroupPlayers', []);
+    await pressControl('button', 'Add guest');
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Dad');
+
+    await pressControl('button', 'Close');
+    await pressControl('button', 'Keep editing');
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Dad');
+  });
+
   it('lets a member leave with their scores', async () => {
     const user = createTestUser();
     const memberRound = buildRound({ status: 'active', groupId, scores: [5] });

@@ -39,6 +39,21 @@ describe('calculateGroupLeaderboard', () => {
     ]);
   });
 
+  it('ranks by strokes over the holes that everyone has scored when the card has no pars', () => {
+    const card = buildCard(Array(18).fill(null));
+    const players = buildPlayers([
+      { name: 'No holes', card },
+      { name: 'Two holes', card, scores: [5, 6] },
+      { name: 'Three holes', card, scores: [4, 5, 7] },
+    ]);
+
+    expect(calculateGroupLeaderboard(players, 'gross')).toMatchObject([
+      { position: 1, entry: { player: { name: 'Three holes' }, rankingScore: 9 } },
+      { position: 2, entry: { player: { name: 'Two holes' }, rankingScore: 11 } },
+      { position: null, entry: { player: { name: 'No holes' } } },
+    ]);
+  });
+
   it('subtracts only the strokes received on the holes scored', () => {
     const players = buildPlayers([{ name: 'Dad', courseHandicap: 18, scores: [5, 6] }]);
 

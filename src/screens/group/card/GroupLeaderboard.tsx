@@ -14,6 +14,9 @@ const EXPLANATIONS: Record<ScoreBasis, string> = {
   net: 'Ranked by score to par, less the handicap strokes received on the holes each player has scored.',
 };
 
+const MISSING_PAR_EXPLANATION =
+  'This card is missing a par, so players are ranked by strokes over the holes that everyone has scored.';
+
 interface GroupLeaderboardProps {
   players: PlayerList;
   basis: ScoreBasis;
@@ -26,6 +29,9 @@ export function GroupLeaderboard({
   courseId,
 }: GroupLeaderboardProps): ReactElement {
   const leaderboard = calculateGroupLeaderboard(players, basis);
+  const isParMissing = leaderboard.some(
+    ({ entry }) => entry.total !== null && entry.toPar === null,
+  );
 
   return (
     <>
@@ -56,7 +62,7 @@ export function GroupLeaderboard({
         </View>
       </Card>
       <Text variant="caption" color="onSurfaceVariant">
-        {EXPLANATIONS[basis]}
+        {isParMissing ? MISSING_PAR_EXPLANATION : EXPLANATIONS[basis]}
       </Text>
     </>
   );

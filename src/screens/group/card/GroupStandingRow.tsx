@@ -15,6 +15,11 @@ function describeTotal({ total, courseHandicap }: GroupStanding, basis: ScoreBas
   return `Net ${total} off ${formatCourseHandicap(courseHandicap)}`;
 }
 
+function formatRankingScore({ rankingScore, toPar }: GroupStanding): string | null {
+  if (rankingScore === null) return null;
+  return rankingScore === toPar ? formatToPar(toPar) : String(rankingScore);
+}
+
 interface GroupStandingRowProps {
   standing: Ranked<GroupStanding>;
   players: PlayerList;
@@ -30,7 +35,7 @@ export function GroupStandingRow({
   const shortName = getShortName(player, players);
   const detail = describeTotal(entry, basis);
   const scoreCaption = `thru ${scoredHoleCount}`;
-  const scoreText = toPar === null ? null : formatToPar(toPar);
+  const scoreText = formatRankingScore(entry);
   const spokenLabel =
     scoreText === null
       ? `${shortName}, ${detail}`
