@@ -37,6 +37,7 @@ export default defineConfig({
       testMatch: '*.screens.ts',
       timeout: 900_000,
     },
+    { name: 'benchmark', testDir: 'benchmark', testMatch: '*.benchmark.ts', timeout: 900_000 },
   ],
   webServer: [
     {
