@@ -13,6 +13,9 @@ import { ScreenFrame } from './ScreenFrame';
 import { ScreenHeader } from './ScreenHeader';
 import { Column } from './Stack';
 
+/** How far past the window rows are rendered, in points. FlashList's default differs by platform. */
+const DRAW_DISTANCE = 250;
+
 export interface ListLayoutProps<Item> extends LayoutProps {
   /** `undefined` while loading. */
   items: readonly Item[] | undefined;
@@ -71,6 +74,7 @@ export function ListLayout<Item>({
         ListFooterComponent={
           listFooter ? <View style={styles.listFooter}>{listFooter}</View> : null
         }
+        drawDistance={DRAW_DISTANCE}
         onEndReached={onEndReached}
         refreshControl={refreshControl}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -9,6 +9,7 @@ export * from './choices';
 export * from './ChoiceSheet';
 export * from './CodeField';
 export * from './ConfirmSheet';
+export * from './Deferred';
 export * from './DetailLayout';
 export * from './DiscardGuard';
 export * from './Divider';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Deferred } from '@/components/common';
 import { useGetCourseGeometryQuery } from '@/store/courses/courseQueries';
 import { createThemedStyles } from '@/theme';
 
@@ -8,6 +9,7 @@ import { BackdropArtwork } from './artwork/BackdropArtwork';
 import { HillsScene } from './artwork/HillsScene';
 import { RoutingArtwork, type RoutingOptions } from './artwork/RoutingArtwork';
 import { ThumbnailArtwork } from './artwork/ThumbnailArtwork';
+import type { Size } from './drawing/camera';
 import { MapCanvas } from './drawing/MapCanvas';
 import { useLayoutSize } from './drawing/useLayoutSize';
 
@@ -19,37 +21,41 @@ export interface CourseArtworkProps extends RoutingOptions {
   variant: 'thumbnail' | 'backdrop' | 'routing';
 }
 
-/** Fills its parent with the course's geometry, or with the hills when it is unmapped. */
-export function CourseArtwork({
+function CourseDrawing({
   courseId,
   holeNumber,
   variant,
+  size,
   ...routingOptions
-}: CourseArtworkProps): ReactElement {
+}: CourseArtworkProps & { size: Size | null }): ReactElement | null {
+  const course = useGetCourseGeometryQuery(courseId).currentData;
+  if (course === undefined) return null;
+
+  const hole = course?.holes.find(({ number }) => number === holeNumber);
+  if (variant === 'thumbnail') return <ThumbnailArtwork course={course} hole={hole} />;
+  if (!size) return null;
+  if (variant === 'backdrop') return <BackdropArtwork course={course} hole={hole} size={size} />;
+  if (course) return <RoutingArtwork course={course} size={size} {...routingOptions} />;
+  return (
+    <MapCanvas size={size}>
+      <HillsScene size={size} cup={{ x: size.width / 2, y: size.height * 0.72 }} scale={1} />
+    </MapCanvas>
+  );
+}
+
+/** Fills its parent with the course's geometry, or with the hills when it is unmapped. */
+export function CourseArtwork(props: CourseArtworkProps): ReactElement {
   const styles = useStyles();
   const [size, handleLayout] = useLayoutSize();
-  const course = useGetCourseGeometryQuery(courseId).currentData;
-  const hole = course?.holes.find(({ number }) => number === holeNumber);
-
-  function renderArtwork(): ReactElement | null {
-    if (course === undefined) return null;
-    if (variant === 'thumbnail') return <ThumbnailArtwork course={course} hole={hole} />;
-    if (!size) return null;
-    if (variant === 'backdrop') return <BackdropArtwork course={course} hole={hole} size={size} />;
-    if (course) return <RoutingArtwork course={course} size={size} {...routingOptions} />;
-    return (
-      <MapCanvas size={size}>
-        <HillsScene size={size} cup={{ x: size.width / 2, y: size.height * 0.72 }} scale={1} />
-      </MapCanvas>
-    );
-  }
 
   return (
     <View
-      onLayout={variant === 'thumbnail' ? undefined : handleLayout}
-      style={[styles.frame, variant === 'backdrop' && styles.backdropFrame]}
+      onLayout={props.variant === 'thumbnail' ? undefined : handleLayout}
+      style={[styles.frame, props.variant === 'backdrop' && styles.backdropFrame]}
     >
-      {renderArtwork()}
+      <Deferred>
+        <CourseDrawing {...props} size={size} />
+      </Deferred>
     </View>
   );
 }

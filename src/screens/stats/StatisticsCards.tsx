@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Notice, Row } from '@/components/common';
+import { Deferred, Notice, Row } from '@/components/common';
 
 import { FairwaysCard } from './FairwaysCard';
 import { GreensCard } from './GreensCard';
@@ -38,9 +38,12 @@ export function StatisticsCards({ statistics }: { statistics: Statistics }): Rea
           message="Enter putts as you play, and your greens and scrambling fill in by themselves."
         />
       )}
-      <ScoreTrendCard roundAverages={roundAverages} />
-      <ParAveragesCard strokesByPar={tallies.strokesByPar} />
-      <PuttingCard tallies={tallies} roundAverages={roundAverages} />
+      <Deferred>
+        {' '}
+        <ScoreTrendCard roundAverages={roundAverages} />
+        <ParAveragesCard strokesByPar={tallies.strokesByPar} />
+        <PuttingCard tallies={tallies} roundAverages={roundAverages} />
+      </Deferred>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { StatisticsRange } from '@tap-in/golf-rules';
 import { useState, type ReactElement } from 'react';
 
-import { Button, DetailLayout, EmptyState } from '@/components/common';
+import { Button, Deferred, DetailLayout, EmptyState } from '@/components/common';
 import { PremiumSections } from '@/components/premium/PremiumSections';
 import { useAppSelector } from '@/store/hooks';
 import { selectRoundSummaries } from '@/store/rounds/roundSelectors';
@@ -43,7 +43,9 @@ export function StatsScreen(): ReactElement {
           <Button label="Show all rounds" variant="outlined" onPress={() => setRange('all')} />
         </EmptyState>
       )}
-      <PremiumSections />
+      <Deferred>
+        <PremiumSections />
+      </Deferred>
     </DetailLayout>
   );
 }

@@ -62,7 +62,10 @@ export function RoutingArtwork({
         </CameraGroup>
       </MapCanvas>
       {positionHoleMarkers(course.holes, view, MARKER_SIZE + 2).map(({ holeNumber, x, y }) => {
-        const { fill = colors.ball, text = colors.onBall } = markerColors?.[holeNumber] ?? {};
+        const { fill, text } = markerColors?.[holeNumber] ?? {
+          fill: colors.ball,
+          text: colors.onBall,
+        };
         return (
           <View
             key={holeNumber}

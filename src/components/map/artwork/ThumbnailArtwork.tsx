@@ -9,10 +9,10 @@ import { HillsScene } from './HillsScene';
 import { fitRouting } from './routingLayout';
 import { createUniformPadding, fitCamera } from '../drawing/camera';
 import { CameraGroup } from '../drawing/MapCanvas';
-import { buildLinePath, buildPolygonPath } from '../drawing/pathData';
+import { buildLinePath } from '../drawing/pathData';
 import type { TerrainProps } from '../drawing/Terrain';
 import { Band, PlainTurf } from '../drawing/terrainLayers';
-import { buildTurfPaths, listHoleFramePoints } from '../drawing/terrainPaths';
+import { buildTurfPaths, getWaterPaths, listHoleFramePoints } from '../drawing/terrainPaths';
 
 const SIZE = { width: 56, height: 56 };
 const ROUTING_PADDING = createUniformPadding(7);
@@ -22,12 +22,8 @@ const HOLE_TILT_DEGREES = 45;
 
 function FlatWater({ course, projection }: TerrainProps): ReactElement {
   const { mapColors } = useAppTheme();
-  return (
-    <Path
-      d={buildPolygonPath([...course.sea, ...course.water], projection)}
-      fill={mapColors.water}
-    />
-  );
+  const { seaPath, pondsPath } = getWaterPaths(course, projection);
+  return <Path d={seaPath + pondsPath} fill={mapColors.water} />;
 }
 
 /** Draws each hole as a stroke, because outlines would be slow to build and too small to see. */

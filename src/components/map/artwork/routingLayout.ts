@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { HoleGeometry } from '@tap-in/course-catalog';
 import {
   calculatePathMeters,
@@ -31,15 +32,22 @@ export interface HoleMarker extends ScreenPoint {
   holeNumber: number;
 }
 
-export function fitRouting(holes: HoleGeometry[], size: Size, padding: Padding): RoutingView {
-  const points = holes.flatMap((hole) => hole.line);
-  const [origin] = getPathEnds(points);
+/** Memoized, so that every picture of a course shares a projection and the paths built with it. */
+const listRotations = weakMapMemoize((holes: HoleGeometry[]) => {
+  const positions = holes.flatMap((hole) => hole.line);
+  const [origin] = getPathEnds(positions);
   return BEARINGS_DEGREES.map((bearing) => {
     const projection = createProjection(origin, bearing);
-    return { projection, camera: fitCamera(points.map(projection.projectPoint), size, padding) };
-  }).reduce((best, view) =>
-    view.camera.scale > best.camera.scale * MIN_ROTATION_GAIN ? view : best,
-  );
+    return { projection, points: positions.map(projection.projectPoint) };
+  });
+});
+
+export function fitRouting(holes: HoleGeometry[], size: Size, padding: Padding): RoutingView {
+  return listRotations(holes)
+    .map(({ projection, points }) => ({ projection, camera: fitCamera(points, size, padding) }))
+    .reduce((best, view) =>
+      view.camera.scale > best.camera.scale * MIN_ROTATION_GAIN ? view : best,
+    );
 }
 
 /** Puts each hole's number on its line, `minGap` from the earlier numbers or as far as it can be. */

@@ -1,12 +1,12 @@
 import type { CourseGeometry, HoleGeometry } from '@tap-in/course-catalog';
-import { createProjectionToward, getPathEnds, type Projection } from '@tap-in/golf-rules';
+import type { Projection } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import { useAppTheme } from '@/theme';
 
 import { Band, PlainTurf, StripedFairways, Water } from './terrainLayers';
-import { buildTurfPaths, listNeighboringHoles } from './terrainPaths';
+import { getCoursePaths, getHolePaths } from './terrainPaths';
 
 const ROUGH_WIDTH_METERS = 90;
 const NEIGHBOR_OPACITY = 0.24;
@@ -19,7 +19,7 @@ export interface TerrainProps {
 /** Every hole of a course, in plane meters. */
 export function CourseTerrain({ course, projection }: TerrainProps): ReactElement {
   const { mapColors } = useAppTheme();
-  const paths = buildTurfPaths(course.holes, projection);
+  const paths = getCoursePaths(course, projection);
   return (
     <>
       <Band
@@ -47,9 +47,7 @@ interface HoleTerrainProps {
  */
 export function HoleTerrain({ course, hole }: HoleTerrainProps): ReactElement {
   const { mapColors } = useAppTheme();
-  const projection = createProjectionToward(...getPathEnds(hole.line));
-  const paths = buildTurfPaths([hole], projection);
-  const neighborPaths = buildTurfPaths(listNeighboringHoles(course, hole), projection);
+  const { projection, paths, neighborPaths } = getHolePaths(course, hole);
 
   return (
     <>

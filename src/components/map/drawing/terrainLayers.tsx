@@ -5,8 +5,7 @@ import { ClipPath, Defs, G, Path } from 'react-native-svg';
 
 import { useAppTheme } from '@/theme';
 
-import { buildPolygonPath } from './pathData';
-import type { TurfPaths } from './terrainPaths';
+import { getWaterPaths, type TurfPaths } from './terrainPaths';
 
 // Every length in this file is in meters, because the layers are drawn inside a camera transform.
 const STRIPE_WIDTH = 7;
@@ -37,8 +36,7 @@ interface WaterProps {
 
 export function Water({ course, projection, shoreWidth }: WaterProps): ReactElement {
   const { mapColors } = useAppTheme();
-  const seaPath = buildPolygonPath(course.sea, projection);
-  const pondsPath = buildPolygonPath(course.water, projection);
+  const { seaPath, pondsPath } = getWaterPaths(course, projection);
   return (
     <>
       <Band path={seaPath} color={mapColors.shore} width={shoreWidth * 3} />

@@ -1,6 +1,9 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { CourseGeometry, HoleGeometry } from '@tap-in/course-catalog';
 import {
   calculateMetersToPath,
+  createProjectionToward,
+  getPathEnds,
   isPresent,
   type GeoPoint,
   type Projection,
@@ -50,13 +53,33 @@ export function buildTurfPaths(holes: readonly HoleGeometry[], projection: Proje
   };
 }
 
-export function listNeighboringHoles(course: CourseGeometry, hole: HoleGeometry): HoleGeometry[] {
+function listNeighboringHoles(course: CourseGeometry, hole: HoleGeometry): HoleGeometry[] {
   return course.holes.filter(
     ({ number, line }) =>
       number !== hole.number &&
       line.some((point) => calculateMetersToPath(point, hole.line) < MAX_NEIGHBOR_METERS),
   );
 }
+
+// Lists and stacked screens draw one course many times, so its paths live as long as its geometry.
+
+export const getCoursePaths = weakMapMemoize((course: CourseGeometry, projection: Projection) =>
+  buildTurfPaths(course.holes, projection),
+);
+
+export const getWaterPaths = weakMapMemoize((course: CourseGeometry, projection: Projection) => ({
+  seaPath: buildPolygonPath(course.sea, projection),
+  pondsPath: buildPolygonPath(course.water, projection),
+}));
+
+export const getHolePaths = weakMapMemoize((course: CourseGeometry, hole: HoleGeometry) => {
+  const projection = createProjectionToward(...getPathEnds(hole.line));
+  return {
+    projection,
+    paths: buildTurfPaths([hole], projection),
+    neighborPaths: buildTurfPaths(listNeighboringHoles(course, hole), projection),
+  };
+});
 
 /** The points that a view of the whole hole must include. */
 export function listHoleFramePoints(hole: HoleGeometry): GeoPoint[] {

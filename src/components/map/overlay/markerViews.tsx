@@ -67,13 +67,14 @@ export const LABEL_METRICS = {
 
 export function MapLabel({ text, side, kind }: MapLabelProps): ReactElement {
   const styles = useStyles();
+  const { gap } = LABEL_METRICS[kind];
   const isLarge = kind === 'toTarget' || kind === 'toGreen';
   return (
     <View
       style={[
         styles.label,
         styles[side],
-        { [side === 'left' ? 'marginRight' : 'marginLeft']: LABEL_METRICS[kind].gap },
+        side === 'left' ? { marginRight: gap } : { marginLeft: gap },
         isLarge && styles.largeLabel,
         kind === 'toGreen' && styles.lightLabel,
       ]}
