@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 
 import { useAppSelector } from '@/store/hooks';
 import {
@@ -15,7 +15,8 @@ import { RepeatRoundCard } from './RepeatRoundCard';
 
 /** The main action of Play: resume the round, repeat the last one, or play the first. */
 export function NextRoundCard(): ReactElement | null {
-  const activeRound = useAppSelector(selectActiveRound);
+  // This tab stays mounted under the round, whose own render comes first.
+  const activeRound = useDeferredValue(useAppSelector(selectActiveRound));
   const isRestoring = useAppSelector(selectIsRestoring);
   const hasSavedRound = useAppSelector((state) => selectSavedRounds(state).length > 0);
   const lastRoundId = useAppSelector(

@@ -1,4 +1,5 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import { api } from '@/services/api/api';
 import type { Mutation } from '@/services/sync/mutation';
@@ -41,4 +42,6 @@ export const selectReactions = createSelector(
       isReactionMutation(mutation) ? [{ ...mutation, deliveredAt: null, rejection }] : [],
     ),
   ],
+  // Every score changes the outbox, and must not render the posts of the mounted Feed tab.
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
