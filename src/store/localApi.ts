@@ -1,3 +1,4 @@
+import { freeze } from '@reduxjs/toolkit';
 import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
 
 import type { AccountContext } from './context';
@@ -14,5 +15,6 @@ export const localApi = createApi({
 export function createLocalQuery<Args, Data>(
   read: (context: AccountContext, args: Args) => Promise<Data>,
 ): (args: Args, queryApi: BaseQueryApi) => Promise<{ data: Data }> {
-  return async (args, { extra }) => ({ data: await read(extra as AccountContext, args) });
+  // Immer skips a frozen result. It would otherwise visit every hole and map point to freeze it.
+  return async (args, { extra }) => ({ data: freeze(await read(extra as AccountContext, args)) });
 }

@@ -1,6 +1,6 @@
 import { listPlayedHoles } from './playedHoles';
 import { calculateMean, calculateSum, isPresent } from '../arithmetic';
-import { FAIRWAY_RESULTS, type FairwayResult, type Round } from '../round/types';
+import { FAIRWAY_RESULTS, type CardHole, type FairwayResult, type Round } from '../round/types';
 import { hasFairway } from '../scoring/holeScoring';
 
 export const MIN_INTEL_ROUND_COUNT = 2;
@@ -51,7 +51,6 @@ export interface PlayedCourse {
 }
 
 interface HoleResult {
-  courseId: string;
   courseHoleNumber: number;
   par: number;
   toPar: number;
@@ -60,12 +59,15 @@ interface HoleResult {
 }
 
 /** Excludes blank and picked-up holes, and holes of unknown par. */
-function listHoleResults(rounds: readonly Round[]): HoleResult[] {
-  return listPlayedHoles(rounds).flatMap(
-    ({ courseId, courseHoleNumber, par, strokes, putts, fairway }) =>
+function listHoleResults(
+  rounds: readonly Round[],
+  isIncluded: (hole: CardHole) => boolean,
+): HoleResult[] {
+  return listPlayedHoles(rounds, isIncluded).flatMap(
+    ({ courseHoleNumber, par, strokes, putts, fairway }) =>
       par === null || strokes === null
         ? []
-        : [{ courseId, courseHoleNumber, par, toPar: strokes - par, putts, fairway }],
+        : [{ courseHoleNumber, par, toPar: strokes - par, putts, fairway }],
   );
 }
 
@@ -115,7 +117,7 @@ function listTeeShotOutcomes(results: readonly HoleResult[]): TeeShotOutcome[] {
 
 /** `rounds` are ordered newest first, and may include other courses. */
 export function calculateCourseIntel(rounds: readonly Round[], courseId: string): CourseIntel {
-  const results = listHoleResults(rounds).filter((result) => result.courseId === courseId);
+  const results = listHoleResults(rounds, (hole) => hole.courseId === courseId);
   const holes = [...new Set(results.map(({ courseHoleNumber }) => courseHoleNumber))]
     .sort((a, b) => a - b)
     .map((number) =>
@@ -135,11 +137,22 @@ export function calculateCourseIntel(rounds: readonly Round[], courseId: string)
   };
 }
 
+/** Reads only the first result on each course, because it runs on every stored round. */
+function listScoredCourseIds(round: Round): Set<string> {
+  const courseIds = new Set<string>();
+  for (const cardHole of round.setup.card) {
+    if (courseIds.has(cardHole.courseId)) continue;
+    const [result] = listHoleResults([round], (hole) => hole === cardHole);
+    if (result) courseIds.add(cardHole.courseId);
+  }
+  return courseIds;
+}
+
 /** The courses with hole scores, the most played first. Each nine of a club counts as a course. */
 export function listPlayedCourses(rounds: readonly Round[]): PlayedCourse[] {
   const coursesById = new Map<string, PlayedCourse>();
   for (const round of rounds) {
-    for (const courseId of new Set(listHoleResults([round]).map((result) => result.courseId))) {
+    for (const courseId of listScoredCourseIds(round)) {
       const course = coursesById.get(courseId) ?? {
         courseId,
         courseName: round.setup.courseName,

@@ -19,7 +19,8 @@ export function calculateHoleMemory(
   rounds: readonly Round[],
   { courseId, courseHoleNumber }: PhysicalHole,
 ): HoleMemory {
-  const holes = listPlayedHoles(rounds).filter(
+  const holes = listPlayedHoles(
+    rounds,
     (hole) => hole.courseId === courseId && hole.courseHoleNumber === courseHoleNumber,
   );
   const strokes = holes.map((hole) => hole.strokes).filter(isPresent);

@@ -5,10 +5,14 @@ export interface PlayedHole extends CardHole, HoleScore {
   localDate: LocalDate;
 }
 
-/** The holes that have an entry, in the order of `rounds` and from the last hole of each. */
-export function listPlayedHoles(rounds: readonly Round[]): PlayedHole[] {
+/** The included holes that have an entry, in the order of `rounds` and from the last hole of each. */
+export function listPlayedHoles(
+  rounds: readonly Round[],
+  isIncluded: (hole: CardHole) => boolean,
+): PlayedHole[] {
   return rounds.flatMap(({ setup: { card, localDate }, holes }) =>
     card
+      .filter(isIncluded)
       .flatMap((cardHole) => {
         const score = holes.find(({ holeNumber }) => holeNumber === cardHole.number);
         return score ? [{ ...cardHole, ...score, localDate }] : [];
