@@ -75,21 +75,28 @@ export async function pushOutbox(context: SyncContext): Promise<void> {
   }
 }
 
-async function pullCollection(database: Database, source: SyncSource): Promise<void> {
+async function storePage(
+  database: Database,
+  source: SyncSource,
+  page: ChangePage<SyncedItem>,
+): Promise<void> {
   const { collection } = source;
-  let hasMore = true;
-  while (hasMore) {
-    const page = await source.fetchChanges(
-      await database.execute((orm) => readCursor(orm, collection.name)),
-    );
-    if (page.items.length === 0) return;
+  const items = await database.transact(async (orm) => {
+    await writeCursor(orm, collection.name, page.cursor);
+    return saveRemoteChanges(orm, collection, page.items);
+  });
+  source.onStored(items);
+}
 
-    const items = await database.transact(async (orm) => {
-      await writeCursor(orm, collection.name, page.cursor);
-      return saveRemoteChanges(orm, collection, page.items);
-    });
-    source.onStored(items);
-    hasMore = page.hasMore;
+/** Downloads each page while the previous one is being stored. */
+async function pullCollection(database: Database, source: SyncSource): Promise<void> {
+  const cursor = await database.execute((orm) => readCursor(orm, source.collection.name));
+  let page: ChangePage<SyncedItem> | null = await source.fetchChanges(cursor);
+  while (page && page.items.length > 0) {
+    [page] = await Promise.all([
+      page.hasMore ? source.fetchChanges(page.cursor) : null,
+      storePage(database, source, page),
+    ]);
   }
 }
 

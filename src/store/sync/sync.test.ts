@@ -76,6 +76,41 @@ describe('pushing', () => {
   );
 });
 
+describe('pulling several pages', () => {
+  const rounds = [81, 82, 83].map((gross) => buildRound({ gross }));
+
+  function serveOneRoundPerPage({ failingCursor }: { failingCursor: number }) {
+    mockServer.use(
+      defineRoute('get', '/rounds/changes', ({ query }) => {
+        const cursor = Number(query.get('cursor'));
+        if (cursor === failingCursor) return createErrorResponse(503, 'unavailable');
+        const items = rounds.slice(cursor, cursor + 1);
+        return { items, cursor: cursor + 1, hasMore: cursor + 1 < rounds.length };
+      }),
+    );
+  }
+
+  it('keeps the pages before a failed one', async () => {
+    const { store } = await openTestAccount();
+    serveOneRoundPerPage({ failingCursor: 2 });
+
+    await store.dispatch(synchronizeAccount());
+
+    expect(selectRoundSummaries(store.getState())).toHaveLength(2);
+  });
+
+  it('resumes at the failed page', async () => {
+    const { store } = await openTestAccount();
+    serveOneRoundPerPage({ failingCursor: 1 });
+    await store.dispatch(synchronizeAccount());
+
+    serveOneRoundPerPage({ failingCursor: 0 });
+    await store.dispatch(synchronizeAccount());
+
+    expect(selectRoundSummaries(store.getState())).toHaveLength(3);
+  });
+});
+
 describe('a refused write', () => {
   const commentOnDeletedRound = {
     key: 'comments/1',
