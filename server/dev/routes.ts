@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
+import { seedRoundHistory } from './history';
 import type { SmtpSink } from './smtpSink';
 import {
   setEntitlement,
@@ -24,6 +25,15 @@ const callerRoutes: RoutePlugin = async (app, { db, clock }) => {
     '/dev/entitlement',
     { schema: { body: storedEntitlementSchema } },
     async ({ user, body }) => getEntitlement(await setEntitlement(db, user.id, body), clock.now()),
+  );
+
+  app.post(
+    '/dev/history',
+    { schema: { body: z.object({ roundCount: z.int().min(1).max(10_000) }) } },
+    async ({ user, body }, reply) => {
+      await seedRoundHistory(db, user.id, body.roundCount, clock.now());
+      return reply.code(204).send();
+    },
   );
 
   app.delete('/dev/sessions', async ({ user }, reply) => {
