@@ -49,15 +49,15 @@ describe('HoleMapScreen', () => {
   });
 
   it('does not redraw the terrain when the golfer moves', async () => {
-    const buildTurfPaths = jest.spyOn(terrainPaths, 'buildTurfPaths');
+    const getHolePaths = jest.spyOn(terrainPaths, 'getHolePaths');
     const { moveGolfer, position } = await renderHoleMap();
-    expect(buildTurfPaths).toHaveBeenCalled();
-    buildTurfPaths.mockClear();
+    expect(getHolePaths).toHaveBeenCalled();
+    getHolePaths.mockClear();
 
     await moveGolfer(moveSouth(position, 10));
 
     expect(screen.getByRole('button', { name: /center 160,/ })).toBeOnTheScreen();
-    expect(buildTurfPaths).not.toHaveBeenCalled();
+    expect(getHolePaths).not.toHaveBeenCalled();
   });
 });
 
