@@ -8,6 +8,8 @@ export const localApi = createApi({
   reducerPath: 'localApi',
   baseQuery: fakeBaseQuery(),
   tagTypes: ['FinishedRounds', 'Practice', 'CourseEdits', 'OfflineCopies'],
+  // The default waits for every pending query, and a position request can be pending for minutes.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });
 

@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildPracticeSession } from '@test/buildPracticeSession';
+import { createTestServices } from '@test/createTestServices';
 import { renderApp } from '@test/renderApp';
 import { createTestUser } from '@test/server/users';
 
@@ -23,6 +24,17 @@ describe('Practice', () => {
         { drill: 'Gate drill', successes: 2, attempts: 3, courseName: 'Heron Creek' },
       ]),
     );
+  });
+
+  it('lists a saved session while a position request is pending', async () => {
+    const services = createTestServices();
+    jest.spyOn(services.locationService, 'getPermission').mockResolvedValue('granted');
+    jest.spyOn(services.locationService, 'getCurrentReading').mockReturnValue(new Promise(() => {}));
+    await renderApp({ services, route });
+
+    await pressInOrder('Made', 'Save session');
+
+    expect(await screen.findByText(/· 1 of 1$/)).toBeOnTheScreen();
   });
 
   it('undoes taps in reverse order', async () => {
