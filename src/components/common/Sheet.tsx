@@ -110,7 +110,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  header: { paddingTop: spacing.md, paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  header: {
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
 }));

@@ -9,7 +9,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { updateRoundSetup } from '@/store/rounds/roundActions';
 import { selectHandicapRecord, selectRoundSummary } from '@/store/rounds/roundSelectors';
 
-import { describeIndexEffect } from './handicapText';
+import { describeIndexEffect } from './describeIndexEffect';
 import { RoundRatingSheet } from './RoundRatingSheet';
 
 interface RoundIndexNoticeProps {

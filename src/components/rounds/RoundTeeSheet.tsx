@@ -27,7 +27,11 @@ function RoundTeeForm({
   return (
     <>
       <TeePicker course={layout.course} value={tee} onChange={setTee} />
-      <Button label="Use these tees" onPress={saveRoundTee} />
+      <Button
+        label="Use these tees"
+        isDisabled={tee.id === round.setup.teeId}
+        onPress={saveRoundTee}
+      />
     </>
   );
 }

@@ -61,6 +61,16 @@ describe('ScoreKeypad', () => {
     expect(key).toBeChecked();
   });
 
+  it('keeps a picked score when a second tap hits the key under the picker', async () => {
+    renderWithProviders(<StatefulKeypad />);
+    await pressButton('Other score');
+
+    fireEvent.press(screen.getByRole('radio', { name: /^12 strokes/ }));
+    await pressKey('4 strokes, Par');
+
+    expect(screen.getByRole('button', { name: 'Other score: 12' })).toBeOnTheScreen();
+  });
+
   it('has no fairway keys on a par 3', () => {
     renderWithProviders(<StatefulKeypad par={3} />);
 

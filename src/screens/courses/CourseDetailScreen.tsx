@@ -17,6 +17,7 @@ import { HolesTab } from './detail/HolesTab';
 import { HomeCourseButton } from './detail/HomeCourseButton';
 import { RoundsTab } from './detail/RoundsTab';
 import { TeesTab } from './detail/TeesTab';
+import type { TeeTabProps } from './detail/teeTabProps';
 
 /** The share of the window that the routing map takes under the header. */
 const MAP_HEIGHT_RATIO = 0.2;
@@ -35,6 +36,7 @@ function CourseDetail({ course }: { course: Course }): ReactElement {
   const [tabName, setTabName] = useState<TabName>('tees');
   const [teeId, setTeeId] = useState(usePreferredTeeId(course));
   const tee = getDefaultTee(course, teeId);
+  const tabProps: TeeTabProps = { course, tee, onTeeChange: ({ id }) => setTeeId(id) };
 
   return (
     <HeroLayout
@@ -52,12 +54,8 @@ function CourseDetail({ course }: { course: Course }): ReactElement {
         value={tabName}
         onChange={setTabName}
       />
-      {tabName === 'tees' && (
-        <TeesTab course={course} tee={tee} onTeeChange={({ id }) => setTeeId(id)} />
-      )}
-      {tabName === 'holes' && (
-        <HolesTab course={course} tee={tee} onTeeChange={({ id }) => setTeeId(id)} />
-      )}
+      {tabName === 'tees' && <TeesTab {...tabProps} />}
+      {tabName === 'holes' && <HolesTab {...tabProps} />}
       {tabName === 'rounds' && <RoundsTab courseId={course.id} />}
       <ClubCourses course={course} />
       {course.source === 'custom' && (

@@ -29,7 +29,9 @@ describe('Practice', () => {
   it('lists a saved session while a position request is pending', async () => {
     const services = createTestServices();
     jest.spyOn(services.locationService, 'getPermission').mockResolvedValue('granted');
-    jest.spyOn(services.locationService, 'getCurrentReading').mockReturnValue(new Promise(() => {}));
+    jest
+      .spyOn(services.locationService, 'getCurrentReading')
+      .mockReturnValue(new Promise(() => {}));
     await renderApp({ services, route });
 
     await pressInOrder('Made', 'Save session');

@@ -1,7 +1,7 @@
 import { calculateScorecard, summarizeRound, type Round } from '@tap-in/golf-rules';
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { FigureRow, HeroLayout, IconButton, Notice } from '@/components/common';
+import { FigureRow, HeroLayout, IconButton, Notice, TapGuard } from '@/components/common';
 import { GroupResultNotice } from '@/components/group/GroupResultNotice';
 import { RoundIndexNotice } from '@/components/handicap/RoundIndexNotice';
 import { CourseArtwork } from '@/components/map/CourseArtwork';
@@ -55,7 +55,11 @@ function FinishedRound({ round }: { round: Round }): ReactElement {
       footer={
         <>
           {/* Until the round is posted, its audience stays in view beside Post. */}
-          {!summary.isPastScore && !summary.isPosted && <VisibilityControl round={round} />}
+          {!summary.isPastScore && !summary.isPosted && (
+            <TapGuard>
+              <VisibilityControl round={round} />
+            </TapGuard>
+          )}
           <SummaryActions summary={summary} />
         </>
       }

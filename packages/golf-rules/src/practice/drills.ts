@@ -4,7 +4,7 @@ import type { PracticeSession } from './types';
 export type DrillIdentity = Pick<PracticeSession, 'type' | 'drill'>;
 
 /** Names that differ only in case or spacing identify the same drill. */
-export function getDrillKey({ type, drill }: DrillIdentity): string {
+function getDrillKey({ type, drill }: DrillIdentity): string {
   return `${type}/${drill.trim().replace(/\s+/g, ' ').toLowerCase()}`;
 }
 

@@ -1,7 +1,7 @@
 import { isHoleScored, LIMITS, TYPICAL_PAR, type HoleChanges } from '@tap-in/golf-rules';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 
-import { Button, Sheet, Text } from '@/components/common';
+import { Button, DOUBLE_TAP_INTERVAL_MS, Sheet, Text } from '@/components/common';
 import { formatCount } from '@/utils/formatNumbers';
 
 import { formatScoreName } from '../scoreLabels';
@@ -21,11 +21,15 @@ const CLEARED_ENTRY: HoleChanges = {
 /** Birdie to triple bogey in one tap. Every other score, and "Picked up", in two. */
 export function StrokeKeys({ par, hole, onChange, onOpenPicker }: HoleKeysProps): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const pickedAt = useRef(0);
   const basePar = par ?? TYPICAL_PAR;
   const commonScores = listIntegers({ min: basePar - 1, max: basePar + 3 });
   const isOtherSelected = isHoleScored(hole) && !commonScores.includes(hole.strokes ?? 0);
 
   function submitChanges(changes: HoleChanges): void {
+    // The picker closes on the first tap of a double tap, so the second one hits a key under it.
+    if (Date.now() - pickedAt.current < DOUBLE_TAP_INTERVAL_MS) return;
+    if (isPickerOpen) pickedAt.current = Date.now();
     setIsPickerOpen(false);
     onChange(changes);
   }

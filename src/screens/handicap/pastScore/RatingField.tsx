@@ -2,7 +2,7 @@ import { hasRating, type NewRoundSetup, type RoundRating } from '@tap-in/golf-ru
 import { useState, type ReactElement } from 'react';
 
 import { ListRow, Notice, RowGroup } from '@/components/common';
-import { UNRATED_NOTICE } from '@/components/handicap/handicapText';
+import { UNRATED_NOTICE } from '@/components/handicap/describeIndexEffect';
 import { RoundRatingSheet } from '@/components/handicap/RoundRatingSheet';
 import { formatRatingAndSlope } from '@/utils/formatGolf';
 
