@@ -6,7 +6,7 @@ import { callApi, createSession, uploadRounds } from '../support/api';
 import { captureState } from '../support/captureState';
 import { buildCatalogRound, findCatalogCourse } from '../support/catalogRounds';
 import { grantLocation, openCourse, PEBBLE_BEACH } from '../support/courses';
-import { expect, openScreen, test } from '../support/fixtures';
+import { expect, openScreen, test, waitForCatalog } from '../support/fixtures';
 
 function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).last().click();
@@ -109,6 +109,7 @@ test('Play for a returning golfer', async ({ openPhone }) => {
     ),
   );
   const page = await openPhone(session);
+  await waitForCatalog(page);
   await grantLocation(page);
   await page.reload();
   await expect(page.getByRole('button', { name: 'Tee off' })).toBeVisible();

@@ -164,7 +164,7 @@ test('summary and archive', async ({ openPhone }) => {
   await pressButton(page, 'Post round');
   await page.getByText('Never washing').scrollIntoViewIfNeeded();
   await captureState(page, 'round-summary-posted-offline');
-  await pressButton(page, 'Full scorecard');
+  await pressButton(page, /^Full scorecard/);
   await captureState(page, 'round-scorecard-finished');
 
   await openScreen(page, 'RoundSummary', { roundId: incompleteRound.id });

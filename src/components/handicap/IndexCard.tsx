@@ -7,6 +7,7 @@ import { Card, Row, Text } from '@/components/common';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppSelector } from '@/store/hooks';
 import { selectHandicapRecord } from '@/store/rounds/roundSelectors';
+import { selectIsRestoring } from '@/store/sync/syncSlice';
 import { formatHandicapIndex } from '@/utils/formatGolf';
 
 import { formatMissingScoreCount } from './handicapText';
@@ -15,6 +16,7 @@ import { formatMissingScoreCount } from './handicapText';
 export function IndexCard(): ReactElement {
   const navigation = useAppNavigation();
   const { handicapIndex, entries } = useAppSelector(selectHandicapRecord);
+  const isRestoring = useAppSelector(selectIsRestoring);
   const recentHistory = listIndexHistory(entries.slice(-HANDICAP_WINDOW_SIZE));
 
   return (
@@ -22,7 +24,7 @@ export function IndexCard(): ReactElement {
       <Text variant="caption" color="onSurfaceVariant">
         Handicap index
       </Text>
-      {handicapIndex === null ? (
+      {handicapIndex === null && !isRestoring ? (
         <Text variant="bodyStrong">
           {'Not yet established\n'}
           <Text variant="caption" color="onSurfaceVariant">

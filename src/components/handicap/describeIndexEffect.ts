@@ -8,7 +8,8 @@ import {
   type RoundSummary,
 } from '@tap-in/golf-rules';
 
-import type { IconName, Tone } from '@/components/common';
+import type { IconName } from '@/components/common';
+import type { Tone } from '@/components/common/tones';
 import { formatShortDate } from '@/utils/formatDates';
 import { formatHandicapIndex } from '@/utils/formatGolf';
 import { formatDecimal } from '@/utils/formatNumbers';

@@ -1,6 +1,7 @@
 import type { NewRoundSetup, Round } from '@tap-in/golf-rules';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Button, Column, DetailLayout, DiscardGuard, Row } from '@/components/common';
 import { RoundLoader } from '@/components/rounds/RoundLoader';
@@ -28,6 +29,7 @@ function NewPastScore(): ReactElement {
     setAddedRoundId(draftId);
     setDraftId(randomUUID());
     form.clearTotal();
+    Keyboard.dismiss();
   }
 
   return (
@@ -35,20 +37,22 @@ function NewPastScore(): ReactElement {
       title="Add a past score"
       footer={
         form.setup && (
-          <Row gap="md">
-            {addedRoundId !== null && (
-              <Column flex={1}>
-                <Button label="Done" variant="outlined" onPress={navigation.goBack} />
+          <>
+            {addedRoundId !== null && <AddedScoreNotice roundId={addedRoundId} />}
+            <Row gap="md">
+              {addedRoundId !== null && (
+                <Column flex={1}>
+                  <Button label="Done" variant="outlined" onPress={navigation.goBack} />
+                </Column>
+              )}
+              <Column flex={2}>
+                <Button label="Add score" onPress={() => form.submitForm(addScore)} />
               </Column>
-            )}
-            <Column flex={2}>
-              <Button label="Add score" onPress={() => form.submitForm(addScore)} />
-            </Column>
-          </Row>
+            </Row>
+          </>
         )
       }
     >
-      {addedRoundId !== null && <AddedScoreNotice roundId={addedRoundId} />}
       <PastScoreFields form={form} />
       <DiscardGuard hasUnsavedInput={form.totalText !== ''} />
     </DetailLayout>

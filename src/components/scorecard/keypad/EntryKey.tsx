@@ -1,9 +1,11 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { DOUBLE_TAP_INTERVAL_MS, Icon, Text, Touchable, type IconName } from '@/components/common';
+import { Icon, Text, Touchable, type IconName } from '@/components/common';
 import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { createThemedStyles, radii, sizes, spacing, type TextVariant } from '@/theme';
+
+import { useDoubleTap } from './useDoubleTap';
 
 /** Five or six characters fill a key that shares a 360-point window with five others. */
 const MAX_LONG_TEXT_FONT_SCALE = 1.1;
@@ -47,14 +49,14 @@ export function EntryKey({
 }: EntryKeyProps): ReactElement {
   const styles = useStyles();
   const minHeight = useKeyHeight(variant);
-  const lastPressedAt = useRef(0);
+  const { registerTap, isSecondTap } = useDoubleTap();
   const { textVariant } = KEY_VARIANTS[variant];
   const color = isSelected ? 'onPrimary' : 'onSurface';
 
   function handlePress(): void {
     // Pressing a selected key clears it, which an accidental double tap must not do.
-    if (isSelected && Date.now() - lastPressedAt.current < DOUBLE_TAP_INTERVAL_MS) return;
-    lastPressedAt.current = Date.now();
+    if (isSelected && isSecondTap()) return;
+    registerTap();
     onPress?.();
     void impactAsync(ImpactFeedbackStyle.Light);
   }

@@ -1,7 +1,7 @@
 import { isHoleScored, LIMITS, TYPICAL_PAR, type HoleChanges } from '@tap-in/golf-rules';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { Button, DOUBLE_TAP_INTERVAL_MS, Sheet, Text } from '@/components/common';
+import { Button, Sheet, Text } from '@/components/common';
 import { formatCount } from '@/utils/formatNumbers';
 
 import { formatScoreName } from '../scoreLabels';
@@ -9,6 +9,7 @@ import { EntryKey } from './EntryKey';
 import type { HoleKeysProps } from './keyProps';
 import { KeyRow } from './KeyRow';
 import { listIntegers, NumberGrid } from './NumberGrid';
+import { useDoubleTap } from './useDoubleTap';
 
 const CLEARED_ENTRY: HoleChanges = {
   strokes: null,
@@ -21,15 +22,15 @@ const CLEARED_ENTRY: HoleChanges = {
 /** Birdie to triple bogey in one tap. Every other score, and "Picked up", in two. */
 export function StrokeKeys({ par, hole, onChange, onOpenPicker }: HoleKeysProps): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const pickedAt = useRef(0);
+  const { registerTap, isSecondTap } = useDoubleTap();
   const basePar = par ?? TYPICAL_PAR;
   const commonScores = listIntegers({ min: basePar - 1, max: basePar + 3 });
   const isOtherSelected = isHoleScored(hole) && !commonScores.includes(hole.strokes ?? 0);
 
   function submitChanges(changes: HoleChanges): void {
     // The picker closes on the first tap of a double tap, so the second one hits a key under it.
-    if (Date.now() - pickedAt.current < DOUBLE_TAP_INTERVAL_MS) return;
-    if (isPickerOpen) pickedAt.current = Date.now();
+    if (isSecondTap()) return;
+    if (isPickerOpen) registerTap();
     setIsPickerOpen(false);
     onChange(changes);
   }
