@@ -49,6 +49,9 @@ test('group setup and scoring', async ({ openPhone }) => {
   await page.getByRole('textbox', { name: /^Course handicap/ }).fill('99');
   await page.getByRole('button', { name: 'Add to group' }).click();
   await captureState(page, 'group-guest-error');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await captureState(page, 'group-guest-discard');
+  await page.getByRole('button', { name: 'Keep editing' }).click();
   await page.getByRole('textbox', { name: /^Course handicap/ }).fill('20');
   await page.getByRole('button', { name: 'Add to group' }).click();
 

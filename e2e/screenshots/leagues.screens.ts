@@ -40,7 +40,12 @@ test('leagues of a new golfer', async ({ openPhone }) => {
   const settings = { name: 'The Honorable Company of Wednesday Night Hackers', isPrivate: true };
   const league = await callApi(await createSession(), 'PUT', `/leagues/${randomUUID()}`, settings);
   const page = await openPhone(await createSession());
+  await page.route('**/leagues', () => undefined, { times: 1 });
   await page.getByRole('tab', { name: 'Leagues' }).click();
+  await captureState(page, 'leagues-loading');
+  await expect(page.getByText('No connection')).toBeVisible();
+  await captureState(page, 'leagues-error');
+  await page.getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByText('Play for something')).toBeVisible();
   await captureState(page, 'leagues-empty');
 

@@ -4,12 +4,15 @@ import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-interface ConfirmSheetProps {
+export interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+}
+
+interface ConfirmSheetProps extends Confirmation {
   onConfirm: () => void;
   /** Called on cancel, and before `onConfirm`. */
   onClose: () => void;

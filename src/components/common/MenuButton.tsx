@@ -3,14 +3,14 @@ import { useState, type ReactElement } from 'react';
 import type { ColorName } from '@/theme';
 
 import { ActionSheet, type SheetAction } from './ActionSheet';
-import { ConfirmSheet } from './ConfirmSheet';
+import { ConfirmSheet, type Confirmation } from './ConfirmSheet';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 
 interface MenuAction extends Omit<SheetAction, 'onPress'> {
   onPress?: () => void;
   /** Delays `onPress` until the golfer has confirmed. */
-  confirmation?: { title: string; message: string; confirmLabel: string };
+  confirmation?: Confirmation;
   /** For an action that continues in a sheet of its own. */
   renderSheet?: (onClose: () => void) => ReactElement;
 }

@@ -8,6 +8,7 @@ export * from './ChoiceRow';
 export * from './choices';
 export * from './ChoiceSheet';
 export * from './CodeField';
+export * from './ConfirmButton';
 export * from './ConfirmSheet';
 export * from './Deferred';
 export * from './DetailLayout';

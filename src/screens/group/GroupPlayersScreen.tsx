@@ -1,7 +1,7 @@
 import { extractTeeSnapshot, type Round } from '@tap-in/golf-rules';
 import { useState, type ReactElement } from 'react';
 
-import { Button, ConfirmSheet, DetailLayout, Notice, RowGroup } from '@/components/common';
+import { ConfirmButton, DetailLayout, Notice, RowGroup } from '@/components/common';
 import { useGroupPlayers, useOwnedGroup } from '@/components/group/useGroupPlayers';
 import type { ScreenProps } from '@/navigation/routes';
 import { savePlayer } from '@/store/groups/ownerActions';
@@ -18,22 +18,20 @@ import { useGroupExit } from './useGroupExit';
 
 function LeaveGroupButton({ round }: { round: Round }): ReactElement {
   const exitGroup = useGroupExit(round);
-  const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <>
-      <Button label="Leave group" variant="dangerText" onPress={() => setIsConfirming(true)} />
-      {isConfirming && (
-        <ConfirmSheet
-          title="Leave this group?"
-          message="You keep your round and all of its scores. You come off the group's card and won't see it again."
-          confirmLabel="Leave"
-          cancelLabel="Stay"
-          isDestructive
-          onConfirm={exitGroup}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      label="Leave group"
+      variant="dangerText"
+      confirmation={{
+        title: 'Leave this group?',
+        message:
+          "You keep your round and all of its scores. You come off the group's card and won't see it again.",
+        confirmLabel: 'Leave',
+        cancelLabel: 'Stay',
+        isDestructive: true,
+      }}
+      onPress={exitGroup}
+    />
   );
 }
 

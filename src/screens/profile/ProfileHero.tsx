@@ -17,7 +17,7 @@ export function ProfileArtwork({ courseId = '' }: { courseId?: string }): ReactE
 
 interface ProfileHeroProps {
   golfer: Pick<Account, 'displayName' | 'username' | 'isPrivate'>;
-  /** `undefined` when the profile is hidden. */
+  /** `undefined` when the profile is hidden or still loading. */
   handicapIndex: number | null | undefined;
 }
 

@@ -1,13 +1,14 @@
 import { calculateCareerTotals } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 
-import { HeroLayout, IconButton } from '@/components/common';
+import { HeroLayout, IconButton, LoadingSkeleton } from '@/components/common';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn';
 import { selectAccount } from '@/store/account/accountSlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectHandicapIndex, selectRoundSummaries } from '@/store/rounds/roundSelectors';
 import { synchronizeAccount } from '@/store/sync/outboxThunks';
+import { selectIsRestoring } from '@/store/sync/syncSlice';
 
 import { AccountLinks } from './AccountLinks';
 import { FollowRequestNotice } from './FollowRequestNotice';
@@ -22,6 +23,7 @@ export function ProfileScreen(): ReactElement {
   const account = useAppSelector(selectAccount);
   const rounds = useAppSelector(selectRoundSummaries);
   const handicapIndex = useAppSelector(selectHandicapIndex);
+  const isRestoring = useAppSelector(selectIsRestoring) && rounds.length === 0;
   const profile = useProfile(account.id);
   const requests = useFollowRequests();
 
@@ -43,16 +45,24 @@ export function ProfileScreen(): ReactElement {
         />
       }
       artwork={<ProfileArtwork courseId={account.homeCourseId ?? rounds[0]?.courseId} />}
-      hero={<ProfileHero golfer={account} handicapIndex={handicapIndex} />}
+      hero={
+        <ProfileHero golfer={account} handicapIndex={isRestoring ? undefined : handicapIndex} />
+      }
       onRefresh={() => Promise.all([refetchFollows(), dispatch(synchronizeAccount())])}
     >
       <FollowRequestNotice requests={requests} />
-      <ProfileTotals
-        userId={account.id}
-        totals={calculateCareerTotals(rounds)}
-        counts={profile.data}
-      />
-      <RecentRounds rounds={rounds} />
+      {isRestoring ? (
+        <LoadingSkeleton />
+      ) : (
+        <>
+          <ProfileTotals
+            userId={account.id}
+            totals={calculateCareerTotals(rounds)}
+            counts={profile.data}
+          />
+          <RecentRounds rounds={rounds} />
+        </>
+      )}
       <AccountLinks />
     </HeroLayout>
   );

@@ -1,20 +1,16 @@
 import type { RoundSummary } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 
-import { IconTile, ListRow, LoadingSkeleton, RowGroup, SectionHeader } from '@/components/common';
+import { IconTile, ListRow, RowGroup, SectionHeader } from '@/components/common';
 import { RoundRow } from '@/components/rounds/RoundRow';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useAppSelector } from '@/store/hooks';
-import { selectIsRestoring } from '@/store/sync/syncSlice';
 
 const RECENT_ROUND_COUNT = 3;
 
 /** `rounds` are newest first. */
 export function RecentRounds({ rounds }: { rounds: readonly RoundSummary[] }): ReactElement {
   const navigation = useAppNavigation();
-  const isRestoring = useAppSelector(selectIsRestoring);
   const isEmpty = rounds.length === 0;
-  if (isEmpty && isRestoring) return <LoadingSkeleton />;
 
   return (
     <>

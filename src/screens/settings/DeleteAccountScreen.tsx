@@ -1,8 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 
 import {
-  Button,
-  ConfirmSheet,
+  ConfirmButton,
   DetailLayout,
   ErrorNotice,
   IconTile,
@@ -40,7 +39,6 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const { username } = useAppSelector(selectAccount);
   const { deleteAccount } = useSession();
   const { isPending, error, runAction } = useAsyncAction();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   return (
     <DetailLayout
@@ -48,11 +46,18 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       footer={
         <>
           <ErrorNotice error={error} />
-          <Button
+          <ConfirmButton
             label="Delete my account"
             variant="danger"
             isLoading={isPending}
-            onPress={() => setIsConfirming(true)}
+            confirmation={{
+              title: `Delete @${username}?`,
+              message: "This can't be undone. Nobody, including us, can bring your rounds back.",
+              confirmLabel: 'Delete forever',
+              cancelLabel: 'Keep my account',
+              isDestructive: true,
+            }}
+            onPress={() => runAction(deleteAccount)}
           />
         </>
       }
@@ -77,17 +82,6 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         message="Export your rounds and everything else."
         onPress={() => navigation.navigate('Export')}
       />
-      {isConfirming && (
-        <ConfirmSheet
-          title={`Delete @${username}?`}
-          message="This can't be undone. Nobody, including us, can bring your rounds back."
-          confirmLabel="Delete forever"
-          cancelLabel="Keep my account"
-          isDestructive
-          onConfirm={() => runAction(deleteAccount)}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
     </DetailLayout>
   );
 }

@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 
-import { Button, ConfirmSheet } from '@/components/common';
+import { ConfirmButton } from '@/components/common';
 import { useSession } from '@/hooks/useSession';
 import { useAppSelector } from '@/store/hooks';
 import { selectPendingEntries, selectRejectedEntries } from '@/store/sync/syncSlice';
@@ -16,26 +16,19 @@ export function SignOutButton(): ReactElement {
   const unsentCount = useAppSelector(
     (state) => selectPendingEntries(state).length + selectRejectedEntries(state).length,
   );
-  const [isConfirming, setIsConfirming] = useState(false);
 
   return (
-    <>
-      <Button
-        label="Sign out"
-        icon="logout"
-        variant="outlined"
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          title="Sign out?"
-          message={describeSignOut(unsentCount)}
-          confirmLabel={unsentCount > 0 ? 'Sign out anyway' : 'Yes, sign out'}
-          cancelLabel="Stay signed in"
-          onConfirm={signOut}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      label="Sign out"
+      icon="logout"
+      variant="outlined"
+      confirmation={{
+        title: 'Sign out?',
+        message: describeSignOut(unsentCount),
+        confirmLabel: unsentCount > 0 ? 'Sign out anyway' : 'Yes, sign out',
+        cancelLabel: 'Stay signed in',
+      }}
+      onPress={signOut}
+    />
   );
 }
