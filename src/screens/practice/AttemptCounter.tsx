@@ -1,9 +1,9 @@
-import { calculateRatio, filterByDrill, LIMITS } from '@tap-in/golf-rules';
+import { filterByDrill, LIMITS } from '@tap-in/golf-rules';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { Badge, Card, Column, Icon, IconButton, Row, Text, Touchable } from '@/components/common';
+import { Card, Column, Icon, IconButton, Row, Text, Touchable } from '@/components/common';
 import { createThemedStyles, radii } from '@/theme';
 import { formatPercent } from '@/utils/formatNumbers';
 import { parseNumber } from '@/utils/numberInput';
@@ -87,10 +87,9 @@ export function AttemptCounter({ form }: { form: PracticeForm }): ReactElement {
             <Text variant="figureLarge" color="onBrand">
               {successes} of {attempts}
             </Text>
-            {attempts > 0 && successes > attempts && <Badge tone="error" label="Too many makes" />}
-            {attempts > 0 && successes <= attempts && (
-              <Text variant="figureSmall" color="brandAccent">
-                {formatPercent(calculateRatio(successes, attempts))}
+            {attempts > 0 && (
+              <Text variant="figureSmall" color={successes > attempts ? 'gold' : 'brandAccent'}>
+                {successes > attempts ? 'Too many makes' : formatPercent(successes / attempts)}
               </Text>
             )}
           </Row>

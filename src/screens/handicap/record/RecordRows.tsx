@@ -34,7 +34,7 @@ function RecordRow({
   const navigation = useAppNavigation();
   return (
     <Touchable onPress={() => navigation.push('HandicapRound', { roundId })} style={styles.row}>
-      <Column flex={1}>
+      <Column flex={1} style={styles.text}>
         <Text variant="bodyStrong" numberOfLines={1}>
           {title}
         </Text>
@@ -132,11 +132,6 @@ export function ExcludedRoundRow({ round }: { round: RoundSummary }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 64,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: 6,
-  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { paddingVertical: spacing.md },
 });
