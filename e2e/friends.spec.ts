@@ -188,3 +188,17 @@ test('scrolling the feed loads its next page', async ({ openPhone }) => {
     })
     .toBe(1);
 });
+
+test('a profile is hidden when a removed follower returns to it', async ({ openPhone }) => {
+  const [owner, follower] = [await createSession({ isPrivate: true }), await createSession()];
+  await callApi(follower, 'PUT', `/follows/${owner.account.id}`);
+  await callApi(owner, 'PUT', `/followers/${follower.account.id}`);
+  const page = await openPhone(follower);
+  await openScreen(page, 'GolferProfile', { userId: owner.account.id });
+  await page.getByRole('button', { name: '1 Follower' }).click();
+
+  await callApi(owner, 'DELETE', `/followers/${follower.account.id}`);
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByText('Rounds are hidden')).toBeVisible();
+});

@@ -1,5 +1,5 @@
 import { createSession } from './support/api';
-import { expect, openScreen, setOffline, test } from './support/fixtures';
+import { expect, openScreen, setOffline, test, waitForCatalog } from './support/fixtures';
 import { addGuest, inviteGolfer, openGroupSetup } from './support/groups';
 
 test("acceptance check 10: player 2's birdie reaches the owner's leaderboard within 5 s", async ({
@@ -18,6 +18,7 @@ test("acceptance check 10: player 2's birdie reaches the owner's leaderboard wit
   await ownerPhone.getByRole('button', { name: /^Group card/ }).click();
   await ownerPhone.getByRole('radio', { name: 'Gross' }).click();
   const priyaPhone = await openPhone(priya);
+  await waitForCatalog(priyaPhone);
   await priyaPhone.getByRole('button', { name: /Jordan invited you to play/ }).click();
   await priyaPhone.getByRole('button', { name: 'Accept and tee off' }).click();
 
