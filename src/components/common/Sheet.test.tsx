@@ -6,11 +6,12 @@ import { renderWithProviders } from '@test/renderWithProviders';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-function Page({ isSheetOpen }: { isSheetOpen: boolean }) {
+function Page({ isSheetOpen, isConfirming }: { isSheetOpen: boolean; isConfirming?: boolean }) {
   return (
     <>
       <Text>Page content</Text>
       {isSheetOpen && <Sheet title="Options" onClose={jest.fn()} />}
+      {isConfirming && <Sheet title="Confirm" onClose={jest.fn()} />}
     </>
   );
 }
@@ -21,6 +22,15 @@ describe('Sheet', () => {
 
     expect(await screen.findByRole('heading', { name: 'Options' })).toBeVisible();
     expect(screen.queryByText('Page content')).toBeNull();
+  });
+
+  it('hides the sheet under it from screen readers', async () => {
+    renderWithProviders(<Page isSheetOpen />);
+
+    screen.rerender(<Page isSheetOpen isConfirming />);
+
+    expect(await screen.findByRole('heading', { name: 'Confirm' })).toBeVisible();
+    expect(screen.queryByRole('heading', { name: 'Options' })).toBeNull();
   });
 
   it('exposes the screen again when it closes', async () => {

@@ -1,4 +1,4 @@
-import { use, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { use, useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
@@ -8,7 +8,7 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { createThemedStyles, durations, radii, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
-import { SheetRegistryContext } from './SheetHost';
+import { getCoveredViewProps, SheetRegistryContext } from './SheetHost';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -40,15 +40,17 @@ export function Sheet({ title, subtitle, onClose, children, footer }: SheetProps
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  const registerSheet = use(SheetRegistryContext);
+  const sheetId = useId();
+  const { topSheetId = sheetId, registerSheet } = use(SheetRegistryContext);
   useBackButton(onClose);
-  useLayoutEffect(() => registerSheet?.(), [registerSheet]);
+  useLayoutEffect(() => registerSheet?.(sheetId), [registerSheet, sheetId]);
   // Blurs a field behind the sheet. The portal mounts later, so `autoFocus` in it still applies.
   useLayoutEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal>
       <View
+        {...getCoveredViewProps(topSheetId !== sheetId)}
         role="dialog"
         aria-modal
         aria-label={title}

@@ -1,12 +1,26 @@
 import { createContext, useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ViewProps } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { spacing } from '@/theme';
 
-/** Counts a sheet as open until the returned function is called. */
-export const SheetRegistryContext = createContext<(() => () => void) | null>(null);
+interface SheetRegistry {
+  topSheetId?: string;
+  /** Lists a sheet as open until the returned function is called. */
+  registerSheet?: (sheetId: string) => () => void;
+}
+
+export const SheetRegistryContext = createContext<SheetRegistry>({});
+
+/** A `View` ignores `aria-modal`, so what a sheet covers has to hide itself from screen readers. */
+export function getCoveredViewProps(isCovered: boolean): ViewProps {
+  return {
+    collapsable: false,
+    accessibilityElementsHidden: isCovered,
+    importantForAccessibility: isCovered ? 'no-hide-descendants' : 'auto',
+  };
+}
 
 /**
  * Draws the open sheets over `children`, and keeps both above the keyboard. It has the app's only
@@ -14,11 +28,11 @@ export const SheetRegistryContext = createContext<(() => () => void) | null>(nul
  */
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const bottomInset = useBottomInset();
-  const [sheetCount, setSheetCount] = useState(0);
+  const [sheetIds, setSheetIds] = useState<string[]>([]);
   // A new function would register each sheet again, in an infinite loop.
-  const registerSheet = useCallback(() => {
-    setSheetCount((count) => count + 1);
-    return () => setSheetCount((count) => count - 1);
+  const registerSheet = useCallback((sheetId: string) => {
+    setSheetIds((ids) => [...ids, sheetId]);
+    return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
   }, []);
 
   return (
@@ -30,15 +44,9 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
     >
       {/* Portals are positioned absolutely, which ignores the padding of their parent. */}
       <View style={styles.fill}>
-        <SheetRegistryContext value={registerSheet}>
+        <SheetRegistryContext value={{ topSheetId: sheetIds.at(-1), registerSheet }}>
           <Portal.Host>
-            {/* A `View` ignores `aria-modal`, so the screen is hidden from screen readers here. */}
-            <View
-              collapsable={false}
-              accessibilityElementsHidden={sheetCount > 0}
-              importantForAccessibility={sheetCount > 0 ? 'no-hide-descendants' : 'auto'}
-              style={styles.fill}
-            >
+            <View {...getCoveredViewProps(sheetIds.length > 0)} style={styles.fill}>
               {children}
             </View>
           </Portal.Host>

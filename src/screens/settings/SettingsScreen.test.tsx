@@ -1,5 +1,5 @@
 import { buildRound } from '@tap-in/golf-rules/test';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import { selectRoundSummaries } from '@/store/rounds/roundSelectors';
@@ -13,7 +13,7 @@ import { createTestUser, findUserByToken } from '@test/server/users';
 const route = { name: 'Settings' } as const;
 
 async function pressButtons(...names: string[]) {
-  for (const name of names) fireEvent.press(await screen.findByRole('button', { name }));
+  for (const name of names) await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 describe('preferences', () => {

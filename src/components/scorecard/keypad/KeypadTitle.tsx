@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 
 import { Text } from '@/components/common';
 
+/** The title shares its line with a badge. */
+const MAX_FONT_SCALE = 1.1;
+
 interface KeypadTitleProps {
   title: string;
   detail?: string;
@@ -9,9 +12,15 @@ interface KeypadTitleProps {
 
 export function KeypadTitle({ title, detail }: KeypadTitleProps): ReactElement {
   return (
-    <Text variant="button" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+    <Text variant="button" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
       {title}
-      {detail ? <Text variant="caption" color="onSurfaceVariant">{` · ${detail}`}</Text> : null}
+      {detail ? (
+        <Text
+          variant="caption"
+          color="onSurfaceVariant"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >{` · ${detail}`}</Text>
+      ) : null}
     </Text>
   );
 }
