@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { startRoundToday, type RoundChoices } from '@/store/courses/startRoundToday';
@@ -22,10 +22,15 @@ export function useRoundStart(): RoundStart {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const [roundId] = useState(() => randomUUID());
+  const hasRequestedStart = useRef(false);
   const { confirmStart, promptSheet } = useActiveRoundPrompt(roundId);
 
   async function startAndOpenRound(createAction: StartActionCreator): Promise<boolean> {
+    // A second start would resolve after the first hole has opened, and open it again.
+    if (hasRequestedStart.current) return false;
+    hasRequestedStart.current = true;
     const isStarted = await dispatch(createAction(roundId));
+    hasRequestedStart.current = isStarted;
     if (isStarted) {
       // Leaving the round returns to Play, not to its setup.
       navigation.navigate('Tabs', { screen: 'Play' }, { pop: true });
