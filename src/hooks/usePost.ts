@@ -4,7 +4,7 @@ import { setOfflineCopy } from '@/store/offlineCopies';
 import { getPostCopyKey } from '@/store/social/copyKeys';
 import { useGetPostSnapshotQuery } from '@/store/social/postQueries';
 import { applyReactionsToPost, type PostSnapshot } from '@/store/social/reactions';
-import { selectReactions } from '@/store/social/reactionsSlice';
+import { selectReactions } from '@/store/social/reactionSelectors';
 
 import { useAppNavigation } from './useAppNavigation';
 import { useOfflineCopy, type CachedQuery } from './useOfflineCopy';

@@ -7,7 +7,7 @@ import type { Post } from '@/services/api/api';
 import type { ResponseMeta } from '@/services/api/baseApi';
 import { useAppSelector } from '@/store/hooks';
 import { applyReactionsToPost } from '@/store/social/reactions';
-import { selectReactions } from '@/store/social/reactionsSlice';
+import { selectReactions } from '@/store/social/reactionSelectors';
 import { spacing } from '@/theme';
 import { formatCount, formatInteger } from '@/utils/formatNumbers';
 

@@ -4,7 +4,7 @@ import { useAppSelector } from '@/store/hooks';
 import { getPostCopyKey } from '@/store/social/copyKeys';
 import { useListCommentPagesInfiniteQuery } from '@/store/social/postQueries';
 import { applyReactionsToThread, type ThreadComment } from '@/store/social/reactions';
-import { selectReactions } from '@/store/social/reactionsSlice';
+import { selectReactions } from '@/store/social/reactionSelectors';
 
 export interface CommentThread extends Omit<PagedList<unknown>, 'data'> {
   /** Oldest first. Until `isLoaded` these are only the comments written on this phone. */

@@ -2,7 +2,7 @@ import { buildRound } from '@tap-in/golf-rules/test';
 
 import { openTestAccount } from '@test/openTestAccount';
 
-import { selectReactions } from './reactionsSlice';
+import { selectReactions } from './reactionSelectors';
 import { addRound } from '../rounds/roundThunks';
 
 describe('selectReactions', () => {
