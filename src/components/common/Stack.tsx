@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { spacing, type SpacingName } from '@/theme';
 
@@ -28,10 +28,11 @@ interface RowProps extends StackProps {
 
 export function Row({ align = 'center', isWrapping, style, ...props }: RowProps): ReactElement {
   return (
-    <Column
-      align={align}
-      style={[{ flexDirection: 'row', flexWrap: isWrapping ? 'wrap' : 'nowrap' }, style]}
-      {...props}
-    />
+    <Column align={align} style={[styles.row, isWrapping && styles.wrapping, style]} {...props} />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrapping: { flexWrap: 'wrap' },
+});
