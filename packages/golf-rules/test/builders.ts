@@ -14,8 +14,6 @@ import {
   type RoundStatus,
 } from '../src';
 
-export * from './geoBuilders';
-
 /** Par 36 out and 36 in. */
 export const PARS = [4, 5, 4, 4, 3, 5, 3, 4, 4, 4, 4, 3, 4, 5, 4, 4, 3, 5];
 

@@ -39,6 +39,10 @@ export function PostBanner({ summary }: { summary: RoundSummary }): ReactElement
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  banner: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, backgroundColor: colors.brand },
+  banner: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.brand,
+  },
   course: { maxWidth: '70%' },
 }));

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { calculateCourseIntel, listPlayedCourses } from './courseIntel';
-import { buildCard, buildRound } from '../../test/builders';
+import { buildCard, buildRound } from '../../test';
 
 const COURSE_ID = 'test-course';
 const card = buildCard(Array(18).fill(4));

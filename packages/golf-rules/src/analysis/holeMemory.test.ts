@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { calculateHoleMemory } from './holeMemory';
-import { buildCard, buildRound } from '../../test/builders';
-import { buildPoint, buildShot } from '../../test/geoBuilders';
+import { buildCard, buildPoint, buildRound, buildShot } from '../../test';
 
 const TEE = buildPoint(0, 0);
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { calculatePuttingByDistance } from './puttingByDistance';
-import { buildRound } from '../../test/builders';
+import { buildRound } from '../../test';
 
 const DRILL = { type: 'putting', puttDistanceFt: 3, attempts: 20, successes: 15 } as const;
 

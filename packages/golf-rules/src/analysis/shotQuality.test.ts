@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { analyzeShots } from './shotQuality';
-import { buildRound } from '../../test/builders';
-import { buildPoint, buildShot } from '../../test/geoBuilders';
+import { buildPoint, buildRound, buildShot } from '../../test';
 
 const TEE = buildPoint(0, 0);
 

@@ -4,7 +4,7 @@ import { applyCourseChanges } from './courseChanges';
 import { listCardHoles } from './holeFigures';
 import { findPlayableTee } from './tees';
 import type { HoleEdit, TeeEdit } from './types';
-import { buildCourse, buildTee } from '../../test/courseBuilders';
+import { buildCourse, buildTee } from '../../test';
 
 const HOLE_EDIT: HoleEdit = {
   kind: 'hole',

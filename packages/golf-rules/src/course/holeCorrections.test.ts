@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { listHoleCorrections } from './holeCorrections';
-import { buildCourse, buildTee } from '../../test/courseBuilders';
+import { buildCourse, buildTee } from '../../test';
 
 const FIRST_HOLE = { par: 4, strokeIndex: 1, yards: null };
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { calculateTeeYards } from './holeFigures';
-import { buildCourse, buildTee } from '../../test/courseBuilders';
+import { buildCourse, buildTee } from '../../test';
 
 const holes = buildCourse().holes.map((hole) => ({ ...hole, mappedYards: 350 }));
 

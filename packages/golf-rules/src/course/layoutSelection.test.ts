@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { getLayoutSelection, resolveLayout, type LayoutSelection } from './layoutSelection';
 import { buildRoundSetup } from './roundSetup';
-import { buildCourse, buildTee } from '../../test/courseBuilders';
+import { buildCourse, buildTee } from '../../test';
 
 const NORTH = buildCourse({ id: 'north', holeCount: 9 });
 const SOUTH = buildCourse({ id: 'south', holeCount: 9 });

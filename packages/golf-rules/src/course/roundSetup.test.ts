@@ -2,8 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { buildRoundSetup, type RoundSetupOptions } from './roundSetup';
 import { getDefaultTee } from './tees';
-import { buildRound } from '../../test/builders';
-import { buildCourse, buildTee } from '../../test/courseBuilders';
+import { buildCourse, buildRound, buildTee } from '../../test';
 import { summarizeRound } from '../round/summary';
 import { calculateScorecard } from '../scoring/scorecard';
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { createTeeId, getDefaultTee, getTeeForGender, listPlayableTees } from './tees';
-import { buildCourse, buildTee } from '../../test/courseBuilders';
+import { buildCourse, buildTee } from '../../test';
 
 const course = buildCourse({
   tees: [

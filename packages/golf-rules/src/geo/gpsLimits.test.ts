@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { isGpsWeak, isWithinRange } from './gpsLimits';
-import { buildPoint } from '../../test/geoBuilders';
+import { buildPoint } from '../../test';
 
 describe('isGpsWeak', () => {
   it.each([

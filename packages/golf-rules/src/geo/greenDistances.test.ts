@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { calculateGreenDistances, createGreen } from './greenDistances';
-import { buildPoint, buildRectangle } from '../../test/geoBuilders';
+import { buildPoint, buildRectangle } from '../../test';
 
 /** 20 yards wide and 40 deep. */
 const OUTLINE = buildRectangle({ west: -10, east: 10, south: -20, north: 20 });

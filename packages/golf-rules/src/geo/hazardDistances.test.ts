@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { calculateHazardDistances, findHazardsInPlay } from './hazardDistances';
-import { buildPoint, buildRectangle } from '../../test/geoBuilders';
+import { buildPoint, buildRectangle } from '../../test';
 
 const TEE = buildPoint(0, 0);
 const GREEN = buildPoint(0, 400);

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { findLandingPoint, isOnHole } from './lineOfPlay';
-import { buildPoint } from '../../test/geoBuilders';
+import { buildPoint } from '../../test';
 
 const PAR_FIVE = [buildPoint(0, 0), buildPoint(0, 260), buildPoint(40, 450), buildPoint(90, 540)];
 

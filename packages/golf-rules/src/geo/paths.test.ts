@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { calculateDistanceYards, METERS_PER_YARD } from './distance';
 import { calculateMetersToPath, findPointAlongPath } from './paths';
-import { buildPoint } from '../../test/geoBuilders';
+import { buildPoint } from '../../test';
 
 const DOGLEG = [buildPoint(0, 0), buildPoint(0, 250), buildPoint(150, 250)];
 

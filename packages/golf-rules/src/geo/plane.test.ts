@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { calculateDistanceMeters } from './distance';
 import { calculateBearing, createProjection, createProjectionToward } from './plane';
-import { buildPoint } from '../../test/geoBuilders';
+import { buildPoint } from '../../test';
 
 const ANCHORAGE_TEE = { lat: 61.15, lng: -149.8 };
 const ANCHORAGE_GREEN = { lat: 61.153, lng: -149.808 };

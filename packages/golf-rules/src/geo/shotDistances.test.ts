@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { calculateShotDistances } from './shotDistances';
-import { buildPoint, buildShot } from '../../test/geoBuilders';
+import { buildPoint, buildShot } from '../../test';
 
 describe('calculateShotDistances', () => {
   it('measures a shot to the next mark, and leaves the last one without a distance', () => {

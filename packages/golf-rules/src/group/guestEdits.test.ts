@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { removeGuest, updateGuestHole, upsertGuest } from './guestEdits';
 import { mergeGroups } from './merge';
-import { buildGroup, buildRound } from '../../test/builders';
+import { buildGroup, buildRound } from '../../test';
 
 const round = buildRound();
 const now = round.startedAt + 1000;

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { calculateGroupLeaderboard, findGroupLead } from './leaderboard';
 import { listGuestPlayers } from './players';
-import { buildCard, buildGroup, buildRound, type GuestOptions } from '../../test/builders';
+import { buildCard, buildGroup, buildRound, type GuestOptions } from '../../test';
 
 function buildPlayers(guests: GuestOptions[]) {
   return listGuestPlayers(buildGroup(buildRound(), guests), null);

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { listGuestPlayers } from './players';
-import { buildCard, buildGroup, buildRound } from '../../test/builders';
+import { buildCard, buildGroup, buildRound } from '../../test';
 
 describe('listGuestPlayers', () => {
   const ownerRound = buildRound({ card: buildCard([3, 4]) });

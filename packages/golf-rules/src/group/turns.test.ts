@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { findGroupHoleToScore, findPlayerToScore } from './turns';
-import { buildRound } from '../../test/builders';
+import { buildRound } from '../../test';
 
 describe('findPlayerToScore', () => {
   it('skips scored and picked-up holes, and wraps around', () => {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { calculateHandicapRecord } from './handicapRecord';
-import { buildCard, buildRound, PARS, type RoundOptions } from '../../test/builders';
+import { buildCard, buildRound, PARS, type RoundOptions } from '../../test';
 import { summarizeRound } from '../round/summary';
 
 const NINE_HOLE_CARD = buildCard(PARS.slice(0, 9));

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { calculateHandicapRecord } from './handicapRecord';
 import { findIndexChange, listIndexHistory } from './indexChange';
-import { buildRoundSeries } from '../../test/builders';
+import { buildRoundSeries } from '../../test';
 import { summarizeRound } from '../round/summary';
 
 /** On a tee rated 72.0/113, a differential is the score minus 72. */

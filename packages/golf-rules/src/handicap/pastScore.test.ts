@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { calculatePastScoreRange, createPastScore } from './pastScore';
-import { buildCard, buildRound, PARS } from '../../test/builders';
+import { buildCard, buildRound, PARS } from '../../test';
 import { summarizeRound } from '../round/summary';
 
 describe('calculatePastScoreRange', () => {

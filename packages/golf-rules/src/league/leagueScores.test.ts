@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { getLeagueScores } from './leagueScores';
-import { buildCard, buildRound, PARS, type RoundOptions } from '../../test/builders';
+import { buildCard, buildRound, PARS, type RoundOptions } from '../../test';
 import { summarizeRound } from '../round/summary';
 
 const POSTED_ROUND: RoundOptions = { gross: 81, slope: 113, sharing: { postedAt: 1 } };

@@ -7,8 +7,7 @@ import {
   updateRoundTee,
 } from './cardEdits';
 import { summarizeRound } from './summary';
-import { buildCard, buildRound, buildStrokes, PARS } from '../../test/builders';
-import { buildCourse, buildTee } from '../../test/courseBuilders';
+import { buildCard, buildCourse, buildRound, buildStrokes, buildTee, PARS } from '../../test';
 import { createBlankTee } from '../course/tees';
 
 const BLANK_NINE = Array<null>(9).fill(null);

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { updateHoleScore } from './holeEdits';
-import { buildRound } from '../../test/builders';
+import { buildRound } from '../../test';
 
 const NOW = Date.UTC(2026, 5, 7);
 

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { updateHoleScore } from './holeEdits';
 import { mergeRounds } from './merge';
 import { finishRound, updateProgress, updateSharing } from './roundEdits';
-import { buildRound } from '../../test/builders';
+import { buildRound } from '../../test';
 
 const NOW = Date.UTC(2026, 5, 7);
 

@@ -8,7 +8,7 @@ import {
   listBlankHoles,
   listHolesInPlayOrder,
 } from './playOrder';
-import { buildCard, buildRound, PARS } from '../../test/builders';
+import { buildCard, buildRound, PARS } from '../../test';
 
 const BACK_NINE = buildCard().slice(9);
 

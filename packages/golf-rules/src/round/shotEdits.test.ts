@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { getHoleScore } from './holeEdits';
 import { removeShot, saveShot } from './shotEdits';
-import { buildPoint, buildRound, buildShot } from '../../test/builders';
+import { buildPoint, buildRound, buildShot } from '../../test';
 
 const NOW = Date.UTC(2026, 5, 6, 16);
 const DRIVE = buildShot(buildPoint(0, 0));

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { finishRound } from './roundEdits';
 import { DAY_MS, summarizeRound } from './summary';
-import { buildCard, buildRound, PARS } from '../../test/builders';
+import { buildCard, buildRound, PARS } from '../../test';
 
 describe('summarizeRound', () => {
   it('takes the differential from the adjusted gross', () => {

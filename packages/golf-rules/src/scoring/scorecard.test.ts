@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { calculateScorecard } from './scorecard';
-import { buildCard, buildRound, PARS } from '../../test/builders';
+import { buildCard, buildRound, PARS } from '../../test';
 
 describe('calculateScorecard', () => {
   it.each([

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { calculateRoundAverages } from './roundAverages';
-import { buildCard, buildRound, PARS } from '../../test/builders';
+import { buildCard, buildRound, PARS } from '../../test';
 import { summarizeRound } from '../round/summary';
 
 const BOGEYS = PARS.map((par) => ({ strokes: par + 1, putts: 2 }));

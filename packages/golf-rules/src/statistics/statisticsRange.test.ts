@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { filterRoundsByRange } from './statisticsRange';
-import { buildRoundSeries } from '../../test/builders';
+import { buildRoundSeries } from '../../test';
 import { summarizeRound } from '../round/summary';
 
 describe('filterRoundsByRange', () => {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { sumTallies } from './sumTallies';
-import { buildRound } from '../../test/builders';
+import { buildRound } from '../../test';
 import { summarizeRound } from '../round/summary';
 import { createEmptyTallies, tallyHoles } from '../scoring/holeTallies';
 import { calculateScorecard } from '../scoring/scorecard';

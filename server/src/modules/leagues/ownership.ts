@@ -63,15 +63,13 @@ export function createLeague(
       .values({ ...settings, id: leagueId, ownerId: owner.id, inviteCode, createdAt: now })
       .onConflictDoNothing({ target: leagues.id });
     if (rowCount === 1) {
-      await tx
-        .insert(leagueMembers)
-        .values({
-          leagueId,
-          userId: owner.id,
-          status: 'admin',
-          isSharingFollowerScores: settings.isPrivate,
-          createdAt: now,
-        });
+      await tx.insert(leagueMembers).values({
+        leagueId,
+        userId: owner.id,
+        status: 'admin',
+        isSharingFollowerScores: settings.isPrivate,
+        createdAt: now,
+      });
     }
     return getLeague(tx, owner.id, leagueId, 'owner');
   });
