@@ -16,8 +16,17 @@ const browserTokenStore: TokenStore = {
   clearSession: async () => localStorage.removeItem(SESSION_KEY),
 };
 
+/** NetInfo listens only to `navigator.connection`, which Chromium's offline emulation leaves silent. */
+function forwardConnectivityEvents(): void {
+  const { connection } = navigator as Navigator & { connection?: EventTarget };
+  for (const eventName of ['online', 'offline']) {
+    addEventListener(eventName, () => connection?.dispatchEvent(new Event('change')));
+  }
+}
+
 /** The counterparts of the phone's services in the browser preview. */
 export function createBrowserServices(apiUrl: string): Services {
+  forwardConnectivityEvents();
   return {
     apiUrl,
     appearanceService: {

@@ -28,6 +28,7 @@ test('paywall and subscription', async ({ openPhone }) => {
   await pressButton(page, 'Restore');
   await captureState(page, 'premium-paywall-nothing-to-restore');
   await setOffline(page, true);
+  await page.getByText("You're offline").last().waitFor();
   await captureState(page, 'premium-paywall-offline');
   await setOffline(page, false);
 
