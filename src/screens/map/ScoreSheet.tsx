@@ -51,8 +51,9 @@ export function ScoreSheet({ round }: { round: Round }): ReactElement {
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
       >
-        <BottomSheetView style={[styles.content, { paddingBottom: bottomInset }]}>
+        <BottomSheetView style={styles.content}>
           <ScoreEntry round={round} />
+          <View style={{ height: bottomInset }} />
         </BottomSheetView>
       </BottomSheet>
       <View style={[styles.insetCover, { height: bottomInset }]} />
