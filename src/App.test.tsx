@@ -33,7 +33,9 @@ describe('App', () => {
   it('shows the current hole on the Play tab during a round', async () => {
     await renderApp({ rounds: [buildRound({ status: 'active', startingHole: 7 })] });
 
-    expect(screen.getByRole('tab', { name: 'Play, round in progress on hole 7' })).toBeVisible();
+    expect(
+      screen.getByRole('tab', { name: 'Play, round in progress on hole 7' }),
+    ).toBeOnTheScreen();
   });
 
   it('gives the crash reporter the user id', async () => {

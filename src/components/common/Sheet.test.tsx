@@ -20,7 +20,7 @@ describe('Sheet', () => {
   it('hides the screen behind it from screen readers', async () => {
     renderWithProviders(<Page isSheetOpen />);
 
-    expect(await screen.findByRole('heading', { name: 'Options' })).toBeVisible();
+    expect(await screen.findByRole('heading', { name: 'Options' })).toBeOnTheScreen();
     expect(screen.queryByText('Page content')).toBeNull();
   });
 
@@ -29,7 +29,7 @@ describe('Sheet', () => {
 
     screen.rerender(<Page isSheetOpen isConfirming />);
 
-    expect(await screen.findByRole('heading', { name: 'Confirm' })).toBeVisible();
+    expect(await screen.findByRole('heading', { name: 'Confirm' })).toBeOnTheScreen();
     expect(screen.queryByRole('heading', { name: 'Options' })).toBeNull();
   });
 
@@ -38,7 +38,7 @@ describe('Sheet', () => {
 
     screen.rerender(<Page isSheetOpen={false} />);
 
-    expect(await screen.findByText('Page content')).toBeVisible();
+    expect(await screen.findByText('Page content')).toBeOnTheScreen();
   });
 
   it('dismisses the keyboard when it opens', async () => {

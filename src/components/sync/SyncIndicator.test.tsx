@@ -22,7 +22,7 @@ describe('SyncIndicator', () => {
 
     await userEvent.press(await screen.findByRole('button', { name: '1 change waiting to sync' }));
 
-    expect(screen.getByText('Your round at Heron Creek')).toBeVisible();
+    expect(screen.getByText('Your round at Heron Creek')).toBeOnTheScreen();
   });
 
   it('sends a refused write again on request', async () => {

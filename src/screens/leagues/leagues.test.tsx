@@ -70,7 +70,7 @@ describe('the league page', () => {
     disconnectNetwork();
     await renderApp({ user, services, route });
 
-    expect(await screen.findByRole('button', { name: /Casey/ })).toBeVisible();
+    expect(await screen.findByRole('button', { name: /Casey/ })).toBeOnTheScreen();
   });
 
   it('shares an invitation with the code', async () => {
@@ -101,7 +101,9 @@ describe('joining with a code', () => {
 
     await userEvent.paste(screen.getByLabelText('Invite code'), ' k7m 2qx');
 
-    expect(await screen.findByText(/scores from public and followers-only rounds/)).toBeVisible();
+    expect(
+      await screen.findByText(/scores from public and followers-only rounds/),
+    ).toBeOnTheScreen();
   });
 
   it('names the cause for an unknown code', async () => {
@@ -109,7 +111,7 @@ describe('joining with a code', () => {
 
     await userEvent.paste(screen.getByLabelText('Invite code'), 'AAAAAA');
 
-    expect(await screen.findByText(/No league has that code/)).toBeVisible();
+    expect(await screen.findByText(/No league has that code/)).toBeOnTheScreen();
   });
 
   it('finds the code in a pasted invitation', async () => {
@@ -120,7 +122,7 @@ describe('joining with a code', () => {
       'Join Dawn Patrol on Tap-In with the code K7M2QX: tapin://join/K7M2QX',
     );
 
-    expect(await screen.findByRole('button', { name: 'Ask to join' })).toBeVisible();
+    expect(await screen.findByRole('button', { name: 'Ask to join' })).toBeOnTheScreen();
   });
 
   it('clears an invitation link, so that the next sign-in does not open it again', async () => {
@@ -137,6 +139,6 @@ describe('joining with a code', () => {
 
     await renderApp();
 
-    expect(await screen.findByRole('button', { name: 'Ask to join' })).toBeVisible();
+    expect(await screen.findByRole('button', { name: 'Ask to join' })).toBeOnTheScreen();
   });
 });

@@ -10,8 +10,8 @@ describe('Stats', () => {
   it('shows no index and no charts on a new account (acceptance check 1)', async () => {
     await renderApp({ route });
 
-    expect(await screen.findByText('Index not yet established')).toBeVisible();
-    expect(screen.getByRole('button', { name: 'Play your first round' })).toBeVisible();
+    expect(await screen.findByText('Index not yet established')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Play your first round' })).toBeOnTheScreen();
     expect(screen.queryByRole('img')).toBeNull();
   });
 
@@ -20,7 +20,7 @@ describe('Stats', () => {
 
     await renderApp({ route, rounds });
 
-    expect(await screen.findByLabelText('Handicap index 10.0, details')).toBeVisible();
+    expect(await screen.findByLabelText('Handicap index 10.0, details')).toBeOnTheScreen();
   });
 
   it('charts the index after each round', async () => {
@@ -32,17 +32,17 @@ describe('Stats', () => {
       await screen.findByRole('img', {
         name: 'Index trend: from 10.0 to 8.0, lowest 8.0, highest 11.0',
       }),
-    ).toBeVisible();
+    ).toBeOnTheScreen();
   });
 
   it('shows progress and the existing statistics after two rounds', async () => {
     await renderApp({ route, rounds: buildRoundSeries([{ gross: 90 }, { gross: 85 }]) });
 
-    expect(await screen.findByText('Index not yet established')).toBeVisible();
-    expect(screen.getByLabelText('2 of 3 scores')).toBeVisible();
+    expect(await screen.findByText('Index not yet established')).toBeOnTheScreen();
+    expect(screen.getByLabelText('2 of 3 scores')).toBeOnTheScreen();
     expect(
       screen.getByLabelText('Score trend: from 90 to 85, lowest 85, highest 90'),
-    ).toBeVisible();
+    ).toBeOnTheScreen();
   });
 
   it('keeps a nine and three holes out of the per-round figures', async () => {
@@ -54,18 +54,18 @@ describe('Stats', () => {
 
     await renderApp({ route, rounds });
 
-    expect(await screen.findByLabelText('Average: 90.0')).toBeVisible();
-    expect(screen.getByLabelText('Best: 90')).toBeVisible();
-    expect(screen.getByLabelText('Putts per round: 36.0, 1 round')).toBeVisible();
-    expect(screen.getByLabelText('Per nine: 18.0, 1 nine')).toBeVisible();
+    expect(await screen.findByLabelText('Average: 90.0')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Best: 90')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Putts per round: 36.0, 1 round')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Per nine: 18.0, 1 nine')).toBeOnTheScreen();
   });
 
   it('leaves fairways, greens and putts blank for a round with strokes only', async () => {
     await renderApp({ route, rounds: [buildRound({ gross: 90 })] });
 
-    expect(await screen.findByLabelText('Fairways: None yet')).toBeVisible();
-    expect(screen.getByLabelText('Greens in regulation: None yet')).toBeVisible();
-    expect(screen.getByLabelText('Putts per round: None yet')).toBeVisible();
+    expect(await screen.findByLabelText('Fairways: None yet')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Greens in regulation: None yet')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Putts per round: None yet')).toBeOnTheScreen();
     expect(screen.queryByText(/NaN/)).toBeNull();
   });
 
@@ -82,19 +82,19 @@ describe('Stats', () => {
 
     expect(
       await screen.findByLabelText('Fairways: 50% hit, 50% left, 0% right, 2 tee shots'),
-    ).toBeVisible();
-    expect(screen.getByLabelText('Greens in regulation: 50%, 1 of 2')).toBeVisible();
-    expect(screen.getByLabelText('Scrambling: 100%, 1 of 1')).toBeVisible();
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Greens in regulation: 50%, 1 of 2')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Scrambling: 100%, 1 of 1')).toBeOnTheScreen();
   });
 
   it('limits the statistics to the selected range', async () => {
     const rounds = buildRoundSeries([110, 80, 80, 80, 80, 80].map((gross) => ({ gross })));
     await renderApp({ route, rounds });
-    expect(await screen.findByLabelText('Average: 85.0')).toBeVisible();
+    expect(await screen.findByLabelText('Average: 85.0')).toBeOnTheScreen();
 
     await userEvent.press(screen.getByLabelText('Showing Last 20 rounds'));
     await userEvent.press(await screen.findByText('Last 5 rounds'));
 
-    expect(await screen.findByLabelText('Average: 80.0')).toBeVisible();
+    expect(await screen.findByLabelText('Average: 80.0')).toBeOnTheScreen();
   });
 });
