@@ -63,9 +63,22 @@ export async function waitForCatalog(page: Page) {
   );
 }
 
-/** Airplane mode. */
+async function waitForFirstPull(page: Page) {
+  const readHasPulled = () =>
+    page.evaluate(() =>
+      tapInDev.services.databaseService
+        .getAccountConnection()
+        ?.execute("SELECT value FROM settings WHERE key = 'hasPulled'", []),
+    );
+  await expect.poll(readHasPulled).toEqual([['true']]);
+}
+
+/** Airplane mode, on a signed-in phone that has its catalog and the golfer's history. */
 export async function setOffline(page: Page, isOffline: boolean) {
-  if (isOffline) await waitForCatalog(page);
+  if (isOffline) {
+    await waitForCatalog(page);
+    await waitForFirstPull(page);
+  }
   await page.context().setOffline(isOffline);
 }
 
