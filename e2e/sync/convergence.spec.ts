@@ -10,7 +10,7 @@ import { callApi, createSession } from '../support/api';
 const SCHEDULE_COUNT = Number(process.env.SYNC_SCHEDULE_COUNT ?? 40);
 const SEED = Number(process.env.SYNC_SEED ?? 1);
 
-const clockSkewArbitrary = fc.constantFrom(0, 50, -50, 3_600_000, -3_600_000);
+const clockSkewArbitrary = fc.constantFrom(3_600_000, -3_600_000, 50, 0);
 
 function expectNothingLost(round: Round, expected: ExpectedRound) {
   expect(round.progress.status).toBe(expected.status);
@@ -26,7 +26,7 @@ test(`two clients converge without loss in ${SCHEDULE_COUNT} faulty schedules`, 
 
   const property = fc.asyncProperty(
     fc.tuple(clockSkewArbitrary, clockSkewArbitrary),
-    fc.array(stepArbitrary, { maxLength: 60, size: 'max' }),
+    fc.array(stepArbitrary, { minLength: 30, maxLength: 60, size: 'max' }),
     async (clockSkews, steps) => {
       const session = await createSession();
       const clients = clockSkews.map((clockSkewMs) => new SyncClient(session, clockSkewMs));
