@@ -1,4 +1,4 @@
-import { createBlankTee, createTeeId, type CourseCard, type Tee } from '../src';
+import { createBlankTee, createTeeId, type CourseScorecard, type Tee } from '../src';
 import { PARS } from './builders';
 
 /** The men's White tee, rated 72.0/130 for 18 holes. */
@@ -7,7 +7,7 @@ export function buildTee({ name = 'White', gender = 'men', ...fields }: Partial<
   return { ...createBlankTee(identity), rating: 72, slope: 130, ...fields };
 }
 
-interface CourseOptions extends Partial<CourseCard> {
+interface CourseOptions extends Partial<CourseScorecard> {
   /** The default stroke index of a hole is its number. */
   strokeIndexes?: number[];
 }
@@ -17,7 +17,7 @@ export function buildCourse({
   holeCount = 18,
   strokeIndexes,
   ...fields
-}: CourseOptions = {}): CourseCard {
+}: CourseOptions = {}): CourseScorecard {
   const holes = PARS.slice(0, holeCount ?? 0).map((par, index) => ({
     number: index + 1,
     par,

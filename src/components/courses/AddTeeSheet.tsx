@@ -4,7 +4,7 @@ import {
   createTeeId,
   GENDERS,
   LIMITS,
-  type CourseCard,
+  type CourseScorecard,
   type Gender,
   type Tee,
 } from '@tap-in/golf-rules';
@@ -21,7 +21,7 @@ import { TeeRatingSheet } from './TeeRatingSheet';
 
 type TeeValues = Pick<Tee, 'name' | 'gender'>;
 
-function createTeeSchema(course: CourseCard): z.ZodType<TeeValues, TeeValues> {
+function createTeeSchema(course: CourseScorecard): z.ZodType<TeeValues, TeeValues> {
   const name = z
     .string()
     .trim()
@@ -37,7 +37,7 @@ function createTeeSchema(course: CourseCard): z.ZodType<TeeValues, TeeValues> {
 }
 
 interface TeeFormProps {
-  course: CourseCard;
+  course: CourseScorecard;
   initialGender: Gender;
   onAdded: (tee: Tee) => void;
 }

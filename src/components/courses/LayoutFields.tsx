@@ -4,7 +4,7 @@ import {
   isNineHoleCourse,
   listOtherNines,
   splitCourseName,
-  type CourseCard,
+  type CourseScorecard,
   type HoleSelection,
   type LayoutSelection,
   type RoundLayout,
@@ -21,12 +21,15 @@ import { HoleCountPrompt } from './HoleCountPrompt';
 import { TeePicker } from './TeePicker';
 import { useClubCourses } from './useClubCourses';
 
-function listHoleChoices(course: CourseCard): Choice<HoleSelection>[] {
+function listHoleChoices(course: CourseScorecard): Choice<HoleSelection>[] {
   const values: HoleSelection[] = isNineHoleCourse(course) ? ['9', '18'] : ['18', 'front', 'back'];
   return values.map((value) => ({ value, label: HOLE_SELECTION_LABELS[value] }));
 }
 
-function listSecondNineChoices(firstNine: CourseCard, otherNines: CourseCard[]): Choice<string>[] {
+function listSecondNineChoices(
+  firstNine: CourseScorecard,
+  otherNines: CourseScorecard[],
+): Choice<string>[] {
   return [
     ...otherNines.map(({ id, name }) => ({ value: id, label: splitCourseName(name).shortName })),
     { value: firstNine.id, label: `${splitCourseName(firstNine.name).shortName} again` },

@@ -2,7 +2,7 @@ import {
   calculateTeeYards,
   getTeeForGender,
   listPlayableTees,
-  type CourseCard,
+  type CourseScorecard,
   type Tee,
 } from '@tap-in/golf-rules';
 import { useRef, type ReactElement } from 'react';
@@ -18,7 +18,7 @@ import { Yardage } from './Yardage';
 const CARD_WIDTH = 106;
 
 interface TeePickerProps {
-  course: CourseCard;
+  course: CourseScorecard;
   /** Start with `getDefaultTee(course, usePreferredTeeId(course))`. */
   value: Tee;
   onChange: (tee: Tee) => void;

@@ -3,7 +3,7 @@ import {
   isNineHoleCourse,
   listCardHoles,
   splitCourseName,
-  type CourseCard,
+  type CourseScorecard,
   type Tee,
 } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
@@ -16,7 +16,7 @@ import { formatTee } from './formatCourse';
 import { RatingSheet } from './RatingSheet';
 
 interface TeeRatingSheetProps {
-  course: CourseCard;
+  course: CourseScorecard;
   tee: Tee;
   onClose: () => void;
 }

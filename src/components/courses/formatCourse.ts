@@ -2,7 +2,7 @@ import type { CourseListing } from '@tap-in/course-catalog';
 import {
   calculateDistanceYards,
   listPlayableTees,
-  type CourseCard,
+  type CourseScorecard,
   type Gender,
   type GeoPoint,
   type Tee,
@@ -28,7 +28,7 @@ export function formatCourseDetails({ town, holeCount }: CourseListing): string 
 }
 
 /** The value of each choice is a tee id. */
-export function listTeeChoices(course: CourseCard, gender: Gender): Choice<string>[] {
+export function listTeeChoices(course: CourseScorecard, gender: Gender): Choice<string>[] {
   return listPlayableTees(course, gender).map(({ id, name }) => ({ value: id, label: name }));
 }
 

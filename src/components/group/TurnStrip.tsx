@@ -6,12 +6,12 @@ import { Row } from '@/components/common';
 import { spacing } from '@/theme';
 
 import { getShortName } from './groupText';
-import { CHIP_HEIGHT, PlayerChip } from './PlayerChip';
+import { TURN_BUTTON_HEIGHT, TurnButton } from './TurnButton';
 import { useGroupPlayers } from './useGroupPlayers';
 import { useGroupPolling } from './useGroupPolling';
 import type { GroupTurn } from './useGroupTurn';
 
-export const TURN_STRIP_HEIGHT = CHIP_HEIGHT + 2 * spacing.sm;
+export const TURN_STRIP_HEIGHT = TURN_BUTTON_HEIGHT + 2 * spacing.sm;
 
 interface TurnStripProps {
   round: Round;
@@ -31,12 +31,12 @@ export function TurnStrip({ round, turn, onSelect }: TurnStripProps): ReactEleme
     onSelect?.();
   }
 
-  function renderChip(player: GroupPlayer): ReactElement {
+  function renderButton(player: GroupPlayer): ReactElement {
     const isViewer = player === players[0];
     const guestSlot = isViewer ? null : player.slot;
     const isEditable = isViewer || (turn.hasGuests && player.userId === null);
     return (
-      <PlayerChip
+      <TurnButton
         key={player.slot}
         player={player}
         name={getShortName(player, players)}
@@ -50,7 +50,9 @@ export function TurnStrip({ round, turn, onSelect }: TurnStripProps): ReactEleme
 
   return (
     <Row role="group" aria-label="Players" style={styles.strip}>
-      {players.filter((player) => isInGroup(player) && hasHole(player, holeNumber)).map(renderChip)}
+      {players
+        .filter((player) => isInGroup(player) && hasHole(player, holeNumber))
+        .map(renderButton)}
     </Row>
   );
 }

@@ -1,7 +1,7 @@
 import { isPresent, sumIfAllPresent } from '../arithmetic';
 import { getPlayableHoleCount } from './holeFigures';
 import { findPlayableTee, resolveTee } from './tees';
-import type { CourseCard, CourseChange, CourseHole, HoleEdit, Tee } from './types';
+import type { CourseScorecard, CourseChange, CourseHole, HoleEdit, Tee } from './types';
 
 export type HoleFigureName = 'par' | 'strokeIndex' | 'yards';
 
@@ -27,7 +27,7 @@ export function findHoleEdit(
     .find((change) => change.teeId === teeId && change.holeNumber === holeNumber);
 }
 
-function applyHoleChanges(course: CourseCard, changes: readonly CourseChange[]): CourseHole[] {
+function applyHoleChanges(course: CourseScorecard, changes: readonly CourseChange[]): CourseHole[] {
   const greenEdits = changes.filter((change) => change.kind === 'green');
   return Array.from({ length: getPlayableHoleCount(course) }, (_, index) => {
     const number = index + 1;
@@ -45,7 +45,7 @@ function applyHoleChanges(course: CourseCard, changes: readonly CourseChange[]):
 }
 
 /** The listed tees, followed by those that only `changes` refer to. */
-function applyTeeChanges(course: CourseCard, changes: readonly CourseChange[]): Tee[] {
+function applyTeeChanges(course: CourseScorecard, changes: readonly CourseChange[]): Tee[] {
   const teesById = new Map(course.tees.map((tee) => [tee.id, tee]));
   for (const { kind, teeId: id, ...fields } of changes.filter((change) => change.kind === 'tee')) {
     teesById.set(id, { ...resolveTee(course, { id, ...fields }), ...fields });
@@ -78,7 +78,7 @@ function applyTeeHoleChanges(tee: Tee, holes: CourseHole[], changes: readonly Co
 }
 
 /** `course` with the golfer's corrections. The result has an entry in `holes` for every playable hole. */
-export function applyCourseChanges<Course extends CourseCard>(
+export function applyCourseChanges<Course extends CourseScorecard>(
   course: Course,
   changes: readonly CourseChange[],
 ): Course {

@@ -1,6 +1,6 @@
 import type { HoleFigureName } from './courseChanges';
 import { listCardHoles } from './holeFigures';
-import type { CourseCard, HoleEdit, Tee } from './types';
+import type { CourseScorecard, HoleEdit, Tee } from './types';
 
 export type HoleFigures = Pick<HoleEdit, HoleFigureName>;
 
@@ -18,7 +18,7 @@ const TEE_OVERRIDE_FIELDS = { par: 'holePars', strokeIndex: 'holeStrokeIndexes' 
 
 /** The figures of `editedCard` that differ from the card of `tee`. The others keep following the catalog. */
 export function listHoleCorrections(
-  course: CourseCard,
+  course: CourseScorecard,
   tee: Tee,
   editedCard: EditedCard,
 ): HoleCorrection[] {

@@ -1,15 +1,15 @@
 import { sumIfAllPresent } from '../arithmetic';
-import type { CourseCard, Tee } from './types';
+import type { CourseScorecard, Tee } from './types';
 import type { CardHole } from '../round/types';
 
 /** A course without a known hole count is played as 18 holes. */
-export function getPlayableHoleCount(course: Pick<CourseCard, 'holeCount'>): number {
+export function getPlayableHoleCount(course: Pick<CourseScorecard, 'holeCount'>): number {
   return course.holeCount ?? 18;
 }
 
 /** The first `holeCount` holes as played from `tee`. After the last hole of `course` comes its first. */
 export function listCardHoles(
-  course: CourseCard,
+  course: CourseScorecard,
   tee: Tee,
   holeCount = getPlayableHoleCount(course),
 ): CardHole[] {
@@ -29,6 +29,6 @@ export function listCardHoles(
 }
 
 /** The listed length of `tee`, else the sum of its holes, or `null` when a hole has no length. */
-export function calculateTeeYards(course: CourseCard, tee: Tee): number | null {
+export function calculateTeeYards(course: CourseScorecard, tee: Tee): number | null {
   return tee.totalYards ?? sumIfAllPresent(listCardHoles(course, tee).map(({ yards }) => yards));
 }

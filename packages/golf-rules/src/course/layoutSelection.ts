@@ -1,6 +1,6 @@
 import { isNineHoleCourse, type RoundLayout } from './roundSetup';
 import { createTeeId, findPlayableTee, getDefaultTee, type TeeIdentity } from './tees';
-import type { CourseCard } from './types';
+import type { CourseScorecard } from './types';
 import type { NewRoundSetup } from '../round/roundEdits';
 import type { HoleSelection, NineName } from '../round/types';
 
@@ -14,17 +14,17 @@ export interface LayoutSelection {
 
 /** The nines among `clubCourses` that can follow `course`. An 18-hole course has none. */
 export function listOtherNines(
-  course: CourseCard,
-  clubCourses: readonly CourseCard[],
-): CourseCard[] {
+  course: CourseScorecard,
+  clubCourses: readonly CourseScorecard[],
+): CourseScorecard[] {
   if (!isNineHoleCourse(course)) return [];
   return clubCourses.filter((other) => other.id !== course.id && isNineHoleCourse(other));
 }
 
 /** The default is 18 holes, except on a club's only nine. */
 export function resolveLayout(
-  course: CourseCard,
-  clubCourses: readonly CourseCard[],
+  course: CourseScorecard,
+  clubCourses: readonly CourseScorecard[],
   selection: LayoutSelection,
 ): RoundLayout {
   const otherNines = listOtherNines(course, clubCourses);

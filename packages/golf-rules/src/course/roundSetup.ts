@@ -1,18 +1,18 @@
 import { listCardHoles } from './holeFigures';
 import { combineRatings, scaleRating } from './ratings';
 import { createBlankTee, findPlayableTee, getTeeForGender } from './tees';
-import type { CourseCard, Tee } from './types';
+import type { CourseScorecard, Tee } from './types';
 import type { NewRoundSetup } from '../round/roundEdits';
 import type { CardHole, HoleSelection } from '../round/types';
 
 /** The holes of a round and the tee that they are played from. */
 export interface RoundLayout {
-  course: CourseCard;
+  course: CourseScorecard;
   tee: Tee;
   /** On a nine-hole course, `18` is two nines and any other value is one. */
   holesPlayed: HoleSelection;
   /** Holes 10–18 when `course` has nine holes. The default is `course` again. */
-  secondNine?: CourseCard | null;
+  secondNine?: CourseScorecard | null;
   /** The markers played when `secondNine` lacks those of `tee`, as rated for the gender of `tee`. */
   secondTee?: Tee;
 }
@@ -29,7 +29,7 @@ export type RoundSetupOptions = RoundLayout &
   Pick<NewRoundSetup, 'handicapIndex' | 'localDate'> &
   Partial<Pick<NewRoundSetup, OptionalSetupField>>;
 
-export function isNineHoleCourse(course: Pick<CourseCard, 'holeCount'>): boolean {
+export function isNineHoleCourse(course: Pick<CourseScorecard, 'holeCount'>): boolean {
   return course.holeCount === 9;
 }
 
@@ -39,7 +39,7 @@ export function splitCourseName(name: string): { clubName: string | null; shortN
   return { clubName, shortName };
 }
 
-function joinCourseNames(firstNine: CourseCard, secondNine: CourseCard): string {
+function joinCourseNames(firstNine: CourseScorecard, secondNine: CourseScorecard): string {
   if (firstNine.id === secondNine.id) return firstNine.name;
   const first = splitCourseName(firstNine.name);
   const second = splitCourseName(secondNine.name);
@@ -69,7 +69,7 @@ export type LayoutSnapshot = Pick<
   'courseName' | 'teeName' | 'holesPlayed' | 'card' | 'rating' | 'slope'
 >;
 
-function resolveSecondTee(secondNine: CourseCard, { tee, secondTee }: RoundLayout): Tee {
+function resolveSecondTee(secondNine: CourseScorecard, { tee, secondTee }: RoundLayout): Tee {
   const fallbackTee = secondTee && getTeeForGender(secondNine, secondTee, tee.gender);
   return findPlayableTee(secondNine, tee.id) ?? fallbackTee ?? createBlankTee(tee);
 }

@@ -1,4 +1,4 @@
-import type { CourseCard, Tee } from './types';
+import type { CourseScorecard, Tee } from './types';
 import type { Gender } from '../round/types';
 
 /** The name of the only tee of a course that lists none. */
@@ -45,7 +45,7 @@ export function hasRating({ rating, slope }: Pick<Tee, 'rating' | 'slope'>): boo
  * Every tee that `gender` can play, longest first, and never none. A tee that is listed only for
  * the other gender is included with its yardage and without its rating.
  */
-export function listPlayableTees(course: CourseCard, gender: Gender): [Tee, ...Tee[]] {
+export function listPlayableTees(course: CourseScorecard, gender: Gender): [Tee, ...Tee[]] {
   const listedTees = course.tees.filter((tee) => tee.gender === gender);
   const unlistedTees = course.tees
     .filter((tee) => tee.gender !== gender)
@@ -61,17 +61,17 @@ export function listPlayableTees(course: CourseCard, gender: Gender): [Tee, ...T
   return [firstTee, ...otherTees];
 }
 
-export function findPlayableTee(course: CourseCard, teeId: string): Tee | undefined {
+export function findPlayableTee(course: CourseScorecard, teeId: string): Tee | undefined {
   return listPlayableTees(course, parseTeeGender(teeId)).find((tee) => tee.id === teeId);
 }
 
 /** The version of `tee` on `course`, or a blank one when `course` has no such tee. */
-export function resolveTee(course: CourseCard, tee: TeeIdentity): Tee {
+export function resolveTee(course: CourseScorecard, tee: TeeIdentity): Tee {
   return findPlayableTee(course, tee.id) ?? createBlankTee(tee);
 }
 
 /** The tee with `preferredTeeId`, else the usual one for that id's gender, else one of medium length. */
-export function getDefaultTee(course: CourseCard, preferredTeeId = ''): Tee {
+export function getDefaultTee(course: CourseScorecard, preferredTeeId = ''): Tee {
   const gender = parseTeeGender(preferredTeeId);
   const tees = listPlayableTees(course, gender);
   const candidates = tees.some(hasRating) ? tees.filter(hasRating) : tees;
@@ -84,6 +84,6 @@ export function getDefaultTee(course: CourseCard, preferredTeeId = ''): Tee {
 }
 
 /** The same markers as `tee`, as rated for `gender`. */
-export function getTeeForGender(course: CourseCard, tee: Tee, gender: Gender): Tee {
+export function getTeeForGender(course: CourseScorecard, tee: Tee, gender: Gender): Tee {
   return getDefaultTee(course, convertTeeId(tee.id, gender));
 }

@@ -29,7 +29,7 @@ export interface CourseHole {
 }
 
 /** The part of a course that a round is built from. */
-export interface CourseCard {
+export interface CourseScorecard {
   id: string;
   name: string;
   holeCount: number | null;

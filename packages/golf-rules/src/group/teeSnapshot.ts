@@ -3,7 +3,7 @@ import type { TeeSnapshot } from './types';
 import { divideRoundingHalfUp } from '../arithmetic';
 import { buildLayoutSnapshot, type RoundLayout } from '../course/roundSetup';
 import { getDefaultTee, getTeeForGender, resolveTee } from '../course/tees';
-import type { CourseCard, Tee } from '../course/types';
+import type { CourseScorecard, Tee } from '../course/types';
 
 /** Drops the other fields of a round's or a player's setup. */
 export function extractTeeSnapshot(setup: TeeSnapshot): TeeSnapshot {
@@ -16,7 +16,7 @@ export function buildTeeSnapshot(layout: RoundLayout): TeeSnapshot {
   return extractTeeSnapshot({ ...buildLayoutSnapshot(layout), teeId, teeName, gender });
 }
 
-export function resolveSnapshotTee(course: CourseCard, snapshot: TeeSnapshot): Tee {
+export function resolveSnapshotTee(course: CourseScorecard, snapshot: TeeSnapshot): Tee {
   return resolveTee(course, {
     id: snapshot.teeId,
     name: snapshot.teeName,

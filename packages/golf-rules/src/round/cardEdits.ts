@@ -3,7 +3,7 @@ import { getNineTee } from '../course/layoutSelection';
 import { scaleRating } from '../course/ratings';
 import { buildLayoutSnapshot, type RoundLayout } from '../course/roundSetup';
 import { resolveTee } from '../course/tees';
-import type { CourseCard } from '../course/types';
+import type { CourseScorecard } from '../course/types';
 import { assertIntegerInRange, LIMITS } from '../limits';
 import { listBlankHoles } from './playOrder';
 import { updateProgress, updateSetup, type NewRoundSetup } from './roundEdits';
@@ -47,7 +47,7 @@ export function findCompleteNine(round: Round): Nine<CardHole> | null {
 function buildNineSnapshot(
   setup: RoundSetup,
   nineName: NineName,
-  course: CourseCard | null,
+  course: CourseScorecard | null,
 ): Partial<NewRoundSetup> {
   if (!course) {
     const isPlayedTwice = setup.card[9]?.courseHoleNumber === 1;
@@ -74,7 +74,7 @@ function buildNineSnapshot(
  */
 export function truncateToCompleteNine(
   round: Round,
-  course: CourseCard | null,
+  course: CourseScorecard | null,
   now: Timestamp,
 ): Round {
   const nine = findCompleteNine(round);

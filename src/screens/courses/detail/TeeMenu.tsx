@@ -1,4 +1,4 @@
-import { hasRating, type CourseCard, type CourseChange, type Tee } from '@tap-in/golf-rules';
+import { hasRating, type CourseScorecard, type CourseChange, type Tee } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
 
 import { ActionSheet, ConfirmSheet } from '@/components/common';
@@ -12,7 +12,7 @@ import { useAppDispatch } from '@/store/hooks';
 export type TeeMenuPage = 'actions' | 'rating' | 'revert';
 
 interface TeeMenuProps {
-  course: CourseCard;
+  course: CourseScorecard;
   tee: Tee;
   page: TeeMenuPage;
   /** `null` closes the menu. */

@@ -2,7 +2,7 @@ import {
   calculateTeeYards,
   calculateTotalPar,
   listCardHoles,
-  type CourseCard,
+  type CourseScorecard,
   type Tee,
 } from '@tap-in/golf-rules';
 import type { ReactElement } from 'react';
@@ -15,7 +15,7 @@ import { formatRatingAndSlope } from '@/utils/formatGolf';
 import { joinDetails } from '@/utils/formatText';
 
 interface TeeRowProps {
-  course: CourseCard;
+  course: CourseScorecard;
   tee: Tee;
   onPress: () => void;
 }

@@ -13,10 +13,10 @@ import { ScoreMark } from '@/components/scorecard/ScoreMark';
 import { createThemedStyles, radii, spacing } from '@/theme';
 import { BLANK } from '@/utils/formatNumbers';
 
-export const CHIP_HEIGHT = 52;
+export const TURN_BUTTON_HEIGHT = 52;
 const MARK_SIZE = 22;
 
-/** Four chips share the width and have a fixed height, so their text grows only this far. */
+/** Four buttons share the width and have a fixed height, so their text grows only this far. */
 const MAX_FONT_SCALE = 1.15;
 
 /** Before the score, the strokes received. After it, the golfer's own green in regulation. */
@@ -31,7 +31,7 @@ function describeDetail(hole: ScorecardHole, isViewer: boolean): string | null {
   return `${verb}${isViewer ? '' : 's'} ${Math.abs(strokesReceived)}`;
 }
 
-interface PlayerChipProps {
+interface TurnButtonProps {
   player: GroupPlayer;
   name: string;
   holeNumber: number;
@@ -42,14 +42,14 @@ interface PlayerChipProps {
 }
 
 /** One player's score on a hole of their card. */
-export function PlayerChip({
+export function TurnButton({
   player,
   name,
   holeNumber,
   isViewer,
   isSelected,
   onPress,
-}: PlayerChipProps): ReactElement {
+}: TurnButtonProps): ReactElement {
   const styles = useStyles();
   const hole = getCardHole(calculateScorecard(player).holes, holeNumber);
   const { gross, par, isPickedUp } = hole;
@@ -86,34 +86,34 @@ export function PlayerChip({
       aria-checked={isSelected}
       onPress={() => onPress()}
       style={[
-        styles.chip,
-        styles.editableChip,
-        isViewer && styles.viewerChip,
-        isSelected && styles.selectedChip,
+        styles.button,
+        styles.editableButton,
+        isViewer && styles.viewerButton,
+        isSelected && styles.selectedButton,
       ]}
     >
       {content}
     </Touchable>
   ) : (
-    <View accessible role="group" aria-label={spokenLabel} style={styles.chip}>
+    <View accessible role="group" aria-label={spokenLabel} style={styles.button}>
       {content}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  chip: {
+  button: {
     flex: 1,
-    minHeight: CHIP_HEIGHT,
+    minHeight: TURN_BUTTON_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.xxs,
     borderRadius: radii.key,
   },
-  editableChip: { borderWidth: 1, borderColor: colors.outlineVariant },
+  editableButton: { borderWidth: 1, borderColor: colors.outlineVariant },
   // Leaves room for the GIR result beside the score.
-  viewerChip: { flex: 1.25 },
-  selectedChip: {
+  viewerButton: { flex: 1.25 },
+  selectedButton: {
     borderWidth: 2,
     borderColor: colors.primary,
     backgroundColor: colors.primaryContainer,
