@@ -1,7 +1,7 @@
 import type { EntryLevel } from '@tap-in/golf-rules';
-import type { ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 
-import { Column } from '@/components/common';
+import { Column, TapGuard } from '@/components/common';
 
 import { FairwayKeys } from './keypad/FairwayKeys';
 import { FirstPuttKeys } from './keypad/FirstPuttKeys';
@@ -25,12 +25,18 @@ export function ScoreKeypad({
   strokeKeys,
   ...keysProps
 }: ScoreKeypadProps): ReactElement {
+  // Score keys that replace the par keys must not take the second tap of a double tap.
+  const [wasParUnknown] = useState(keysProps.par === null);
+  const StrokeKeysFrame = wasParUnknown ? TapGuard : Fragment;
+
   return (
     <Column gap="sm">
       {keysProps.par === null && onParChange ? (
         <ParKeys par={null} onChange={onParChange} />
       ) : (
-        <StrokeKeys {...keysProps} {...strokeKeys} />
+        <StrokeKeysFrame>
+          <StrokeKeys {...keysProps} {...strokeKeys} />
+        </StrokeKeysFrame>
       )}
       {entryLevel !== 'strokes' && (
         <>

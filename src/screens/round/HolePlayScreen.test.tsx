@@ -3,6 +3,7 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 
 import { buildHeronCreekRound } from '@test/courses';
 import {
+  advanceClock,
   installFakeClock,
   pressButton,
   pressControl,
@@ -69,6 +70,16 @@ describe('scoring a hole', () => {
 
     expect(screen.getByRole('button', { name: 'More putts' })).toBeDisabled();
     expect(screen.queryByText(/GIR/)).toBeNull();
+  });
+
+  it('enters no score on a double tap on a par key', async () => {
+    await renderHolePlay({ card: buildCard(PARS.map(() => null)) });
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Par 5' }));
+    await advanceClock(0);
+    await pressKey('5 strokes, Par');
+
+    expect(screen.getByRole('radio', { name: '5 strokes, Par' })).not.toBeChecked();
   });
 
   it('asks for an unknown par and remembers it for the course', async () => {
