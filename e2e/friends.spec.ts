@@ -172,7 +172,9 @@ test('scrolling the feed loads its next page', async ({ openPhone }) => {
   const { author, follower } = await createFollowedPost();
   await uploadRounds(
     author,
-    Array.from({ length: 20 }, () => buildRound({ gross: 90, sharing: { postedAt: Date.now() } })),
+    Array.from({ length: 20 }, () =>
+      buildRound({ gross: 90, startedAt: Date.now(), sharing: { postedAt: Date.now() } }),
+    ),
   );
   const phone = await openPhone(follower);
   await phone.getByRole('tab', { name: 'Feed' }).click();
